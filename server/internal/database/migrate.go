@@ -1,0 +1,39 @@
+package database
+
+import (
+	"database/sql"
+	"errors"
+	"fmt"
+
+	"github.com/golang-migrate/migrate/v4"
+	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+
+	"roundmark/server/migrations"
+)
+
+// ApplyMigrations brings the schema up to date. Concurrent callers wait on an advisory lock.
+func ApplyMigrations(databaseURL string) (err error) {
+	source, err := iofs.New(migrations.Files, ".")
+	if err != nil {
+		return fmt.Errorf("read migrations: %w", err)
+	}
+	db, err := sql.Open("pgx/v5", databaseURL)
+	if err != nil {
+		return fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	driver, err := migratepgx.WithInstance(db, &migratepgx.Config{})
+	if err != nil {
+		return errors.Join(fmt.Errorf("connect to DATABASE_URL: %w", err), db.Close())
+	}
+	defer func() { err = errors.Join(err, driver.Close()) }()
+
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx", driver)
+	if err != nil {
+		return fmt.Errorf("create migrator: %w", err)
+	}
+	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
+		return fmt.Errorf("apply migrations: %w", err)
+	}
+	return nil
+}

@@ -1,0 +1,2 @@
+-- name: CreateOrganisation :one
+INSERT INTO organisations (id, name, created_at) VALUES (@id, @name, @now) RETURNING *;

@@ -1,0 +1,82 @@
+package httpserver
+
+import (
+	"context"
+
+	"roundmark/server/internal/api"
+	"roundmark/server/internal/assignments"
+	"roundmark/server/internal/auth"
+	"roundmark/server/internal/dashboard"
+	"roundmark/server/internal/datasync"
+	"roundmark/server/internal/exports"
+	"roundmark/server/internal/history"
+	"roundmark/server/internal/imports"
+	"roundmark/server/internal/issues"
+	"roundmark/server/internal/media"
+	"roundmark/server/internal/notifications"
+	"roundmark/server/internal/organisations"
+	"roundmark/server/internal/runs"
+	"roundmark/server/internal/schedules"
+	"roundmark/server/internal/templates"
+)
+
+// The aliases give the embedded fields of handlers distinct names.
+type (
+	assignmentsHandler   = assignments.Handler
+	authHandler          = auth.Handler
+	dashboardHandler     = dashboard.Handler
+	datasyncHandler      = datasync.Handler
+	exportsHandler       = exports.Handler
+	historyHandler       = history.Handler
+	importsHandler       = imports.Handler
+	issuesHandler        = issues.Handler
+	mediaHandler         = media.Handler
+	notificationsHandler = notifications.Handler
+	organisationsHandler = organisations.Handler
+	runsHandler          = runs.Handler
+	schedulesHandler     = schedules.Handler
+	templatesHandler     = templates.Handler
+)
+
+// handlers implements the generated interface with the methods of every feature.
+type handlers struct {
+	assignmentsHandler
+	authHandler
+	dashboardHandler
+	datasyncHandler
+	exportsHandler
+	historyHandler
+	importsHandler
+	issuesHandler
+	mediaHandler
+	notificationsHandler
+	organisationsHandler
+	runsHandler
+	schedulesHandler
+	templatesHandler
+}
+
+func newHandlers(sessions auth.Sessions, dependencies Dependencies) api.StrictServerInterface {
+	pool, clock, bucket := dependencies.Pool, dependencies.Clock, dependencies.MediaBucket
+	return &handlers{
+		assignmentsHandler:   assignments.Handler{Pool: pool, Clock: clock},
+		authHandler:          auth.Handler{Pool: pool, Clock: clock, Sessions: sessions, MailSender: dependencies.MailSender},
+		dashboardHandler:     dashboard.Handler{Pool: pool, Clock: clock},
+		datasyncHandler:      datasync.Handler{Pool: pool, Clock: clock},
+		exportsHandler:       exports.Handler{Pool: pool, Clock: clock, MediaBucket: bucket},
+		historyHandler:       history.Handler{Pool: pool, Clock: clock},
+		importsHandler:       imports.Handler{Pool: pool, Clock: clock},
+		issuesHandler:        issues.Handler{Pool: pool, Clock: clock},
+		mediaHandler:         media.Handler{Pool: pool, Clock: clock, MediaBucket: bucket},
+		notificationsHandler: notifications.Handler{Pool: pool, Clock: clock},
+		organisationsHandler: organisations.Handler{Pool: pool, Clock: clock, Sessions: sessions},
+		runsHandler:          runs.Handler{Pool: pool, Clock: clock},
+		schedulesHandler:     schedules.Handler{Pool: pool, Clock: clock},
+		templatesHandler:     templates.Handler{Pool: pool, Clock: clock},
+	}
+}
+
+// GetHealth reports that the process is serving requests.
+func (*handlers) GetHealth(context.Context, api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
+	return api.GetHealth204Response{}, nil
+}

@@ -1,0 +1,63 @@
+// Package httpserver assembles the feature handlers into the HTTP API.
+package httpserver
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"gocloud.dev/blob"
+
+	"roundmark/server"
+	"roundmark/server/internal/api"
+	"roundmark/server/internal/auth"
+	"roundmark/server/internal/clock"
+	"roundmark/server/internal/database"
+	"roundmark/server/internal/mail"
+	"roundmark/server/internal/notifications"
+)
+
+// Config holds the settings of the API.
+type Config struct {
+	// Secret signs access tokens and keys the hashes of sign-in codes.
+	Secret []byte
+}
+
+// Dependencies holds what the API needs from outside the process.
+type Dependencies struct {
+	Pool       *pgxpool.Pool
+	Clock      clock.Clock
+	Logger     *slog.Logger
+	MailSender mail.Sender
+	// PushSender is nil when no push gateway is configured.
+	PushSender  notifications.PushSender
+	MediaBucket *blob.Bucket
+}
+
+// New returns the handler for every operation in openapi.yaml.
+func New(config Config, dependencies Dependencies) (http.Handler, error) {
+	contract, err := server.LoadContract()
+	if err != nil {
+		return nil, fmt.Errorf("load openapi.yaml: %w", err)
+	}
+	sessions := auth.Sessions{Secret: config.Secret, Clock: dependencies.Clock}
+	router := &contractRouter{
+		ServeMux: http.NewServeMux(),
+		contract: contract,
+		sessions: sessions,
+		queries:  database.New(dependencies.Pool),
+	}
+	router.ServeMux.HandleFunc("/", writeRouteNotFound)
+
+	operations := api.NewStrictHandlerWithOptions(newHandlers(sessions, dependencies), nil,
+		api.StrictHTTPServerOptions{
+			RequestErrorHandlerFunc:  writeDecodingProblem,
+			ResponseErrorHandlerFunc: writeProblem,
+		})
+	api.HandlerWithOptions(operations, api.StdHTTPServerOptions{
+		BaseRouter:       router,
+		ErrorHandlerFunc: writeDecodingProblem,
+	})
+	return logRequests(dependencies.Logger, recoverPanics(router)), nil
+}

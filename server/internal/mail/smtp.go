@@ -1,0 +1,69 @@
+package mail
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	gomail "github.com/wneessen/go-mail"
+)
+
+const smtpTimeout = 10 * time.Second
+
+// SMTPConfig holds the settings of the mail server.
+type SMTPConfig struct {
+	Host     string `env:"HOST,notEmpty"`
+	Port     int    `env:"PORT" envDefault:"587"`
+	From     string `env:"FROM,notEmpty"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	// Encryption is "starttls", "tls" or "none".
+	Encryption string `env:"ENCRYPTION" envDefault:"starttls"`
+}
+
+// SMTPSender is a Sender that opens one connection per message.
+type SMTPSender struct {
+	client *gomail.Client
+	from   string
+}
+
+// NewSMTPSender validates config. It does not connect.
+func NewSMTPSender(config SMTPConfig) (*SMTPSender, error) {
+	if err := gomail.NewMsg().From(config.From); err != nil {
+		return nil, fmt.Errorf("parse SMTP_FROM: %w", err)
+	}
+	options := []gomail.Option{gomail.WithPort(config.Port), gomail.WithTimeout(smtpTimeout)}
+	switch config.Encryption {
+	case "starttls":
+		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
+	case "tls":
+		options = append(options, gomail.WithSSL())
+	case "none":
+		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+	default:
+		return nil, fmt.Errorf("SMTP_ENCRYPTION %q is not starttls, tls or none", config.Encryption)
+	}
+	if config.Username != "" {
+		options = append(options, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+			gomail.WithUsername(config.Username), gomail.WithPassword(config.Password))
+	}
+	client, err := gomail.NewClient(config.Host, options...)
+	if err != nil {
+		return nil, fmt.Errorf("create SMTP client: %w", err)
+	}
+	return &SMTPSender{client: client, from: config.From}, nil
+}
+
+// SendMail implements Sender.
+func (s *SMTPSender) SendMail(ctx context.Context, message Message) error {
+	email := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
+	if err := email.From(s.from); err != nil {
+		return fmt.Errorf("set sender: %w", err)
+	}
+	if err := email.To(message.To); err != nil {
+		return fmt.Errorf("set recipient: %w", err)
+	}
+	email.Subject(message.Subject)
+	email.SetBodyString(gomail.TypeTextPlain, message.Body)
+	return s.client.DialAndSendWithContext(ctx, email)
+}

@@ -1,0 +1,83 @@
+-- Foreign keys include org_id: a single-column key would accept another organisation's parent.
+
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
+-- Lower-cases value and removes its accents. Naming the dictionary makes it safe to index.
+CREATE FUNCTION normalise_search_text(value text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+AS $$ SELECT lower(public.unaccent('public.unaccent'::regdictionary, value)) $$;
+
+CREATE TABLE organisations (
+    id uuid PRIMARY KEY,
+    name text NOT NULL,
+    created_at timestamptz NOT NULL
+);
+
+CREATE TABLE sites (
+    id uuid PRIMARY KEY,
+    org_id uuid NOT NULL REFERENCES organisations,
+    name text NOT NULL,
+    code text NOT NULL,
+    time_zone text NOT NULL,
+    active boolean NOT NULL DEFAULT true,
+    UNIQUE (org_id, id)
+);
+
+CREATE UNIQUE INDEX sites_code_key ON sites (org_id, lower(code));
+
+CREATE TABLE members (
+    id uuid PRIMARY KEY,
+    org_id uuid NOT NULL REFERENCES organisations,
+    user_id uuid NOT NULL REFERENCES users,
+    name text NOT NULL,
+    role text NOT NULL CHECK (role IN ('worker', 'auditor', 'manager', 'executive', 'admin')),
+    active boolean NOT NULL DEFAULT true,
+    push_token text UNIQUE,
+    push_platform text CHECK (push_platform IN ('ios', 'android')),
+    created_at timestamptz NOT NULL,
+    UNIQUE (org_id, id),
+    UNIQUE (user_id, org_id)
+);
+
+-- A removed row is kept so that work done offline before the removal is still accepted.
+CREATE TABLE member_sites (
+    org_id uuid NOT NULL,
+    member_id uuid NOT NULL,
+    site_id uuid NOT NULL,
+    removed_at timestamptz,
+    PRIMARY KEY (member_id, site_id),
+    FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id),
+    FOREIGN KEY (org_id, site_id) REFERENCES sites (org_id, id)
+);
+
+CREATE INDEX member_sites_site_index ON member_sites (site_id) WHERE removed_at IS NULL;
+
+CREATE TABLE sessions (
+    id uuid PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users,
+    member_id uuid REFERENCES members, -- null until the user chooses an organisation
+    refresh_token_hash bytea NOT NULL UNIQUE,
+    expires_at timestamptz NOT NULL,
+    created_at timestamptz NOT NULL
+);
+
+CREATE INDEX sessions_member_index ON sessions (member_id);
+
+CREATE TABLE invites (
+    id uuid PRIMARY KEY,
+    org_id uuid NOT NULL,
+    email text NOT NULL,
+    name text NOT NULL,
+    role text NOT NULL CHECK (role IN ('worker', 'auditor', 'manager', 'executive', 'admin')),
+    site_ids uuid[] NOT NULL,
+    code_hash bytea NOT NULL UNIQUE,
+    invited_by uuid NOT NULL,
+    created_at timestamptz NOT NULL,
+    expires_at timestamptz NOT NULL,
+    accepted_at timestamptz,
+    revoked_at timestamptz,
+    FOREIGN KEY (org_id, invited_by) REFERENCES members (org_id, id)
+);
+
+CREATE UNIQUE INDEX invites_pending_key ON invites (email, org_id)
+WHERE accepted_at IS NULL AND revoked_at IS NULL;

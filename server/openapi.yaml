@@ -1,0 +1,1282 @@
+# Generated from openapi/*.yaml by `npm run generate`.
+openapi: 3.0.3
+info:
+  title: Roundmark API
+  version: 0.1.0
+  description: "Every operation needs a bearer token unless it declares `security:
+    []`. Errors are RFC 9457 problem documents with a stable `code`. A request
+    body is limited to 512 KB and a request to 30 seconds, unless the operation
+    sets `x-max-body-bytes` or `x-timeout-seconds`. With
+    `x-handler-validates-body` the handler, not the middleware, checks the
+    body."
+security:
+  - bearerAuth: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Liveness check, also used by the app to detect a connection.
+      security: []
+      responses:
+        "204":
+          description: The process is serving requests.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Issue a new access token and extend the refresh token by 90 days.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshInput"
+      responses:
+        "200":
+          description: The session, with the same refresh token.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revoke the session and clear the member's push token.
+      responses:
+        "204":
+          description: The session is revoked.
+        default:
+          $ref: "#/components/responses/Problem"
+  /sites:
+    get:
+      operationId: listSites
+      summary: List the sites that the member can access, deactivated ones included,
+        by name.
+      responses:
+        "200":
+          description: The sites.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Site"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createSite
+      summary: Add a site. Admins only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SiteInput"
+      responses:
+        "201":
+          description: The new site.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Site"
+        default:
+          $ref: "#/components/responses/Problem"
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  parameters:
+    PathId:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    PageCursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema:
+        type: string
+        maxLength: 2000
+    PageLimit:
+      name: limit
+      in: query
+      description: Page size, 50 by default.
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 200
+  responses:
+    Problem:
+      description: The request failed.
+      content:
+        application/problem+json:
+          schema:
+            $ref: "#/components/schemas/ProblemDetails"
+  schemas:
+    ProblemDetails:
+      type: object
+      required:
+        - title
+        - status
+        - code
+        - detail
+      properties:
+        title:
+          type: string
+        status:
+          type: integer
+        code:
+          type: string
+          description: Stable identifier of the cause.
+        detail:
+          type: string
+          description: For developers; apps choose their text by `code`.
+        errors:
+          type: array
+          items:
+            $ref: "#/components/schemas/FieldError"
+    FieldError:
+      type: object
+      required:
+        - path
+        - code
+      properties:
+        path:
+          type: string
+          example: sections.0.steps.2.prompt
+        code:
+          type: string
+    Name:
+      description: A display name with at least one character that is not white space.
+      type: string
+      maxLength: 200
+      pattern: \S
+    Role:
+      type: string
+      enum:
+        - worker
+        - auditor
+        - manager
+        - executive
+        - admin
+    Severity:
+      type: string
+      enum:
+        - low
+        - medium
+        - high
+        - critical
+    AssignmentStatus:
+      type: string
+      enum:
+        - not_started
+        - in_progress
+        - completed
+        - overdue
+        - cancelled
+    Assignment:
+      description: "The status follows from the times, in this order: completed,
+        cancelled, overdue, in progress, not started."
+      type: object
+      required:
+        - id
+        - templateId
+        - templateVersionId
+        - templateName
+        - category
+        - stepCount
+        - siteId
+        - dueAt
+        - dueDate
+      properties:
+        id:
+          type: string
+          format: uuid
+        scheduleId:
+          type: string
+          format: uuid
+        templateId:
+          type: string
+          format: uuid
+        templateVersionId:
+          type: string
+          format: uuid
+        templateName:
+          type: string
+        category:
+          $ref: "#/components/schemas/Category"
+        stepCount:
+          type: integer
+        siteId:
+          type: string
+          format: uuid
+        assigneeId:
+          type: string
+          format: uuid
+          description: Absent for a shared assignment.
+        dueAt:
+          type: string
+          format: date-time
+        dueDate:
+          type: string
+          format: date
+          description: In the site's zone.
+        opensAt:
+          type: string
+          format: date-time
+        closesAt:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+        completedAt:
+          type: string
+          format: date-time
+        cancelledAt:
+          type: string
+          format: date-time
+        scoreTenths:
+          type: integer
+    IssueStatus:
+      type: string
+      enum:
+        - open
+        - in_progress
+        - resolved
+        - verified
+    IssuePhotos:
+      type: array
+      maxItems: 20
+      items:
+        $ref: "#/components/schemas/PhotoInput"
+    IssueInput:
+      type: object
+      required:
+        - id
+        - siteId
+        - title
+        - description
+        - severity
+        - createdAt
+        - photos
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        title:
+          $ref: "#/components/schemas/Name"
+        description:
+          type: string
+          maxLength: 5000
+        severity:
+          $ref: "#/components/schemas/Severity"
+        createdAt:
+          type: string
+          format: date-time
+        photos:
+          $ref: "#/components/schemas/IssuePhotos"
+    CommentInput:
+      type: object
+      required:
+        - id
+        - issueId
+        - text
+        - createdAt
+        - photos
+      properties:
+        id:
+          type: string
+          format: uuid
+        issueId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 5000
+          pattern: \S
+        createdAt:
+          type: string
+          format: date-time
+        photos:
+          $ref: "#/components/schemas/IssuePhotos"
+    StatusChangeInput:
+      description: Resolving and reopening need `comment`, which is stored under this `id`.
+      type: object
+      required:
+        - id
+        - issueId
+        - status
+        - comment
+        - createdAt
+        - photos
+      properties:
+        id:
+          type: string
+          format: uuid
+        issueId:
+          type: string
+          format: uuid
+        status:
+          $ref: "#/components/schemas/IssueStatus"
+        comment:
+          type: string
+          maxLength: 5000
+        createdAt:
+          type: string
+          format: date-time
+        photos:
+          $ref: "#/components/schemas/IssuePhotos"
+    IssueSource:
+      description: The failing answer behind a non-conformity.
+      type: object
+      required:
+        - runId
+        - stepId
+        - templateName
+        - answerChanged
+      properties:
+        runId:
+          type: string
+          format: uuid
+        stepId:
+          type: string
+          format: uuid
+        templateName:
+          type: string
+        answerChanged:
+          type: boolean
+    Issue:
+      type: object
+      required:
+        - id
+        - siteId
+        - siteName
+        - siteTimeZone
+        - title
+        - description
+        - severity
+        - status
+        - reportedBy
+        - reporterName
+        - createdAt
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        siteTimeZone:
+          type: string
+        title:
+          type: string
+        description:
+          type: string
+        severity:
+          $ref: "#/components/schemas/Severity"
+        status:
+          $ref: "#/components/schemas/IssueStatus"
+        source:
+          $ref: "#/components/schemas/IssueSource"
+        ownerId:
+          type: string
+          format: uuid
+        ownerName:
+          type: string
+        dueDate:
+          type: string
+          format: date
+        reportedBy:
+          type: string
+          format: uuid
+        reporterName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+    PreviousFailure:
+      description: A step that failed in the last completed run of its template at a site.
+      type: object
+      required:
+        - siteId
+        - stepId
+        - runId
+        - failedAt
+      properties:
+        siteId:
+          type: string
+          format: uuid
+        stepId:
+          type: string
+          format: uuid
+        runId:
+          type: string
+          format: uuid
+        failedAt:
+          type: string
+          format: date-time
+        openIssueId:
+          type: string
+          format: uuid
+    NotificationKind:
+      type: string
+      enum:
+        - assignment_new
+        - assignment_due
+        - assignment_overdue
+        - issue_new
+        - issue_assigned
+        - run_already_completed
+    Notification:
+      type: object
+      required:
+        - id
+        - kind
+        - title
+        - body
+        - targetId
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/NotificationKind"
+        title:
+          type: string
+        body:
+          type: string
+        targetId:
+          description: The assignment, issue or run; for `assignment_overdue`, the site.
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+    PhotoSource:
+      type: string
+      enum:
+        - camera
+        - gallery
+        - signature
+    PhotoInput:
+      description: A photo's record. Its bytes follow through `POST /media`.
+      type: object
+      required:
+        - id
+        - source
+        - width
+        - height
+        - byteSize
+        - sha256
+        - takenAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        stepId:
+          type: string
+          format: uuid
+          description: Set for a photo of a run.
+        source:
+          $ref: "#/components/schemas/PhotoSource"
+        width:
+          type: integer
+          minimum: 1
+          maximum: 100000
+        height:
+          type: integer
+          minimum: 1
+          maximum: 100000
+        byteSize:
+          type: integer
+          minimum: 1
+          maximum: 10485760
+        sha256:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        takenAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+    Photo:
+      type: object
+      required:
+        - id
+        - authorId
+        - source
+        - width
+        - height
+        - takenAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        stepId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        source:
+          $ref: "#/components/schemas/PhotoSource"
+        width:
+          type: integer
+        height:
+          type: integer
+        takenAt:
+          type: string
+          format: date-time
+        remoteUrl:
+          description: "`/media/{id}`, relative to the API's address. Absent until
+            uploaded."
+          type: string
+    Verdict:
+      type: string
+      enum:
+        - passed
+        - failed
+    RunFlag:
+      description: A circumstance under which work done offline was accepted.
+      type: string
+      enum:
+        - assignment_cancelled
+        - assignment_reassigned
+        - outside_window
+        - template_archived
+        - site_deactivated
+        - member_left_site
+        - clock_changed
+    AnswerValue:
+      description: "By step type: `pass` or `fail`; `yes` or `no`; a decimal such as
+        `-18.5`; the text; `attached` for a photo step with a photo; the
+        signer's name; the chosen option's ID. Empty when the step is unanswered
+        or N.A."
+      type: string
+      maxLength: 5000
+    AnswerEdit:
+      type: object
+      required:
+        - id
+        - stepId
+        - value
+        - na
+        - note
+        - answeredAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Identifies this edit of the answer.
+        stepId:
+          type: string
+          format: uuid
+        value:
+          $ref: "#/components/schemas/AnswerValue"
+        na:
+          type: boolean
+        note:
+          type: string
+          maxLength: 5000
+        answeredAt:
+          type: string
+          format: date-time
+    Submission:
+      type: object
+      required:
+        - id
+        - completedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        completedAt:
+          type: string
+          format: date-time
+    RunInput:
+      description: Without `submission` it holds the pending edits. With it, it holds
+        every answer on the phone, other authors' included, and every photo
+        record that the phone made.
+      type: object
+      required:
+        - id
+        - siteId
+        - templateVersionId
+        - startedAt
+        - answers
+        - photos
+      properties:
+        id:
+          type: string
+          format: uuid
+        assignmentId:
+          type: string
+          format: uuid
+          description: Equals `id`; absent if unscheduled.
+        siteId:
+          type: string
+          format: uuid
+        templateVersionId:
+          type: string
+          format: uuid
+        startedAt:
+          type: string
+          format: date-time
+        answers:
+          type: array
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/AnswerEdit"
+        photos:
+          type: array
+          items:
+            $ref: "#/components/schemas/PhotoInput"
+        submission:
+          $ref: "#/components/schemas/Submission"
+    Answer:
+      type: object
+      required:
+        - id
+        - stepId
+        - value
+        - na
+        - note
+        - answeredAt
+        - authorId
+        - authorName
+      properties:
+        id:
+          type: string
+          format: uuid
+        stepId:
+          type: string
+          format: uuid
+        value:
+          type: string
+        na:
+          type: boolean
+        note:
+          type: string
+        answeredAt:
+          type: string
+          format: date-time
+        authorId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+    Correction:
+      type: object
+      required:
+        - id
+        - stepId
+        - value
+        - na
+        - reason
+        - authorName
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        stepId:
+          type: string
+          format: uuid
+        value:
+          type: string
+        na:
+          type: boolean
+        reason:
+          type: string
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+    RunSummary:
+      type: object
+      required:
+        - id
+        - revision
+        - siteId
+        - siteName
+        - siteTimeZone
+        - templateId
+        - templateVersionId
+        - templateName
+        - category
+        - performerId
+        - performerName
+        - startedAt
+        - stepCount
+        - answeredCount
+        - nonConformityCount
+        - flags
+      properties:
+        id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          description: Increases whenever the run's detail changes.
+        assignmentId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        siteTimeZone:
+          type: string
+        templateId:
+          type: string
+          format: uuid
+        templateVersionId:
+          type: string
+          format: uuid
+        templateName:
+          type: string
+        category:
+          $ref: "#/components/schemas/Category"
+        performerId:
+          type: string
+          format: uuid
+        performerName:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+        completedAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+          description: When the submission arrived.
+        submissionId:
+          type: string
+          format: uuid
+        stepCount:
+          type: integer
+        answeredCount:
+          type: integer
+        nonConformityCount:
+          type: integer
+        scoreTenths:
+          type: integer
+        verdict:
+          $ref: "#/components/schemas/Verdict"
+        digest:
+          type: string
+          description: SHA-256 of a completed run's answers and photos.
+        flags:
+          type: array
+          items:
+            $ref: "#/components/schemas/RunFlag"
+    Run:
+      type: object
+      required:
+        - summary
+        - answers
+        - photos
+        - corrections
+      properties:
+        summary:
+          $ref: "#/components/schemas/RunSummary"
+        answers:
+          type: array
+          items:
+            $ref: "#/components/schemas/Answer"
+        photos:
+          description: Excludes deleted photos and those that arrived after completion.
+          type: array
+          items:
+            $ref: "#/components/schemas/Photo"
+        corrections:
+          description: Oldest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/Correction"
+    RefreshInput:
+      type: object
+      required:
+        - refreshToken
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 200
+    Session:
+      type: object
+      required:
+        - accessToken
+        - refreshToken
+        - email
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        email:
+          type: string
+        profile:
+          $ref: "#/components/schemas/Profile"
+    Profile:
+      description: One membership of a user. A session has none until an organisation
+        is chosen.
+      type: object
+      required:
+        - memberId
+        - name
+        - role
+        - organisationId
+        - organisationName
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        organisationId:
+          type: string
+          format: uuid
+        organisationName:
+          type: string
+    SiteInput:
+      type: object
+      required:
+        - name
+        - code
+        - timeZone
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        code:
+          type: string
+          maxLength: 40
+          pattern: \S
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 100
+          example: Europe/London
+    Site:
+      type: object
+      required:
+        - id
+        - name
+        - code
+        - timeZone
+        - active
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        code:
+          type: string
+        timeZone:
+          type: string
+        active:
+          type: boolean
+    PushItem:
+      description: Exactly one property is set.
+      type: object
+      minProperties: 1
+      maxProperties: 1
+      properties:
+        run:
+          $ref: "#/components/schemas/RunInput"
+        issue:
+          $ref: "#/components/schemas/IssueInput"
+        comment:
+          $ref: "#/components/schemas/CommentInput"
+        statusChange:
+          $ref: "#/components/schemas/StatusChangeInput"
+        trainingRead:
+          $ref: "#/components/schemas/TrainingRead"
+    PushBatch:
+      type: object
+      required:
+        - deviceTime
+        - clockOffsetMs
+        - items
+      properties:
+        deviceTime:
+          type: string
+          format: date-time
+          description: The uncorrected device clock.
+        clockOffsetMs:
+          description: The server offset that the device added to its clock to stamp the
+            items.
+          type: number
+          format: double
+        items:
+          type: array
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/PushItem"
+          x-go-type: "[]json.RawMessage"
+    PushItemResult:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          type: string
+          enum:
+            - applied
+            - rejected
+            - retry
+        code:
+          type: string
+        detail:
+          type: string
+    PushResult:
+      type: object
+      required:
+        - serverTime
+        - results
+      properties:
+        serverTime:
+          type: string
+          format: date-time
+        results:
+          description: One result per item, in the order of the items.
+          type: array
+          items:
+            $ref: "#/components/schemas/PushItemResult"
+    PullResult:
+      description: Holds, whole, each collection that differs from the one in the
+        `since` cursor.
+      type: object
+      required:
+        - cursor
+        - serverTime
+      properties:
+        cursor:
+          type: string
+        serverTime:
+          type: string
+          format: date-time
+        profile:
+          $ref: "#/components/schemas/Profile"
+        sites:
+          type: array
+          items:
+            $ref: "#/components/schemas/Site"
+          x-go-type-skip-optional-pointer: false
+        templates:
+          type: array
+          items:
+            $ref: "#/components/schemas/PublishedTemplate"
+          x-go-type-skip-optional-pointer: false
+        assignments:
+          type: array
+          items:
+            $ref: "#/components/schemas/Assignment"
+          x-go-type-skip-optional-pointer: false
+        runs:
+          type: array
+          items:
+            $ref: "#/components/schemas/RunSummary"
+          x-go-type-skip-optional-pointer: false
+        issues:
+          type: array
+          items:
+            $ref: "#/components/schemas/Issue"
+          x-go-type-skip-optional-pointer: false
+        previousFailures:
+          type: array
+          items:
+            $ref: "#/components/schemas/PreviousFailure"
+          x-go-type-skip-optional-pointer: false
+        trainingReads:
+          type: array
+          items:
+            $ref: "#/components/schemas/TrainingRead"
+          x-go-type-skip-optional-pointer: false
+        notifications:
+          type: array
+          items:
+            $ref: "#/components/schemas/Notification"
+          x-go-type-skip-optional-pointer: false
+    Category:
+      type: string
+      enum:
+        - sop
+        - audit
+        - safety
+    StepType:
+      type: string
+      enum:
+        - passfail
+        - yesno
+        - number
+        - text
+        - photo
+        - signature
+        - choice
+    TemplateContent:
+      description: The limits here hold for a draft too. Publishing applies the
+        remaining rules.
+      type: object
+      required:
+        - name
+        - category
+        - sections
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        category:
+          $ref: "#/components/schemas/Category"
+        passMarkTenths:
+          type: integer
+          minimum: 0
+          maximum: 1000
+        sections:
+          type: array
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/Section"
+    Section:
+      type: object
+      required:
+        - id
+        - title
+        - steps
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        condition:
+          $ref: "#/components/schemas/Condition"
+        steps:
+          type: array
+          items:
+            $ref: "#/components/schemas/Step"
+    Step:
+      description: A step keeps its `id` across the versions of its template.
+      type: object
+      required:
+        - id
+        - prompt
+        - type
+        - required
+        - weight
+      properties:
+        id:
+          type: string
+          format: uuid
+        prompt:
+          type: string
+          maxLength: 1000
+        type:
+          $ref: "#/components/schemas/StepType"
+        required:
+          type: boolean
+        weight:
+          type: integer
+          minimum: 0
+          maximum: 10
+        min:
+          type: number
+          format: double
+        max:
+          type: number
+          format: double
+        unit:
+          type: string
+          maxLength: 20
+          x-go-type-skip-optional-pointer: true
+        allowNa:
+          description: A `passfail` step always allows N.A.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        critical:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        expectedAnswer:
+          description: The passing answer of a `yesno` step, `yes` by default.
+          type: string
+          enum:
+            - "yes"
+            - "no"
+        failureSeverity:
+          $ref: "#/components/schemas/Severity"
+        options:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/ChoiceOption"
+        condition:
+          $ref: "#/components/schemas/Condition"
+        training:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/TrainingItem"
+    ChoiceOption:
+      type: object
+      required:
+        - id
+        - label
+        - outcome
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          maxLength: 200
+        outcome:
+          type: string
+          enum:
+            - pass
+            - fail
+            - neutral
+    Condition:
+      description: Holds when the earlier step `stepId` is visible and has the answer
+        `value` or the outcome `outcome`. Exactly one of the two is set.
+      type: object
+      required:
+        - stepId
+      properties:
+        stepId:
+          type: string
+          format: uuid
+        value:
+          type: string
+          maxLength: 200
+        outcome:
+          type: string
+          enum:
+            - pass
+            - fail
+            - na
+    TrainingItem:
+      description: Publishing gives an item whose content changed a new `id`.
+      type: object
+      required:
+        - id
+        - kind
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - text
+            - image
+            - video
+            - link
+        body:
+          description: The text, or the caption of an image, video or link.
+          type: string
+          maxLength: 10000
+          x-go-type-skip-optional-pointer: true
+        mediaUrl:
+          description: A `remoteUrl` from `POST /media`, or for a link an http or https
+            address.
+          type: string
+          maxLength: 2000
+          x-go-type-skip-optional-pointer: true
+    TemplateVersion:
+      description: A published, immutable version.
+      type: object
+      required:
+        - id
+        - templateId
+        - version
+        - publishedAt
+        - content
+      properties:
+        id:
+          type: string
+          format: uuid
+        templateId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        publishedAt:
+          type: string
+          format: date-time
+        content:
+          $ref: "#/components/schemas/TemplateContent"
+    PublishedTemplate:
+      description: The newest published version of a template that is not archived.
+      type: object
+      required:
+        - id
+        - versionId
+        - version
+        - name
+        - category
+        - stepCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        versionId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        name:
+          type: string
+        category:
+          $ref: "#/components/schemas/Category"
+        stepCount:
+          type: integer
+    TrainingRead:
+      type: object
+      required:
+        - templateId
+        - trainingItemId
+        - readAt
+      properties:
+        templateId:
+          type: string
+          format: uuid
+        trainingItemId:
+          type: string
+          format: uuid
+        readAt:
+          type: string
+          format: date-time
