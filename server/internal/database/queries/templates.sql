@@ -1,0 +1,2 @@
+-- name: GetTemplateByID :one
+SELECT * FROM templates WHERE id = @id;
