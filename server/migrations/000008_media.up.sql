@@ -31,3 +31,16 @@ CREATE TABLE photos (
 
 CREATE INDEX photos_run_index ON photos (run_id) WHERE run_id IS NOT NULL;
 CREATE INDEX photos_issue_index ON photos (issue_id) WHERE issue_id IS NOT NULL;
+
+-- A row exists only once all of the file's bytes are stored. Photos and training files share the
+-- /media/{id} address, so each refuses an ID that the other holds.
+CREATE TABLE training_files (
+    id uuid PRIMARY KEY,
+    org_id uuid NOT NULL,
+    content_type text NOT NULL,
+    byte_size integer NOT NULL,
+    sha256 text NOT NULL, -- lower-case hexadecimal
+    uploaded_by uuid NOT NULL,
+    uploaded_at timestamptz NOT NULL,
+    FOREIGN KEY (org_id, uploaded_by) REFERENCES members (org_id, id)
+);
