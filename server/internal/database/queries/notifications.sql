@@ -27,3 +27,7 @@ UNION ALL
 SELECT admins.id FROM members AS admins
 WHERE admins.org_id = @org_id AND admins.role = 'admin' AND admins.active
     AND NOT EXISTS (SELECT FROM managers);
+
+-- name: ListInboxNotifications :many
+SELECT * FROM notifications WHERE member_id = @member_id
+ORDER BY created_at DESC, id DESC LIMIT @max_count::integer;

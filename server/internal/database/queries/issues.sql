@@ -1,0 +1,69 @@
+-- name: GetIssue :one
+SELECT * FROM issues WHERE id = @id;
+
+-- name: LockIssue :one
+SELECT * FROM issues WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: GetIssueSiteMembership :one
+SELECT removed_at FROM member_sites WHERE member_id = @member_id AND site_id = @site_id;
+
+-- name: CreateReportedIssue :one
+-- Returns no row if the ID exists.
+INSERT INTO issues (
+    id, org_id, site_id, title, description, severity, status, reported_by, local_date, created_at,
+    received_at, updated_at
+)
+VALUES (
+    @id, @org_id, @site_id, @title, @description, @severity, 'open', @reported_by, @local_date,
+    @created_at, @now, @now
+)
+ON CONFLICT DO NOTHING
+RETURNING *;
+
+-- name: ListIssuesOfRun :many
+SELECT id, source_step_id::uuid AS step_id, description, answer_changed
+FROM issues WHERE source_run_id = @run_id::uuid;
+
+-- name: CreateNonConformityIssues :many
+INSERT INTO issues (
+    org_id, site_id, source_run_id, source_template_id, status, received_at, updated_at,
+    id, source_step_id, title, description, severity, reported_by, local_date, created_at
+)
+SELECT
+    @org_id::uuid, @site_id::uuid, @run_id::uuid, @template_id::uuid, 'open', @now::timestamptz,
+    @now::timestamptz, unnest(@ids::uuid[]), unnest(@step_ids::uuid[]), unnest(@titles::text[]),
+    unnest(@descriptions::text[]), unnest(@severities::text[]), unnest(@reporter_ids::uuid[]),
+    unnest(@local_dates::date[]), unnest(@created_ats::timestamptz[])
+RETURNING *;
+
+-- name: UpdateNonConformityIssues :exec
+UPDATE issues
+SET description = input.description, answer_changed = input.answer_changed, updated_at = @now
+FROM (
+    SELECT
+        unnest(@ids::uuid[]) AS id, unnest(@descriptions::text[]) AS description,
+        unnest(@answer_changed_flags::boolean[]) AS answer_changed
+) AS input
+WHERE issues.id = input.id;
+
+-- name: CreateIssueComments :execrows
+INSERT INTO comments (org_id, author_id, text, created_at, received_at, id, issue_id)
+SELECT
+    @org_id::uuid, @author_id::uuid, @text::text, @created_at::timestamptz, @now::timestamptz,
+    unnest(@ids::uuid[]), unnest(@issue_ids::uuid[])
+ON CONFLICT DO NOTHING;
+
+-- name: GetIssueComment :one
+SELECT * FROM comments WHERE id = @id;
+
+-- name: CreateIssueStatusChange :execrows
+INSERT INTO issue_status_changes (id, org_id, issue_id) VALUES (@id, @org_id, @issue_id)
+ON CONFLICT DO NOTHING;
+
+-- name: GetIssueStatusChange :one
+SELECT * FROM issue_status_changes WHERE id = @id;
+
+-- name: SetIssuesStatus :exec
+UPDATE issues
+SET status = @status, reopened_at = coalesce(sqlc.narg(reopened_at), reopened_at), updated_at = @now
+WHERE id = ANY(@ids::uuid[]);

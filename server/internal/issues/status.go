@@ -1,0 +1,83 @@
+package issues
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"roundmark/server/internal/access"
+	"roundmark/server/internal/api"
+	"roundmark/server/internal/apperror"
+	"roundmark/server/internal/auditlog"
+	"roundmark/server/internal/database"
+)
+
+// ApplyStatusChange moves an issue's status and stores the comment that comes with it. A change
+// that was superseded while the phone was offline stores only its comment. A replay writes nothing.
+func ApplyStatusChange(
+	ctx context.Context, tx *auditlog.Transaction, member access.Member, input api.StatusChangeInput,
+) error {
+	issue, edit, err := lockIssueForEdit(ctx, tx, member, input.IssueID, input.CreatedAt)
+	if err != nil {
+		return err
+	}
+	isReplay, err := registerStatusChange(ctx, tx, input.ID, issue.ID)
+	if err != nil || isReplay {
+		return err
+	}
+	statuses, err := planStatusChange(issue, member, edit, input.Status)
+	if err != nil {
+		return err
+	}
+
+	if text := normaliseText(input.Comment); text != "" {
+		comment := newComment{id: input.ID, authorID: member.ID, text: text, photos: input.Photos}
+		if err := storeComment(ctx, tx, issue, edit, comment); err != nil {
+			return err
+		}
+	} else if isCommentRequired(input) {
+		return apperror.NewFieldError("comment", "comment_required",
+			"comment is blank; resolving, reopening and photos require one")
+	}
+	if len(statuses) == 0 {
+		return nil
+	}
+
+	params := database.SetIssuesStatusParams{Ids: []uuid.UUID{issue.ID}, Status: string(input.Status), Now: tx.Now}
+	if input.Status == api.IssueStatusOpen {
+		params.ReopenedAt = &edit.createdAt
+	}
+	if err := tx.SetIssuesStatus(ctx, params); err != nil {
+		return fmt.Errorf("set status of issue %s: %w", issue.ID, err)
+	}
+	for _, entry := range buildStatusEntries(issue, statuses) {
+		edit.recordChange(tx, entry)
+	}
+	return nil
+}
+
+func isCommentRequired(input api.StatusChangeInput) bool {
+	return input.Status == api.IssueStatusResolved || input.Status == api.IssueStatusOpen || len(input.Photos) > 0
+}
+
+// registerStatusChange stores changeID and reports whether it was stored already.
+func registerStatusChange(ctx context.Context, tx *auditlog.Transaction, changeID, issueID uuid.UUID) (bool, error) {
+	rowCount, err := tx.CreateIssueStatusChange(ctx, database.CreateIssueStatusChangeParams{
+		ID: changeID, OrgID: tx.OrgID, IssueID: issueID,
+	})
+	if err != nil {
+		return false, fmt.Errorf("create status change %s: %w", changeID, err)
+	}
+	if rowCount > 0 {
+		return false, nil
+	}
+	stored, err := tx.GetIssueStatusChange(ctx, changeID)
+	if err != nil {
+		return false, fmt.Errorf("get status change %s: %w", changeID, err)
+	}
+	if stored.IssueID != issueID {
+		return false, newIDConflictError(changeID)
+	}
+	return true, nil
+}

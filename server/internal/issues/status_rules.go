@@ -1,0 +1,78 @@
+package issues
+
+import (
+	"slices"
+
+	"roundmark/server/internal/access"
+	"roundmark/server/internal/api"
+	"roundmark/server/internal/apperror"
+	"roundmark/server/internal/database"
+)
+
+// statusOrder is the path of an issue. Reopening, from resolved to open, is the only way back.
+var statusOrder = []api.IssueStatus{
+	api.IssueStatusOpen, api.IssueStatusInProgress, api.IssueStatusResolved, api.IssueStatusVerified,
+}
+
+// planStatusChange returns the statuses that issue passes through when member moves it to target.
+// It returns none if the change was superseded while the phone was offline.
+func planStatusChange(
+	issue database.Issue, member access.Member, edit offlineEdit, target api.IssueStatus,
+) ([]api.IssueStatus, error) {
+	if err := checkStatusPermission(issue, member, target); err != nil {
+		return nil, err
+	}
+	if isSuperseded(issue, member, edit) {
+		return nil, nil
+	}
+	current := api.IssueStatus(issue.Status)
+	switch {
+	case target == api.IssueStatusOpen && current == api.IssueStatusResolved:
+		return []api.IssueStatus{api.IssueStatusOpen}, nil
+	case target == api.IssueStatusVerified && isUnresolved(current) && issue.ReopenedAt != nil:
+		// The phone still showed the issue as resolved.
+		return nil, nil
+	case target == api.IssueStatusVerified && isUnresolved(current):
+		return nil, apperror.NewConflictError("issue_not_resolved", "issue %s has status %s", issue.ID, current)
+	default:
+		return listForwardStatuses(current, target), nil
+	}
+}
+
+// checkStatusPermission admits a former owner too, so that their comment is kept.
+func checkStatusPermission(issue database.Issue, member access.Member, target api.IssueStatus) error {
+	switch {
+	case member.IsManager():
+		return nil
+	case target == api.IssueStatusVerified || target == api.IssueStatusOpen:
+		return apperror.NewForbiddenError("role_forbidden", "role %s cannot set status %s", member.Role, target)
+	case !isOwner(issue, member) && !slices.Contains(issue.FormerOwnerIds, member.ID):
+		return apperror.NewForbiddenError("issue_owner_required", "member does not own issue %s", issue.ID)
+	default:
+		return nil
+	}
+}
+
+func isSuperseded(issue database.Issue, member access.Member, edit offlineEdit) bool {
+	wasReassigned := !member.IsManager() && !isOwner(issue, member)
+	wasReopenedLater := issue.ReopenedAt != nil && issue.ReopenedAt.After(edit.createdAt)
+	hadLeftSite := edit.leftSiteAt != nil && edit.leftSiteAt.Before(edit.createdAt)
+	return wasReassigned || wasReopenedLater || hadLeftSite
+}
+
+// listForwardStatuses returns the statuses after current up to target, or none if target is not ahead.
+func listForwardStatuses(current, target api.IssueStatus) []api.IssueStatus {
+	currentIndex, targetIndex := slices.Index(statusOrder, current), slices.Index(statusOrder, target)
+	if targetIndex <= currentIndex {
+		return nil
+	}
+	return statusOrder[currentIndex+1 : targetIndex+1]
+}
+
+func isUnresolved(status api.IssueStatus) bool {
+	return status == api.IssueStatusOpen || status == api.IssueStatusInProgress
+}
+
+func isOwner(issue database.Issue, member access.Member) bool {
+	return issue.OwnerID != nil && *issue.OwnerID == member.ID
+}
