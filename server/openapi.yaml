@@ -263,6 +263,17 @@ components:
           format: date-time
         scoreTenths:
           type: integer
+    CancelCause:
+      description: "`schedule_changed` covers a change to the schedule or to its
+        template, site or assignee. `original_completed` means that the
+        assignment which this one replaced was completed."
+      type: string
+      enum:
+        - manual
+        - reassigned
+        - reissued
+        - schedule_changed
+        - original_completed
     IssueStatus:
       type: string
       enum:
@@ -841,6 +852,13 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Correction"
+    Recurrence:
+      type: string
+      enum:
+        - once
+        - daily
+        - weekly
+        - monthly
     RefreshInput:
       type: object
       required:

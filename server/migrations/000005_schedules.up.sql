@@ -15,10 +15,14 @@ CREATE TABLE schedules (
     active boolean NOT NULL,
     created_by uuid NOT NULL,
     created_at timestamptz NOT NULL,
+    expires_at timestamptz, -- the last due time on the last date, at any site; null without an end
+    ended_at timestamptz, -- when a manager ended the schedule
     UNIQUE (org_id, id),
     FOREIGN KEY (org_id, template_id) REFERENCES templates (org_id, id),
     FOREIGN KEY (org_id, created_by) REFERENCES members (org_id, id)
 );
+
+CREATE INDEX schedules_template_index ON schedules (template_id);
 
 CREATE TABLE schedule_sites (
     org_id uuid NOT NULL,
@@ -29,6 +33,8 @@ CREATE TABLE schedule_sites (
     FOREIGN KEY (org_id, site_id) REFERENCES sites (org_id, id)
 );
 
+CREATE INDEX schedule_sites_site_index ON schedule_sites (site_id);
+
 CREATE TABLE schedule_assignees (
     org_id uuid NOT NULL,
     schedule_id uuid NOT NULL,
@@ -37,6 +43,22 @@ CREATE TABLE schedule_assignees (
     FOREIGN KEY (org_id, schedule_id) REFERENCES schedules (org_id, id),
     FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 );
+
+CREATE INDEX schedule_assignees_member_index ON schedule_assignees (member_id);
+
+-- Who can be given work at each site. An admin can be named at any site, but is not part of
+-- "everyone at the site".
+CREATE VIEW assignable_members AS
+SELECT member_sites.site_id, members.id AS member_id, true AS is_site_member
+FROM member_sites JOIN members ON members.id = member_sites.member_id
+WHERE member_sites.removed_at IS NULL AND members.active
+    AND members.role IN ('worker', 'auditor', 'manager')
+UNION ALL
+SELECT sites.id AS site_id, members.id AS member_id, false AS is_site_member
+FROM members JOIN sites ON sites.org_id = members.org_id
+WHERE members.active AND members.role = 'admin';
+
+CREATE INDEX members_assignable_admin_index ON members (org_id) WHERE active AND role = 'admin';
 
 -- Status is derived when read. started_at, completed_at and score_tenths repeat the run's values
 -- so that rates need no join.
@@ -59,13 +81,35 @@ CREATE TABLE assignments (
     cancel_reason text,
     replaced_by_id uuid, -- the assignment issued when this one was reassigned or reissued
     created_at timestamptz NOT NULL,
+    -- With site_id and due_date, these two identify the schedule's slot that the assignment fills.
+    -- A replacement inherits them, so they outlast a reassignment or a change of zone.
+    scheduled_time text NOT NULL DEFAULT '',
+    scheduled_assignee_id uuid,
+    cancel_cause text CHECK (cancel_cause IN (
+        'manual', 'reassigned', 'reissued', 'schedule_changed', 'original_completed'
+    )),
+    reminded_at timestamptz,
+    overdue_recorded_at timestamptz,
     UNIQUE (org_id, id),
     FOREIGN KEY (org_id, schedule_id) REFERENCES schedules (org_id, id),
     FOREIGN KEY (org_id, template_version_id) REFERENCES template_versions (org_id, id),
     FOREIGN KEY (org_id, site_id) REFERENCES sites (org_id, id),
     FOREIGN KEY (org_id, assignee_id) REFERENCES members (org_id, id),
     FOREIGN KEY (org_id, replaced_by_id) REFERENCES assignments (org_id, id)
+        DEFERRABLE INITIALLY DEFERRED
 );
 
 CREATE INDEX assignments_site_index ON assignments (site_id, due_date);
 CREATE INDEX assignments_assignee_index ON assignments (assignee_id, due_at);
+
+CREATE INDEX assignments_slot_index ON assignments (schedule_id, due_date, site_id)
+WHERE replaced_by_id IS NULL;
+
+-- Holds upcoming work only: an assignment leaves it on completion, cancellation or becoming overdue.
+CREATE INDEX assignments_pending_index ON assignments (org_id, due_at, id)
+WHERE completed_at IS NULL AND cancelled_at IS NULL AND overdue_recorded_at IS NULL;
+
+-- Keyed by the assignee, or the site of a shared assignment, and by when the work ended.
+CREATE INDEX assignments_working_set_index
+ON assignments (coalesce(assignee_id, site_id), coalesce(completed_at, closes_at, 'infinity'))
+WHERE cancelled_at IS NULL;

@@ -38,3 +38,9 @@ components:
         completedAt: { type: string, format: date-time }
         cancelledAt: { type: string, format: date-time }
         scoreTenths: { type: integer }
+    CancelCause:
+      description: >-
+        `schedule_changed` covers a change to the schedule or to its template, site or assignee.
+        `original_completed` means that the assignment which this one replaced was completed.
+      type: string
+      enum: [manual, reassigned, reissued, schedule_changed, original_completed]

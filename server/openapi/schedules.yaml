@@ -1,0 +1,5 @@
+components:
+  schemas:
+    Recurrence:
+      type: string
+      enum: [once, daily, weekly, monthly]
