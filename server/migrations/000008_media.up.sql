@@ -37,6 +37,8 @@ CREATE INDEX photos_issue_index ON photos (issue_id) WHERE issue_id IS NOT NULL;
 CREATE TABLE training_files (
     id uuid PRIMARY KEY,
     org_id uuid NOT NULL,
+    -- Names the stored object. It differs per upload attempt, so no attempt overwrites another.
+    object_id uuid NOT NULL DEFAULT gen_random_uuid(),
     content_type text NOT NULL,
     byte_size integer NOT NULL,
     sha256 text NOT NULL, -- lower-case hexadecimal

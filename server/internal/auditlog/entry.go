@@ -42,7 +42,7 @@ const (
 	ActionDeleted Action = "deleted"
 )
 
-// Actions on templates, assignments, runs and answers.
+// Actions on templates, assignments, runs, answers and photos.
 const (
 	ActionPublished  Action = "published"
 	ActionCancelled  Action = "cancelled"
@@ -54,6 +54,8 @@ const (
 	ActionSuperseded Action = "superseded"
 	// ActionAfterCompletion records an edit, photo or submission for an already completed run.
 	ActionAfterCompletion Action = "after_completion"
+	// ActionUploaded records that a photo's bytes reached the media store.
+	ActionUploaded Action = "uploaded"
 )
 
 // Entry describes one change.

@@ -17,6 +17,7 @@ import (
 
 // writeProblem sends err as an RFC 9457 problem document.
 func writeProblem(w http.ResponseWriter, r *http.Request, err error) {
+	abortStartedResponse(r, err)
 	problem := classifyError(err)
 	if problem.Status >= http.StatusInternalServerError {
 		getLogger(r.Context()).Error("request failed", "error", err)

@@ -15,6 +15,7 @@ import (
 	"roundmark/server/internal/clock"
 	"roundmark/server/internal/database"
 	"roundmark/server/internal/mail"
+	"roundmark/server/internal/media"
 	"roundmark/server/internal/notifications"
 )
 
@@ -50,7 +51,8 @@ func New(config Config, dependencies Dependencies) (http.Handler, error) {
 	}
 	router.ServeMux.HandleFunc("/", writeRouteNotFound)
 
-	operations := api.NewStrictHandlerWithOptions(newHandlers(sessions, dependencies), nil,
+	operations := api.NewStrictHandlerWithOptions(newHandlers(sessions, dependencies),
+		[]api.StrictMiddlewareFunc{media.AttachRequest},
 		api.StrictHTTPServerOptions{
 			RequestErrorHandlerFunc:  writeDecodingProblem,
 			ResponseErrorHandlerFunc: writeProblem,
@@ -59,5 +61,5 @@ func New(config Config, dependencies Dependencies) (http.Handler, error) {
 		BaseRouter:       router,
 		ErrorHandlerFunc: writeDecodingProblem,
 	})
-	return logRequests(dependencies.Logger, recoverPanics(router)), nil
+	return trackBodyStart(logRequests(dependencies.Logger, recoverPanics(router))), nil
 }

@@ -33,3 +33,26 @@ RETURNING photos.*;
 
 -- name: ListTrainingFileTypes :many
 SELECT id, content_type FROM training_files WHERE org_id = @org_id AND id = ANY(@ids::uuid[]);
+
+-- name: GetPhotoRecord :one
+SELECT * FROM photos WHERE id = @id;
+
+-- name: MarkPhotoUploaded :execrows
+UPDATE photos SET uploaded_at = @now::timestamptz, content_type = @content_type::text
+WHERE id = @id AND uploaded_at IS NULL;
+
+-- name: IncreasePhotoRunRevision :exec
+UPDATE runs SET revision = revision + 1 WHERE id = @id;
+
+-- name: GetTrainingFile :one
+SELECT * FROM training_files WHERE id = @id;
+
+-- name: UpsertTrainingFile :one
+-- Returns the stored row when id is taken, and no row when a photo holds it.
+INSERT INTO training_files (id, org_id, object_id, content_type, byte_size, sha256, uploaded_by, uploaded_at)
+SELECT
+    @id::uuid, @org_id::uuid, @object_id::uuid, @content_type::text, @byte_size::integer, @sha256::text,
+    @uploaded_by::uuid, @now::timestamptz
+WHERE NOT EXISTS (SELECT 1 FROM photos WHERE photos.id = @id::uuid)
+ON CONFLICT (id) DO UPDATE SET uploaded_at = training_files.uploaded_at
+RETURNING *;
