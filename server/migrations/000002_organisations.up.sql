@@ -10,6 +10,7 @@ AS $$ SELECT lower(public.unaccent('public.unaccent'::regdictionary, value)) $$;
 CREATE TABLE organisations (
     id uuid PRIMARY KEY,
     name text NOT NULL,
+    request_id uuid UNIQUE, -- identifies a retry of the request that created the organisation
     created_at timestamptz NOT NULL
 );
 
@@ -35,9 +36,13 @@ CREATE TABLE members (
     push_token text UNIQUE,
     push_platform text CHECK (push_platform IN ('ios', 'android')),
     created_at timestamptz NOT NULL,
+    last_used_at timestamptz, -- when an access token was last issued
+    signed_out_at timestamptz, -- when an admin last revoked all of the member's sessions
     UNIQUE (org_id, id),
     UNIQUE (user_id, org_id)
 );
+
+CREATE INDEX members_name_index ON members (org_id, normalise_search_text(name), id);
 
 -- A removed row is kept so that work done offline before the removal is still accepted.
 CREATE TABLE member_sites (
@@ -52,11 +57,23 @@ CREATE TABLE member_sites (
 
 CREATE INDEX member_sites_site_index ON member_sites (site_id) WHERE removed_at IS NULL;
 
+CREATE VIEW member_details AS
+SELECT
+    members.id, members.org_id, members.name, users.email, members.role, members.active,
+    members.created_at, members.last_used_at,
+    normalise_search_text(members.name)::text AS sort_name,
+    ARRAY(
+        SELECT site_id FROM member_sites
+        WHERE member_id = members.id AND removed_at IS NULL ORDER BY site_id
+    )::uuid[] AS site_ids
+FROM members JOIN users ON users.id = members.user_id;
+
 CREATE TABLE sessions (
     id uuid PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users,
     member_id uuid REFERENCES members, -- null until the user chooses an organisation
     refresh_token_hash bytea NOT NULL UNIQUE,
+    signed_in_at timestamptz NOT NULL, -- when the sign-in code was entered; a switch inherits it
     expires_at timestamptz NOT NULL,
     created_at timestamptz NOT NULL
 );
@@ -81,3 +98,22 @@ CREATE TABLE invites (
 
 CREATE UNIQUE INDEX invites_pending_key ON invites (email, org_id)
 WHERE accepted_at IS NULL AND revoked_at IS NULL;
+
+CREATE INDEX invites_pending_index ON invites (org_id, id)
+WHERE accepted_at IS NULL AND revoked_at IS NULL;
+
+-- A row is deleted once its email is sent or expired, since the body can hold an invite code.
+CREATE TABLE queued_emails (
+    id uuid PRIMARY KEY,
+    org_id uuid NOT NULL REFERENCES organisations,
+    source_id uuid NOT NULL, -- the record that the email is about
+    recipient text NOT NULL,
+    subject text NOT NULL,
+    body text NOT NULL,
+    attempt_count integer NOT NULL DEFAULT 0,
+    next_attempt_at timestamptz NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+
+CREATE INDEX queued_emails_due_index ON queued_emails (next_attempt_at);
+CREATE INDEX queued_emails_source_index ON queued_emails (source_id);

@@ -15,6 +15,8 @@ paths:
     post:
       operationId: createSite
       summary: Add a site. Admins only.
+      description: >-
+        Problems, each 400: `site_code_taken` at `code`, `time_zone_unknown` at `timeZone`.
       requestBody:
         required: true
         content:
@@ -23,6 +25,53 @@ paths:
       responses:
         "201":
           description: The new site.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Site" }
+        default: { $ref: "#/components/responses/Problem" }
+  /sites/{id}:
+    put:
+      operationId: updateSite
+      summary: Change a site's name, code and time zone. Admins only.
+      description: >-
+        A new zone moves the unstarted future assignments. Problems, each 400: `site_code_taken` at
+        `code`, `time_zone_unknown` at `timeZone`.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SiteInput" }
+      responses:
+        "200":
+          description: The changed site.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Site" }
+        default: { $ref: "#/components/responses/Problem" }
+  /sites/{id}/deactivate:
+    post:
+      operationId: deactivateSite
+      summary: Deactivate a site and cancel its unstarted future assignments. Admins only.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The deactivated site.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Site" }
+        default: { $ref: "#/components/responses/Problem" }
+  /sites/{id}/reactivate:
+    post:
+      operationId: reactivateSite
+      summary: Reactivate a site and resume its schedules. Admins only.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The active site.
           content:
             application/json:
               schema: { $ref: "#/components/schemas/Site" }

@@ -5,6 +5,7 @@ import (
 	"crypto/rand"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -28,12 +29,19 @@ type Sessions struct {
 func (s Sessions) CreateSession(
 	ctx context.Context, queries *database.Queries, userID uuid.UUID, memberID *uuid.UUID,
 ) (api.Session, error) {
+	return s.insertSession(ctx, queries, userID, memberID, s.Clock.Now())
+}
+
+func (s Sessions) insertSession(
+	ctx context.Context, queries *database.Queries, userID uuid.UUID, memberID *uuid.UUID, signedInAt time.Time,
+) (api.Session, error) {
 	sessionID, refreshToken, now := ids.New(), rand.Text(), s.Clock.Now()
 	err := queries.CreateSession(ctx, database.CreateSessionParams{
 		ID:               sessionID,
 		UserID:           userID,
 		MemberID:         memberID,
 		RefreshTokenHash: hashRefreshToken(refreshToken),
+		SignedInAt:       signedInAt,
 		ExpiresAt:        now.Add(refreshTokenLifetime),
 		Now:              now,
 	})
@@ -66,9 +74,14 @@ func (s Sessions) issueAccessToken(
 		return api.Session{}, fmt.Errorf("sign access token: %w", err)
 	}
 	response := api.Session{AccessToken: accessToken, RefreshToken: refreshToken, Email: session.Email}
-	if session.Member != nil {
-		response.Profile = new(session.Member.ToProfile())
+	if session.Member == nil {
+		return response, nil
 	}
+	err = queries.MarkMembershipUsed(ctx, database.MarkMembershipUsedParams{ID: session.Member.ID, Now: s.Clock.Now()})
+	if err != nil {
+		return api.Session{}, fmt.Errorf("mark member %s as used: %w", session.Member.ID, err)
+	}
+	response.Profile = new(session.Member.ToProfile())
 	return response, nil
 }
 

@@ -2,8 +2,12 @@
 package organisations
 
 import (
+	"context"
+
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"roundmark/server/internal/access"
+	"roundmark/server/internal/auditlog"
 	"roundmark/server/internal/auth"
 	"roundmark/server/internal/clock"
 )
@@ -13,4 +17,10 @@ type Handler struct {
 	Pool     *pgxpool.Pool
 	Clock    clock.Clock
 	Sessions auth.Sessions
+}
+
+func (h Handler) runTransaction(
+	ctx context.Context, caller access.Member, work func(*auditlog.Transaction) error,
+) error {
+	return auditlog.RunTransaction(ctx, h.Pool, caller.ToActor(), h.Clock.Now(), work)
 }

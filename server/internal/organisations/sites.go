@@ -3,15 +3,11 @@ package organisations
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"roundmark/server/internal/access"
 	"roundmark/server/internal/api"
-	"roundmark/server/internal/apperror"
 	"roundmark/server/internal/auditlog"
 	"roundmark/server/internal/database"
-	"roundmark/server/internal/ids"
-	"roundmark/server/internal/timezone"
 )
 
 // ListSites returns the caller's sites.
@@ -33,25 +29,44 @@ func (h Handler) ListSites(
 func (h Handler) CreateSite(
 	ctx context.Context, request api.CreateSiteRequestObject,
 ) (api.CreateSiteResponseObject, error) {
-	member, err := access.RequireMember(ctx, access.AdminRoles)
+	site, err := h.saveSite(ctx, SiteChange{Input: request.Body})
 	if err != nil {
 		return nil, err
 	}
-	input, err := validateSiteInput(*request.Body)
-	if err != nil {
-		return nil, err
-	}
+	return api.CreateSite201JSONResponse(site), nil
+}
 
-	var site database.Site
-	err = auditlog.RunTransaction(ctx, h.Pool, member.ToActor(), h.Clock.Now(),
-		func(tx *auditlog.Transaction) error {
-			site, err = insertSite(ctx, tx, input)
-			return err
-		})
+// UpdateSite changes a site's name, code and time zone.
+func (h Handler) UpdateSite(
+	ctx context.Context, request api.UpdateSiteRequestObject,
+) (api.UpdateSiteResponseObject, error) {
+	site, err := h.saveSite(ctx, SiteChange{ID: &request.ID, Input: request.Body})
 	if err != nil {
 		return nil, err
 	}
-	return api.CreateSite201JSONResponse(toAPISite(site)), nil
+	return api.UpdateSite200JSONResponse(site), nil
+}
+
+// DeactivateSite stops a site's schedules and keeps its history.
+func (h Handler) DeactivateSite(
+	ctx context.Context, request api.DeactivateSiteRequestObject,
+) (api.DeactivateSiteResponseObject, error) {
+	site, err := h.saveSite(ctx, SiteChange{ID: &request.ID, Active: new(false)})
+	if err != nil {
+		return nil, err
+	}
+	return api.DeactivateSite200JSONResponse(site), nil
+}
+
+// ReactivateSite resumes a site's schedules.
+func (h Handler) ReactivateSite(
+	ctx context.Context, request api.ReactivateSiteRequestObject,
+) (api.ReactivateSiteResponseObject, error) {
+	site, err := h.saveSite(ctx, SiteChange{ID: &request.ID, Active: new(true)})
+	if err != nil {
+		return nil, err
+	}
+	return api.ReactivateSite200JSONResponse(site), nil
 }
 
 // ListMemberSites returns the sites that member can access, by name.
@@ -65,36 +80,21 @@ func ListMemberSites(ctx context.Context, queries *database.Queries, member acce
 	return database.MapRows(sites, toAPISite), nil
 }
 
-// validateSiteInput returns input with its text trimmed.
-func validateSiteInput(input api.SiteInput) (api.SiteInput, error) {
-	if _, err := timezone.LoadLocation(input.TimeZone); err != nil {
-		return input, apperror.NewFieldError("timeZone", "time_zone_unknown",
-			"timeZone %q is not an IANA time zone", input.TimeZone)
-	}
-	input.Name, input.Code = strings.TrimSpace(input.Name), strings.TrimSpace(input.Code)
-	return input, nil
-}
-
-func insertSite(ctx context.Context, tx *auditlog.Transaction, input api.SiteInput) (database.Site, error) {
-	site, err := tx.CreateSite(ctx, database.CreateSiteParams{
-		ID: ids.New(), OrgID: tx.OrgID, Name: input.Name, Code: input.Code, TimeZone: input.TimeZone,
-	})
-	if database.IsUniqueViolation(err, "sites_code_key") {
-		return site, apperror.NewFieldError("code", "site_code_taken", "code %q is already in use", input.Code)
-	}
+// saveSite applies change on behalf of the calling admin.
+func (h Handler) saveSite(ctx context.Context, change SiteChange) (api.Site, error) {
+	admin, err := access.RequireMember(ctx, access.AdminRoles)
 	if err != nil {
-		return site, fmt.Errorf("create site: %w", err)
+		return api.Site{}, err
 	}
-	tx.RecordChange(auditlog.Entry{
-		SiteID:   site.ID,
-		Entity:   auditlog.EntitySite,
-		EntityID: site.ID,
-		Action:   auditlog.ActionCreated,
-		Diff: auditlog.Diff{
-			"name": {To: site.Name}, "code": {To: site.Code}, "timeZone": {To: site.TimeZone},
-		},
+	var sites []database.Site
+	err = h.runTransaction(ctx, admin, func(tx *auditlog.Transaction) error {
+		sites, err = SaveSites(ctx, tx, admin, []SiteChange{change})
+		return err
 	})
-	return site, nil
+	if err != nil {
+		return api.Site{}, err
+	}
+	return toAPISite(sites[0]), nil
 }
 
 func toAPISite(site database.Site) api.Site {

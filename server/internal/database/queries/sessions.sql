@@ -4,13 +4,16 @@ ON CONFLICT (email) DO UPDATE SET email = excluded.email
 RETURNING *;
 
 -- name: CreateSession :exec
-INSERT INTO sessions (id, user_id, member_id, refresh_token_hash, expires_at, created_at)
-VALUES (@id, @user_id, @member_id, @refresh_token_hash, @expires_at, @now);
+INSERT INTO sessions (id, user_id, member_id, refresh_token_hash, signed_in_at, expires_at, created_at)
+VALUES (@id, @user_id, @member_id, @refresh_token_hash, @signed_in_at, @expires_at, @now);
 
 -- name: ExtendSession :one
 UPDATE sessions SET expires_at = @expires_at
 WHERE refresh_token_hash = @refresh_token_hash AND expires_at > @now::timestamptz
 RETURNING id;
+
+-- name: GetSessionSignInTime :one
+SELECT signed_in_at FROM sessions WHERE id = @id;
 
 -- name: GetSession :one
 SELECT
@@ -31,3 +34,9 @@ WHERE sessions.id = @id;
 WITH revoked AS (DELETE FROM sessions WHERE sessions.id = @id RETURNING member_id)
 UPDATE members SET push_token = NULL, push_platform = NULL
 FROM revoked WHERE members.id = revoked.member_id;
+
+-- name: RevokeMemberSessions :exec
+DELETE FROM sessions WHERE member_id = @member_id::uuid;
+
+-- name: DeleteExpiredSessions :exec
+DELETE FROM sessions WHERE expires_at <= @now::timestamptz;
