@@ -22,6 +22,126 @@ paths:
           description: The process is serving requests.
         default:
           $ref: "#/components/responses/Problem"
+  /invites:
+    get:
+      operationId: listInvites
+      summary: List pending invites, expired ones included, newest first. Admins only.
+      parameters:
+        - name: search
+          in: query
+          description: Words that must all occur in the name or email, ignoring case and
+            accents.
+          schema:
+            type: string
+            maxLength: 200
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of invites.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitePage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createInvite
+      summary: Invite a person by email. Admins only.
+      description: "The invite lasts 14 days and replaces an expired one for the same
+        address. Problems, each 400 at `email`: `email_invalid`,
+        `invite_pending` (already invited), `member_exists`,
+        `member_exists_deactivated` (reactivate them instead)."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InviteInput"
+      responses:
+        "201":
+          description: The invite. Its email is queued.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invite"
+        default:
+          $ref: "#/components/responses/Problem"
+  /invites/accept:
+    post:
+      operationId: acceptInvite
+      summary: Join an organisation. Only the user with the invited address.
+      description: "Accepting again returns another session. Problems:
+        `invite_not_found` (404, also for a code that a resend replaced),
+        `invite_email_mismatch` (403), `invite_expired` and `invite_revoked`
+        (409), and those of `switchMembership`."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AcceptInviteInput"
+      responses:
+        "200":
+          description: A session on the new membership.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Problem"
+  /invites/{id}:
+    put:
+      operationId: updateInvite
+      summary: Change a pending invite's name, role and sites. Admins only.
+      description: "No email is sent. Problems: `invite_accepted` and `invite_revoked`
+        (409)."
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MemberInput"
+      responses:
+        "200":
+          description: The changed invite.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invite"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: revokeInvite
+      summary: Revoke an invite. Admins only.
+      description: "Revoking again changes nothing. Problems: `invite_accepted` (409)."
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The invite is revoked.
+        default:
+          $ref: "#/components/responses/Problem"
+  /invites/{id}/resend:
+    post:
+      operationId: resendInvite
+      summary: Email a new code that lasts 14 days and replaces the previous one.
+        Admins only.
+      description: "Problems: `invite_accepted` and `invite_revoked` (409),
+        `rate_limited` (429, after 5 resends of one invite in an hour)."
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The renewed invite. Its email is queued.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invite"
+        default:
+          $ref: "#/components/responses/Problem"
   /media:
     post:
       operationId: uploadMedia
@@ -86,6 +206,309 @@ paths:
           description: The range is outside the file.
         default:
           $ref: "#/components/responses/Problem"
+  /members:
+    get:
+      operationId: listMembers
+      summary: List the organisation's members by name. Admins only.
+      parameters:
+        - name: search
+          in: query
+          description: Words that must all occur in the name or email, ignoring case and
+            accents.
+          schema:
+            type: string
+            maxLength: 200
+        - name: role
+          in: query
+          schema:
+            $ref: "#/components/schemas/Role"
+        - name: active
+          in: query
+          schema:
+            type: boolean
+        - name: sites
+          in: query
+          description: Only members whose `siteIds` hold one of these sites.
+          explode: false
+          schema:
+            type: array
+            items:
+              type: string
+              format: uuid
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of members.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /member-options:
+    get:
+      operationId: listMemberOptions
+      summary: List the possible assignees and issue owners by name. Managers and
+        admins.
+      description: Holds the active workers, auditors and managers who share a site
+        with the caller, and the active admins, who can access every site
+        whatever their `siteIds`.
+      parameters:
+        - name: sites
+          in: query
+          description: Only members who can access one of these sites.
+          explode: false
+          schema:
+            type: array
+            items:
+              type: string
+              format: uuid
+      responses:
+        "200":
+          description: The members.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/MemberOption"
+        default:
+          $ref: "#/components/responses/Problem"
+  /members/{id}:
+    get:
+      operationId: getMember
+      summary: Get a member. Admins only.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: updateMember
+      summary: Change a member's name, role and sites. Admins only.
+      description: "Upcoming assignments follow the change. Problems: `last_admin` (409)."
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MemberInput"
+      responses:
+        "200":
+          description: The changed member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Problem"
+  /members/{id}/deactivate:
+    post:
+      operationId: deactivateMember
+      summary: Refuse a member's requests from now on. Admins only.
+      description: "Cancels their unstarted future assignments, so reassign those
+        first. Problems: `last_admin` (409)."
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The deactivated member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Problem"
+  /members/{id}/reactivate:
+    post:
+      operationId: reactivateMember
+      summary: Restore a member's access and scheduled assignments. Admins only.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The active member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Problem"
+  /members/{id}/sign-out:
+    post:
+      operationId: signOutMember
+      summary: Revoke all of a member's sessions and clear their push token. Admins
+        only.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The member needs a new sign-in code on every phone.
+        default:
+          $ref: "#/components/responses/Problem"
+  /account:
+    get:
+      operationId: getAccount
+      summary: List the caller's memberships and pending invites. Any signed-in user.
+      responses:
+        "200":
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Account"
+        default:
+          $ref: "#/components/responses/Problem"
+  /account/profile:
+    put:
+      operationId: updateProfile
+      summary: Change the caller's name in the current organisation. Any member.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProfileInput"
+      responses:
+        "200":
+          description: The changed profile.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/Problem"
+  /organisations:
+    post:
+      operationId: createOrganisation
+      summary: Create an organisation with the caller as its admin. Any signed-in user.
+      description: Repeating a `requestId` creates nothing and returns a session on
+        the organisation that it first created.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewOrganisationInput"
+      responses:
+        "201":
+          description: A session on the new admin membership.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Problem"
+  /organisation:
+    get:
+      operationId: getOrganisation
+      summary: Get the settings of the caller's organisation. Any member.
+      responses:
+        "200":
+          description: The organisation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organisation"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: updateOrganisation
+      summary: Change the settings of the caller's organisation. Admins only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrganisationInput"
+      responses:
+        "200":
+          description: The changed organisation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organisation"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/code:
+    post:
+      operationId: requestSignInCode
+      summary: Email a six-digit sign-in code. Anyone may call it.
+      description: "The code lasts 10 minutes and replaces the address's previous one.
+        Known and unknown addresses get the same reply. An address gets 5 codes
+        in 15 minutes and 20 in a day. Problems: `email_invalid` (400, at
+        `email`), `rate_limited` (429, with Retry-After), `mail_unavailable`
+        (503)."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SignInCodeInput"
+      responses:
+        "204":
+          description: The mail server accepted the email.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      summary: Exchange a sign-in code for a session. Anyone may call it.
+      description: "A code works once and allows five attempts. Problems, each 400 at
+        `code`: `code_invalid` (try again), `code_expired` (expired, used or
+        never requested) and `code_attempts_exceeded` (both need a new code).
+        Also `rate_limited` (429)."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VerifyCodeInput"
+      responses:
+        "200":
+          description: A session on the user's most recently used active membership, if
+            there is one.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/switch:
+    post:
+      operationId: switchMembership
+      summary: Start a session on another of the caller's memberships. Any signed-in
+        user.
+      description: "The calling session stays valid, so a lost response signs nobody
+        out. Problems, each 403: `membership_forbidden`,
+        `membership_deactivated`, and `sign_in_required` when an admin signed
+        that member out after the caller entered their sign-in code."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SwitchMembershipInput"
+      responses:
+        "200":
+          description: The new session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Problem"
   /auth/refresh:
     post:
       operationId: refreshSession
@@ -134,6 +557,8 @@ paths:
     post:
       operationId: createSite
       summary: Add a site. Admins only.
+      description: "Problems, each 400: `site_code_taken` at `code`,
+        `time_zone_unknown` at `timeZone`."
       requestBody:
         required: true
         content:
@@ -143,6 +568,60 @@ paths:
       responses:
         "201":
           description: The new site.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Site"
+        default:
+          $ref: "#/components/responses/Problem"
+  /sites/{id}:
+    put:
+      operationId: updateSite
+      summary: Change a site's name, code and time zone. Admins only.
+      description: "A new zone moves the unstarted future assignments. Problems, each
+        400: `site_code_taken` at `code`, `time_zone_unknown` at `timeZone`."
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SiteInput"
+      responses:
+        "200":
+          description: The changed site.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Site"
+        default:
+          $ref: "#/components/responses/Problem"
+  /sites/{id}/deactivate:
+    post:
+      operationId: deactivateSite
+      summary: Deactivate a site and cancel its unstarted future assignments. Admins
+        only.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The deactivated site.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Site"
+        default:
+          $ref: "#/components/responses/Problem"
+  /sites/{id}/reactivate:
+    post:
+      operationId: reactivateSite
+      summary: Reactivate a site and resume its schedules. Admins only.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The active site.
           content:
             application/json:
               schema:
@@ -338,6 +817,84 @@ components:
         - reissued
         - schedule_changed
         - original_completed
+    InviteInput:
+      type: object
+      required:
+        - email
+        - name
+        - role
+        - siteIds
+      properties:
+        email:
+          $ref: "#/components/schemas/EmailAddress"
+        name:
+          $ref: "#/components/schemas/Name"
+        role:
+          $ref: "#/components/schemas/Role"
+        siteIds:
+          $ref: "#/components/schemas/MemberSiteIds"
+    AcceptInviteInput:
+      description: Exactly one property is set.
+      type: object
+      properties:
+        code:
+          description: The emailed code or link. Case, spaces and dashes are ignored.
+          type: string
+          maxLength: 200
+          pattern: \S
+        inviteId:
+          type: string
+          format: uuid
+          description: An invite listed by `getAccount`.
+    Invite:
+      type: object
+      required:
+        - id
+        - email
+        - name
+        - role
+        - siteIds
+        - siteNames
+        - invitedByName
+        - sentAt
+        - expiresAt
+        - expired
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        name:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        siteIds:
+          $ref: "#/components/schemas/MemberSiteIds"
+        siteNames:
+          $ref: "#/components/schemas/MemberSiteNames"
+        invitedByName:
+          type: string
+        sentAt:
+          type: string
+          format: date-time
+          description: When its latest email was queued.
+        expiresAt:
+          type: string
+          format: date-time
+        expired:
+          type: boolean
+    InvitePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Invite"
+        nextCursor:
+          type: string
     IssueStatus:
       type: string
       enum:
@@ -557,6 +1114,115 @@ components:
         remoteUrl:
           type: string
           description: "`/media/{id}`, relative to the API's address."
+    MemberSiteIds:
+      description: Executives and admins can access every site, whatever this holds.
+      type: array
+      maxItems: 10000
+      items:
+        type: string
+        format: uuid
+    MemberSiteNames:
+      description: The first three names, alphabetically, of the sites in `siteIds`.
+      type: array
+      items:
+        type: string
+    MemberInput:
+      type: object
+      required:
+        - name
+        - role
+        - siteIds
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        role:
+          $ref: "#/components/schemas/Role"
+        siteIds:
+          $ref: "#/components/schemas/MemberSiteIds"
+    Member:
+      type: object
+      required:
+        - id
+        - name
+        - email
+        - role
+        - siteIds
+        - siteNames
+        - active
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        siteIds:
+          $ref: "#/components/schemas/MemberSiteIds"
+        siteNames:
+          $ref: "#/components/schemas/MemberSiteNames"
+        active:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          description: When an access token was last issued to the member.
+          type: string
+          format: date-time
+    MemberCounts:
+      description: Totals for the whole organisation, whatever the filters.
+      type: object
+      required:
+        - activeCount
+        - deactivatedCount
+        - pendingInviteCount
+      properties:
+        activeCount:
+          type: integer
+        deactivatedCount:
+          type: integer
+        pendingInviteCount:
+          type: integer
+          description: The length of `listInvites`.
+    MemberPage:
+      type: object
+      required:
+        - items
+        - counts
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Member"
+        counts:
+          $ref: "#/components/schemas/MemberCounts"
+        nextCursor:
+          type: string
+    MemberOption:
+      type: object
+      required:
+        - id
+        - name
+        - role
+        - siteIds
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        siteIds:
+          description: The member's sites among those requested, or else among the caller's.
+          type: array
+          items:
+            type: string
+            format: uuid
     NotificationKind:
       type: string
       enum:
@@ -593,6 +1259,90 @@ components:
           type: string
           format: date-time
         readAt:
+          type: string
+          format: date-time
+    Account:
+      type: object
+      required:
+        - email
+        - memberships
+        - invites
+      properties:
+        email:
+          type: string
+        memberships:
+          description: Active memberships, most recently used first.
+          type: array
+          items:
+            $ref: "#/components/schemas/Profile"
+        invites:
+          description: Invites that the user can accept, newest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/ReceivedInvite"
+    ReceivedInvite:
+      type: object
+      required:
+        - id
+        - organisationName
+        - invitedByName
+        - role
+        - expiresAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        organisationName:
+          type: string
+        invitedByName:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        expiresAt:
+          type: string
+          format: date-time
+    ProfileInput:
+      type: object
+      required:
+        - name
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+    NewOrganisationInput:
+      type: object
+      required:
+        - requestId
+        - name
+        - memberName
+      properties:
+        requestId:
+          type: string
+          format: uuid
+          description: Made by the client once per form.
+        name:
+          $ref: "#/components/schemas/Name"
+        memberName:
+          $ref: "#/components/schemas/Name"
+    OrganisationInput:
+      type: object
+      required:
+        - name
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+    Organisation:
+      type: object
+      required:
+        - id
+        - name
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        createdAt:
           type: string
           format: date-time
     PhotoSource:
@@ -952,6 +1702,37 @@ components:
         - daily
         - weekly
         - monthly
+    EmailAddress:
+      description: Compared trimmed and without case.
+      type: string
+      maxLength: 254
+      pattern: ^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$
+    SignInCodeInput:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          $ref: "#/components/schemas/EmailAddress"
+    VerifyCodeInput:
+      type: object
+      required:
+        - email
+        - code
+      properties:
+        email:
+          $ref: "#/components/schemas/EmailAddress"
+        code:
+          type: string
+          pattern: ^[0-9]{6}$
+    SwitchMembershipInput:
+      type: object
+      required:
+        - memberId
+      properties:
+        memberId:
+          type: string
+          format: uuid
     RefreshInput:
       type: object
       required:

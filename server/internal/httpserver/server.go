@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"net/netip"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"gocloud.dev/blob"
@@ -23,6 +24,8 @@ import (
 type Config struct {
 	// Secret signs access tokens and keys the hashes of sign-in codes.
 	Secret []byte
+	// TrustedProxies lists the networks whose X-Forwarded-For header names the client.
+	TrustedProxies []netip.Prefix
 }
 
 // Dependencies holds what the API needs from outside the process.

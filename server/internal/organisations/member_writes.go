@@ -10,6 +10,7 @@ import (
 	"roundmark/server/internal/access"
 	"roundmark/server/internal/api"
 	"roundmark/server/internal/apperror"
+	"roundmark/server/internal/assignments"
 	"roundmark/server/internal/auditlog"
 	"roundmark/server/internal/database"
 	"roundmark/server/internal/schedules"
@@ -100,6 +101,10 @@ func lockChangedMembers(
 	ctx context.Context, tx *auditlog.Transaction, caller access.Member, changes []MemberChange,
 ) (map[uuid.UUID]database.MemberDetail, error) {
 	if err := LockOrganisation(ctx, tx); err != nil {
+		return nil, err
+	}
+	// Clearing a push token locks the member's row against the inserts of the assignment generator.
+	if err := assignments.LockScheduling(ctx, tx); err != nil {
 		return nil, err
 	}
 	var memberIDs, siteIDs []uuid.UUID
