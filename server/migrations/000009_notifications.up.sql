@@ -18,5 +18,5 @@ CREATE TABLE notifications (
     FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 );
 
-CREATE INDEX notifications_inbox_index ON notifications (member_id, created_at DESC);
+CREATE INDEX notifications_inbox_index ON notifications (member_id, created_at, id);
 CREATE INDEX notifications_push_index ON notifications (push_due_at) WHERE push_due_at IS NOT NULL;

@@ -4,9 +4,11 @@ import (
 	"context"
 	"fmt"
 
+	"roundmark/server/internal/access"
 	"roundmark/server/internal/api"
 	"roundmark/server/internal/auditlog"
 	"roundmark/server/internal/database"
+	"roundmark/server/internal/ids"
 	"roundmark/server/internal/notifications"
 )
 
@@ -53,4 +55,21 @@ func formatNewIssueTitle(severity api.Severity, siteName string) string {
 	default:
 		return "New issue at " + siteName
 	}
+}
+
+// notifyOwner tells the issue's new owner, unless they assigned it to themselves.
+func notifyOwner(ctx context.Context, tx *auditlog.Transaction, assigner access.Member, issue database.Issue) error {
+	if issue.OwnerID == nil || isOwner(issue, assigner) {
+		return nil
+	}
+	return notifications.Create(ctx, tx, []notifications.Notification{{
+		MemberID: *issue.OwnerID,
+		// Every change of owner is a new event: an issue can return to a former owner.
+		DeduplicationKey: "issue_assigned:" + ids.New().String(),
+		Kind:             api.NotificationKindIssueAssigned,
+		Title:            assigner.Name + " assigned you an issue",
+		Body:             issue.Title,
+		TargetID:         issue.ID,
+		SendPush:         true,
+	}})
 }

@@ -6,8 +6,10 @@ import (
 	"roundmark/server/internal/clock"
 )
 
-// Handler serves the inbox operations.
+// Handler serves the inbox and push registration operations.
 type Handler struct {
 	Pool  *pgxpool.Pool
 	Clock clock.Clock
+	// HasPushGateway is true when the server can send pushes.
+	HasPushGateway bool
 }

@@ -3,6 +3,7 @@ package notifications
 import (
 	"context"
 	"errors"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -15,12 +16,14 @@ var ErrInvalidToken = errors.New("push token is invalid")
 // Push is one notification addressed to one device.
 type Push struct {
 	Token          string               `json:"token"`
-	Platform       string               `json:"platform"`
+	Platform       api.PushPlatform     `json:"platform"`
 	NotificationID uuid.UUID            `json:"notificationId"`
 	Kind           api.NotificationKind `json:"kind"`
 	Title          string               `json:"title"`
 	Body           string               `json:"body"`
 	TargetID       uuid.UUID            `json:"targetId"`
+	// ExpiresAt is when the push stops being worth delivering to a device that is offline.
+	ExpiresAt time.Time `json:"expiresAt"`
 }
 
 // PushSender delivers pushes.

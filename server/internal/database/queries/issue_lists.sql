@@ -58,3 +58,45 @@ JOIN answers ON answers.run_id = last_run.id AND answers.non_conformity
 WHERE last_run.non_conformity_count > 0
 ORDER BY answers.answered_at DESC, answers.run_id, answers.step_id
 LIMIT @max_count::integer;
+
+-- name: ListIssueGroups :many
+-- Returns each matching issue that has no newer matching repeat. Each status is read separately,
+-- so that an index supplies the order and the scan stops at the limit.
+WITH matching AS NOT MATERIALIZED (
+    SELECT
+        issues.id, issues.org_id, issues.site_id, issues.source_step_id, issues.source_template_id,
+        issues.status, issues.created_at
+    FROM issues
+    WHERE issues.status = ANY(@statuses::text[]) AND issues.severity = ANY(@severities::text[])
+        AND (NOT @mine::boolean OR issues.owner_id = @member_id::uuid OR issues.reported_by = @member_id::uuid)
+),
+page AS (
+    SELECT newest.id, newest.site_id, newest.source_step_id, newest.source_template_id, newest.status, newest.created_at
+    FROM (SELECT DISTINCT unnest(@statuses::text[]) AS status) AS requested
+    CROSS JOIN LATERAL (
+        SELECT listed.id, listed.site_id, listed.source_step_id, listed.source_template_id, listed.status, listed.created_at
+        FROM matching AS listed
+        WHERE listed.org_id = @org_id::uuid AND listed.status = requested.status
+            AND (@all_sites::boolean OR listed.site_id = ANY(@site_ids::uuid[]))
+            AND (listed.created_at, listed.id) < (@before_created_at::timestamptz, @before_id::uuid)
+            AND (listed.status NOT IN ('open', 'in_progress') OR NOT EXISTS (
+                SELECT FROM matching AS newer
+                WHERE newer.site_id = listed.site_id AND newer.source_step_id = listed.source_step_id
+                    AND newer.source_template_id = listed.source_template_id
+                    AND newer.status IN ('open', 'in_progress')
+                    AND (newer.created_at, newer.id) > (listed.created_at, listed.id)
+            ))
+        ORDER BY listed.created_at DESC, listed.id DESC LIMIT @max_count::integer
+    ) AS newest
+    ORDER BY newest.created_at DESC, newest.id DESC LIMIT @max_count::integer
+)
+SELECT
+    page.id::uuid AS id, page.created_at::timestamptz AS created_at,
+    greatest(1, (
+        SELECT count(*) FROM matching AS grouped
+        WHERE page.status IN ('open', 'in_progress') AND grouped.status IN ('open', 'in_progress')
+            AND grouped.site_id = page.site_id AND grouped.source_step_id = page.source_step_id
+            AND grouped.source_template_id = page.source_template_id
+    ))::integer AS issue_count
+FROM page
+ORDER BY page.created_at DESC, page.id DESC;

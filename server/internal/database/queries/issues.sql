@@ -67,3 +67,30 @@ SELECT * FROM issue_status_changes WHERE id = @id;
 UPDATE issues
 SET status = @status, reopened_at = coalesce(sqlc.narg(reopened_at), reopened_at), updated_at = @now
 WHERE id = ANY(@ids::uuid[]);
+
+-- name: UpdateIssueFields :exec
+UPDATE issues
+SET owner_id = sqlc.narg(owner_id), former_owner_ids = @former_owner_ids::uuid[],
+    due_date = sqlc.narg(due_date), severity = @severity, updated_at = @now
+WHERE id = @id;
+
+-- name: GetEligibleIssueOwnerName :one
+SELECT members.name FROM members
+WHERE members.id = @member_id AND members.org_id = @org_id AND members.active
+    AND members.role <> 'executive'
+    AND (members.role = 'admin' OR EXISTS (
+        SELECT FROM member_sites
+        WHERE member_sites.member_id = members.id AND member_sites.site_id = @site_id
+            AND member_sites.removed_at IS NULL
+    ));
+
+-- name: LockIssueWithRepeats :many
+-- Locks the issue and those of repeat_ids that share its step and site, in ID order, which
+-- prevents deadlocks.
+SELECT issues.* FROM issues
+JOIN issues AS origin ON origin.id = @id
+WHERE issues.id = ANY(array_append(@repeat_ids::uuid[], origin.id))
+    AND (issues.id = origin.id OR (issues.site_id = origin.site_id
+        AND issues.source_step_id = origin.source_step_id
+        AND issues.source_template_id = origin.source_template_id))
+ORDER BY issues.id FOR NO KEY UPDATE OF issues;

@@ -31,3 +31,10 @@ WHERE admins.org_id = @org_id AND admins.role = 'admin' AND admins.active
 -- name: ListInboxNotifications :many
 SELECT * FROM notifications WHERE member_id = @member_id
 ORDER BY created_at DESC, id DESC LIMIT @max_count::integer;
+
+-- name: MarkNotificationsReadByID :exec
+UPDATE notifications SET read_at = @now::timestamptz
+WHERE id = ANY(@ids::uuid[]) AND member_id = @member_id AND read_at IS NULL;
+
+-- name: MarkAllNotificationsRead :exec
+UPDATE notifications SET read_at = @now::timestamptz WHERE member_id = @member_id AND read_at IS NULL;
