@@ -142,6 +142,116 @@ paths:
                 $ref: "#/components/schemas/Invite"
         default:
           $ref: "#/components/responses/Problem"
+  /issues:
+    get:
+      operationId: listIssues
+      summary: List the issues at the member's sites, newest first. Any role.
+      description: Open and in-progress non-conformities of one step at one site are
+        repeats. Those that match the filters form one item, which holds the
+        newest. An absent filter matches everything. Issues, comments and status
+        changes are created through `POST /sync/push`.
+      parameters:
+        - name: sites
+          in: query
+          explode: false
+          schema:
+            type: array
+            items:
+              type: string
+              format: uuid
+        - name: statuses
+          in: query
+          explode: false
+          schema:
+            type: array
+            items:
+              $ref: "#/components/schemas/IssueStatus"
+        - name: severities
+          in: query
+          explode: false
+          schema:
+            type: array
+            items:
+              $ref: "#/components/schemas/Severity"
+        - name: mine
+          in: query
+          description: Only the issues that the member owns or reported.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of issues.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssueGroupPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /issues/{id}:
+    get:
+      operationId: getIssue
+      summary: Get an issue with its evidence, comments and activity. Any role, at
+        their sites.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The issue.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssueDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+    patch:
+      operationId: updateIssue
+      summary: Set an issue's owner, due date or severity. Managers and admins.
+      description: "A new owner is notified. Codes: `issue_owner_invalid` (not an
+        active non-executive with access to the issue's site), `issue_verified`
+        (a verified issue is final)."
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/IssueUpdate"
+      responses:
+        "200":
+          description: The updated issue.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssueDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /issues/{id}/resolve-repeats:
+    post:
+      operationId: resolveIssueRepeats
+      summary: Resolve an issue and its repeats with one comment. Managers and admins.
+      description: "Issues that are resolved already are left as they are, so the
+        request can be retried. Code: `issue_not_repeat` (an ID is not a
+        non-conformity of the same step and site)."
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RepeatResolutionInput"
+      responses:
+        "200":
+          description: The resolved issue.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssueDetail"
+        default:
+          $ref: "#/components/responses/Problem"
   /media:
     post:
       operationId: uploadMedia
@@ -353,6 +463,53 @@ paths:
       responses:
         "204":
           description: The member needs a new sign-in code on every phone.
+        default:
+          $ref: "#/components/responses/Problem"
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      summary: Mark the member's own notifications as read. Any role.
+      description: The inbox itself arrives through `GET /sync/pull`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NotificationReadInput"
+      responses:
+        "204":
+          description: The notifications are read.
+        default:
+          $ref: "#/components/responses/Problem"
+  /push-settings:
+    get:
+      operationId: getPushSettings
+      summary: Tell whether the server sends pushes. Any role.
+      responses:
+        "200":
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PushSettings"
+        default:
+          $ref: "#/components/responses/Problem"
+  /push-token:
+    put:
+      operationId: registerPushToken
+      summary: Send the member's pushes to this device. Any role.
+      description: The token is taken from any other member who holds it, and is
+        cleared at sign-out. The data of a push holds the `notificationId`,
+        `kind` and `targetId` of its notification.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PushTokenInput"
+      responses:
+        "204":
+          description: The token is stored.
         default:
           $ref: "#/components/responses/Problem"
   /account:
@@ -895,6 +1052,150 @@ components:
             $ref: "#/components/schemas/Invite"
         nextCursor:
           type: string
+    IssueDetail:
+      type: object
+      required:
+        - issue
+        - photos
+        - comments
+        - activity
+        - repeats
+      properties:
+        issue:
+          $ref: "#/components/schemas/Issue"
+        sourceAnswer:
+          $ref: "#/components/schemas/IssueSourceAnswer"
+        photos:
+          description: The photos reported with the issue, or the source answer's current
+            ones.
+          type: array
+          items:
+            $ref: "#/components/schemas/Photo"
+        comments:
+          description: Oldest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/IssueComment"
+        activity:
+          description: Oldest first. Comments are not repeated here.
+          type: array
+          items:
+            $ref: "#/components/schemas/IssueActivity"
+        repeats:
+          description: The newest 500 other open or in-progress issues of the same step
+            and site.
+          type: array
+          items:
+            $ref: "#/components/schemas/IssueRepeat"
+    IssueSourceAnswer:
+      description: The current answer to the step behind a non-conformity.
+      type: object
+      required:
+        - prompt
+        - answerText
+        - note
+        - runCompleted
+        - afterCompletion
+      properties:
+        prompt:
+          type: string
+        answerText:
+          type: string
+          example: 7.5 °C
+          description: Empty if the answer was removed.
+        note:
+          type: string
+        runCompleted:
+          type: boolean
+        afterCompletion:
+          description: The failure arrived after the run was completed. `answerText` and
+            `note` are those of the completed run, and the issue's `description`
+            is the failure's note.
+          type: boolean
+    IssueComment:
+      type: object
+      required:
+        - id
+        - authorId
+        - authorName
+        - text
+        - createdAt
+        - photos
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        photos:
+          type: array
+          items:
+            $ref: "#/components/schemas/Photo"
+    IssueActivityKind:
+      type: string
+      enum:
+        - created
+        - status_changed
+        - owner_changed
+        - due_date_changed
+        - severity_changed
+        - answer_changed
+        - answer_failed_again
+    IssueActivity:
+      description: "Holds the new value that `kind` names. `ownerName` and `dueDate`
+        are absent when the value was removed, and `status: open` means
+        reopened."
+      type: object
+      required:
+        - kind
+        - actorName
+        - occurredAt
+      properties:
+        kind:
+          $ref: "#/components/schemas/IssueActivityKind"
+        actorName:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        status:
+          $ref: "#/components/schemas/IssueStatus"
+        ownerName:
+          type: string
+        dueDate:
+          type: string
+          format: date
+        severity:
+          $ref: "#/components/schemas/Severity"
+    IssueRepeat:
+      type: object
+      required:
+        - id
+        - status
+        - severity
+        - reporterName
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: "#/components/schemas/IssueStatus"
+        severity:
+          $ref: "#/components/schemas/Severity"
+        reporterName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
     IssueStatus:
       type: string
       enum:
@@ -961,7 +1262,12 @@ components:
         photos:
           $ref: "#/components/schemas/IssuePhotos"
     StatusChangeInput:
-      description: Resolving and reopening need `comment`, which is stored under this `id`.
+      description: "Resolving, reopening (`status: open`) and photos need `comment`,
+        which is stored under this `id`. The owner or a manager starts and
+        resolves; only a manager verifies and reopens. A change that another has
+        superseded is applied as its comment alone. Rejection codes:
+        `comment_required`, `role_forbidden`, `issue_owner_required`,
+        `issue_not_resolved`, `issue_not_found`."
       type: object
       required:
         - id
@@ -1085,6 +1391,65 @@ components:
         openIssueId:
           type: string
           format: uuid
+    IssueGroup:
+      type: object
+      required:
+        - issue
+        - issueCount
+      properties:
+        issue:
+          $ref: "#/components/schemas/Issue"
+        issueCount:
+          type: integer
+          description: Counts `issue` and its repeats; at least 1.
+    IssueGroupPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/IssueGroup"
+        nextCursor:
+          type: string
+    IssueUpdate:
+      description: An absent property keeps its value.
+      type: object
+      properties:
+        ownerId:
+          type: string
+          format: uuid
+        clearOwner:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        dueDate:
+          type: string
+          format: date
+          description: In the site's time zone.
+        clearDueDate:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        severity:
+          $ref: "#/components/schemas/Severity"
+    RepeatResolutionInput:
+      type: object
+      required:
+        - comment
+        - repeatIds
+      properties:
+        comment:
+          type: string
+          maxLength: 5000
+          pattern: \S
+        repeatIds:
+          description: The IDs of the detail's `repeats`, so that a newer failure stays
+            open.
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            format: uuid
     MediaPurpose:
       type: string
       enum:
@@ -1261,6 +1626,46 @@ components:
         readAt:
           type: string
           format: date-time
+    NotificationReadInput:
+      type: object
+      properties:
+        ids:
+          description: An ID that is not in the member's inbox is ignored.
+          type: array
+          maxItems: 200
+          items:
+            type: string
+            format: uuid
+        all:
+          description: Marks every notification, whatever `ids` holds.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+    PushSettings:
+      type: object
+      required:
+        - gatewayConfigured
+      properties:
+        gatewayConfigured:
+          description: When false, the app schedules its own due reminders.
+          type: boolean
+    PushPlatform:
+      type: string
+      enum:
+        - ios
+        - android
+    PushTokenInput:
+      type: object
+      required:
+        - token
+        - platform
+      properties:
+        token:
+          description: The device's own APNs or FCM token.
+          type: string
+          maxLength: 1000
+          pattern: ^[!-~]+$
+        platform:
+          $ref: "#/components/schemas/PushPlatform"
     Account:
       type: object
       required:

@@ -18,6 +18,7 @@ import (
 	"roundmark/server/internal/httpserver"
 	"roundmark/server/internal/jobs"
 	"roundmark/server/internal/mail"
+	"roundmark/server/internal/notifications"
 )
 
 // runServer migrates the database, then serves the API and runs the jobs until ctx is cancelled.
@@ -30,6 +31,12 @@ func runServer(ctx context.Context) error {
 	mailSender, err := mail.NewSMTPSender(settings.SMTP)
 	if err != nil {
 		return err
+	}
+	var pushSender notifications.PushSender
+	if settings.PushGateway.URL != "" {
+		if pushSender, err = notifications.NewGatewaySender(settings.PushGateway, clock.System{}); err != nil {
+			return err
+		}
 	}
 	bucket, err := blob.OpenBucket(ctx, settings.MediaURL)
 	if err != nil {
@@ -47,7 +54,12 @@ func runServer(ctx context.Context) error {
 
 	apiConfig := httpserver.Config{Secret: []byte(settings.Secret)}
 	dependencies := httpserver.Dependencies{
-		Pool: pool, Clock: clock.System{}, Logger: logger, MailSender: mailSender, MediaBucket: bucket,
+		Pool:        pool,
+		Clock:       clock.System{},
+		Logger:      logger,
+		MailSender:  mailSender,
+		PushSender:  pushSender,
+		MediaBucket: bucket,
 	}
 	handler, err := httpserver.New(apiConfig, dependencies)
 	if err != nil {

@@ -8,6 +8,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"roundmark/server/internal/mail"
+	"roundmark/server/internal/notifications"
 )
 
 const minSecretLength = 32
@@ -25,6 +26,8 @@ type Server struct {
 	MediaURL      string          `env:"MEDIA_URL" envDefault:"file://./media?create_dir=true&no_tmp_dir=true"`
 	LogLevel      slog.Level      `env:"LOG_LEVEL" envDefault:"info"`
 	SMTP          mail.SMTPConfig `envPrefix:"SMTP_"`
+
+	PushGateway notifications.GatewayConfig `envPrefix:"PUSH_GATEWAY_"`
 }
 
 // LoadDatabase reads the database settings.

@@ -58,6 +58,7 @@ type handlers struct {
 
 func newHandlers(sessions auth.Sessions, dependencies Dependencies) api.StrictServerInterface {
 	pool, clock, bucket := dependencies.Pool, dependencies.Clock, dependencies.MediaBucket
+	hasPushGateway := dependencies.PushSender != nil
 	return &handlers{
 		assignmentsHandler:   assignments.Handler{Pool: pool, Clock: clock},
 		authHandler:          auth.Handler{Pool: pool, Clock: clock, Sessions: sessions, MailSender: dependencies.MailSender},
@@ -68,7 +69,7 @@ func newHandlers(sessions auth.Sessions, dependencies Dependencies) api.StrictSe
 		importsHandler:       imports.Handler{Pool: pool, Clock: clock},
 		issuesHandler:        issues.Handler{Pool: pool, Clock: clock},
 		mediaHandler:         media.Handler{Pool: pool, Clock: clock, MediaBucket: bucket},
-		notificationsHandler: notifications.Handler{Pool: pool, Clock: clock},
+		notificationsHandler: notifications.Handler{Pool: pool, Clock: clock, HasPushGateway: hasPushGateway},
 		organisationsHandler: organisations.Handler{Pool: pool, Clock: clock, Sessions: sessions},
 		runsHandler:          runs.Handler{Pool: pool, Clock: clock},
 		schedulesHandler:     schedules.Handler{Pool: pool, Clock: clock},

@@ -1,8 +1,18 @@
 package httpserver
 
-import "roundmark/server/internal/jobs"
+import (
+	"roundmark/server/internal/jobs"
+	"roundmark/server/internal/notifications"
+)
 
 // ListJobs returns the background jobs of every feature.
 func ListJobs(config Config, dependencies Dependencies) []jobs.Job {
-	return []jobs.Job{}
+	pool, clock := dependencies.Pool, dependencies.Clock
+	dispatcher := notifications.Dispatcher{
+		Pool: pool, Clock: clock, Logger: dependencies.Logger, Sender: dependencies.PushSender,
+	}
+	return []jobs.Job{
+		// Last, so that running the jobs in order also delivers the notifications that they create.
+		{Name: "dispatch_pushes", Schedule: "@every 2s", Run: dispatcher.DispatchPushes},
+	}
 }
