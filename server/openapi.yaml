@@ -12,6 +12,174 @@ info:
 security:
   - bearerAuth: []
 paths:
+  /history/runs/{id}/changes:
+    get:
+      operationId: listRunChanges
+      summary: List the change log of a run or an assignment, last received first.
+        Every role, within its sites.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeLogPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /history/issues/{id}/changes:
+    get:
+      operationId: listIssueChanges
+      summary: List the change log of an issue, last received first. Every role,
+        within its sites.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeLogPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /dashboard:
+    get:
+      operationId: getDashboard
+      summary: Calculate the metrics of a date range. Managers, executives and admins.
+      description: "The range selects by site-local date: an assignment and its run by
+        the due date, an unscheduled run by its start date. The pages list the
+        sites that have overdue work, most first. Every dashboard operation can
+        fail with `date_range_invalid` (`from` is after `to`) or
+        `date_range_too_long` (over 1,830 days)."
+      parameters:
+        - $ref: "#/components/parameters/DashboardFrom"
+        - $ref: "#/components/parameters/DashboardTo"
+        - $ref: "#/components/parameters/DashboardSites"
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: The metrics and one page of sites.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Dashboard"
+        default:
+          $ref: "#/components/responses/Problem"
+  /dashboard/assignments:
+    get:
+      operationId: listDashboardAssignments
+      summary: List the assignments behind a rate, latest due first. Managers,
+        executives and admins.
+      description: For one site's overdue work, pass that site with the `overdue` filter.
+      parameters:
+        - $ref: "#/components/parameters/DashboardFrom"
+        - $ref: "#/components/parameters/DashboardTo"
+        - $ref: "#/components/parameters/DashboardSites"
+        - name: filter
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/DashboardAssignmentFilter"
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of assignments.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WorkRecordPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /dashboard/runs:
+    get:
+      operationId: listDashboardRuns
+      summary: List the runs behind the score or a verdict count, newest first.
+        Managers, executives and admins.
+      parameters:
+        - $ref: "#/components/parameters/DashboardFrom"
+        - $ref: "#/components/parameters/DashboardTo"
+        - $ref: "#/components/parameters/DashboardSites"
+        - name: filter
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/DashboardRunFilter"
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of completed runs.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WorkRecordPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /dashboard/non-conformities:
+    get:
+      operationId: listDashboardNonConformities
+      summary: List the open non-conformities, oldest first. Managers, executives and
+        admins.
+      parameters:
+        - $ref: "#/components/parameters/DashboardFrom"
+        - $ref: "#/components/parameters/DashboardTo"
+        - $ref: "#/components/parameters/DashboardSites"
+        - name: age
+          in: query
+          description: Absent means every age.
+          schema:
+            $ref: "#/components/schemas/AgeBucket"
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of non-conformities.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NonConformityPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /dashboard/failures:
+    get:
+      operationId: listDashboardFailures
+      summary: List the failing answers to one step, newest first. Managers,
+        executives and admins.
+      parameters:
+        - $ref: "#/components/parameters/DashboardFrom"
+        - $ref: "#/components/parameters/DashboardTo"
+        - $ref: "#/components/parameters/DashboardSites"
+        - name: templateId
+          in: query
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - name: stepId
+          in: query
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of failing answers.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StepFailurePage"
+        default:
+          $ref: "#/components/responses/Problem"
   /healthz:
     get:
       operationId: getHealth
@@ -20,6 +188,118 @@ paths:
       responses:
         "204":
           description: The process is serving requests.
+        default:
+          $ref: "#/components/responses/Problem"
+  /history:
+    get:
+      operationId: listHistory
+      summary: List and search the past runs and issues of the member's sites, newest
+        first. Every role.
+      description: A run is dated by its completion, an issue by when it was raised,
+        and overdue work by its due time. Fails with `date_range_invalid` when
+        `from` is after `to`.
+      parameters:
+        - name: kind
+          in: query
+          description: Absent means completed runs and issues.
+          schema:
+            $ref: "#/components/schemas/HistoryKind"
+        - name: search
+          in: query
+          description: Every word must begin a word of the record, ignoring case, accents
+            and punctuation. It covers the template's name, the site's name and
+            code, the names of the members that `memberId` matches, an issue's
+            title and description, and a run's notes and typed answers.
+          schema:
+            type: string
+            maxLength: 100
+        - name: sites
+          in: query
+          description: Absent means all of the member's sites.
+          explode: false
+          schema:
+            type: array
+            maxItems: 2000
+            items:
+              type: string
+              format: uuid
+        - name: templateId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: memberId
+          in: query
+          description: A run's performer, an issue's reporter or owner, or overdue work's
+            assignee.
+          schema:
+            type: string
+            format: uuid
+        - name: from
+          in: query
+          description: The first site-local date.
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          description: The last site-local date.
+          schema:
+            type: string
+            format: date
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of records.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HistoryPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /history/templates:
+    get:
+      operationId: listHistoryTemplates
+      summary: List the templates ever published, by name, as filter options. Every
+        role.
+      parameters:
+        - name: search
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of templates.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HistoryFilterOptionPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /history/members:
+    get:
+      operationId: listHistoryMembers
+      summary: List who works or has worked at the member's sites, by name, as filter
+        options. Every role.
+      parameters:
+        - name: search
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of members.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HistoryFilterOptionPage"
         default:
           $ref: "#/components/responses/Problem"
   /invites:
@@ -830,6 +1110,33 @@ components:
         type: integer
         minimum: 1
         maximum: 200
+    DashboardFrom:
+      name: from
+      in: query
+      required: true
+      description: The first site-local date.
+      schema:
+        type: string
+        format: date
+    DashboardTo:
+      name: to
+      in: query
+      required: true
+      description: The last site-local date.
+      schema:
+        type: string
+        format: date
+    DashboardSites:
+      name: sites
+      in: query
+      description: Absent means all of the member's sites.
+      explode: false
+      schema:
+        type: array
+        maxItems: 2000
+        items:
+          type: string
+          format: uuid
   responses:
     Problem:
       description: The request failed.
@@ -974,6 +1281,539 @@ components:
         - reissued
         - schedule_changed
         - original_completed
+    ChangeKind:
+      description: >-
+        What happened, with the fields that its entry may have.
+
+        - `assignment_created`: `assignee` (none for shared work), `due_at`.
+
+        - `assignment_reassigned`, `assignment_cancelled`: `assignee`, `reason`.
+
+        - `run_updated`: `started_at`, or only new `flags`.
+
+        - `run_completed`: `score`, `verdict`, `non_conformity_count`.
+
+        - `answer_created`, `answer_updated`: `answer`, `note`.
+
+        - `answer_superseded`: the same, for an edit that lost to a later one
+        and was not applied.
+
+        - `answer_corrected`: `answer`, `reason`.
+
+        - `run_after_completion`, `answer_after_completion`,
+        `photo_after_completion`: a submission,
+          edit or photo that arrived after the run was completed, and changed nothing in it.
+        - `issue_created`: `title`, `description`, `severity`, `status`.
+
+        - `issue_updated`: those, `owner`, `due_date`, `source_answer` (whether
+        it still fails).
+
+        - `comment_created`: `comment`.
+
+        - `other`: an entry of none of these kinds.
+      type: string
+      enum:
+        - assignment_created
+        - assignment_reassigned
+        - assignment_cancelled
+        - assignment_overdue
+        - run_created
+        - run_updated
+        - run_completed
+        - run_after_completion
+        - answer_created
+        - answer_updated
+        - answer_superseded
+        - answer_corrected
+        - answer_after_completion
+        - photo_created
+        - photo_deleted
+        - photo_after_completion
+        - issue_created
+        - issue_updated
+        - comment_created
+        - other
+    ChangeField:
+      type: string
+      enum:
+        - answer
+        - note
+        - assignee
+        - due_at
+        - started_at
+        - score
+        - verdict
+        - non_conformity_count
+        - title
+        - description
+        - severity
+        - status
+        - owner
+        - due_date
+        - source_answer
+        - comment
+        - reason
+    FieldChange:
+      description: "`from` and `to` differ and are ready to show, such as \"Fail\",
+        \"7.5 °C\", \"In progress\", a member's name, or \"11 Jan 2027, 09:00\"
+        in the site's zone. An empty side is absent."
+      type: object
+      required:
+        - field
+      properties:
+        field:
+          $ref: "#/components/schemas/ChangeField"
+        from:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        to:
+          type: string
+          x-go-type-skip-optional-pointer: true
+    ChangeLogEntry:
+      type: object
+      required:
+        - id
+        - kind
+        - occurredAt
+        - receivedAt
+        - changes
+        - flags
+      properties:
+        id:
+          type: string
+          description: Unique within this change log.
+        kind:
+          $ref: "#/components/schemas/ChangeKind"
+        actorName:
+          type: string
+          description: Absent for a change that the server made itself.
+        occurredAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        stepId:
+          type: string
+          format: uuid
+        stepPrompt:
+          type: string
+          description: Set for an answer and for a run's photo.
+        changes:
+          type: array
+          items:
+            $ref: "#/components/schemas/FieldChange"
+        flags:
+          description: The flags that this change added.
+          type: array
+          items:
+            $ref: "#/components/schemas/RunFlag"
+        photo:
+          $ref: "#/components/schemas/Photo"
+    ChangeLogPage:
+      description: A photo's entry has `photo` unless the photo has been deleted.
+      type: object
+      required:
+        - title
+        - siteName
+        - siteTimeZone
+        - items
+      properties:
+        title:
+          type: string
+          description: The template's name or the issue's title.
+        siteName:
+          type: string
+        siteTimeZone:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChangeLogEntry"
+        nextCursor:
+          type: string
+    DashboardAssignmentFilter:
+      description: Each value lists the assignments behind the `PeriodFigures` count
+        of that name.
+      type: string
+      enum:
+        - due
+        - completed
+        - on_time
+        - late
+        - overdue
+    DashboardRunFilter:
+      description: Each value lists the runs behind the `PeriodFigures` count of that name.
+      type: string
+      enum:
+        - scored
+        - passed
+        - failed
+    AgeBucket:
+      description: Calendar days at the site from the day an issue was raised until today.
+      type: string
+      enum:
+        - days_0_to_2
+        - days_3_to_7
+        - days_8_to_30
+        - days_over_30
+    TrendInterval:
+      description: Days for a range of up to 45 days, weeks from Monday up to 190
+        days, then months.
+      type: string
+      enum:
+        - day
+        - week
+        - month
+    PeriodFigures:
+      description: Rates and the score are in tenths (942 is 94.2), rounded half up,
+        and absent when nothing was counted. Unscheduled runs count in the score
+        and verdicts, not in the rates.
+      type: object
+      required:
+        - from
+        - to
+        - dueCount
+        - completedCount
+        - onTimeCount
+        - lateCount
+        - overdueCount
+        - scoredCount
+        - passedCount
+        - failedCount
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        dueCount:
+          type: integer
+          description: Assignments that are completed or overdue.
+        completedCount:
+          type: integer
+        onTimeCount:
+          type: integer
+          description: Completed by their due time.
+        lateCount:
+          type: integer
+          description: Completed after their due time.
+        overdueCount:
+          type: integer
+          description: Past their due time and not completed.
+        completionRateTenths:
+          type: integer
+          description: "`completedCount` of `dueCount`."
+        onTimeRateTenths:
+          type: integer
+          description: "`onTimeCount` of `completedCount`."
+        scoredCount:
+          type: integer
+          description: Completed audit and safety runs with a score.
+        averageScoreTenths:
+          type: integer
+          description: The mean of their original scores.
+        passedCount:
+          type: integer
+          description: Completed runs of any category that passed.
+        failedCount:
+          type: integer
+          description: Completed runs of any category that failed.
+    AgeBucketCount:
+      type: object
+      required:
+        - age
+        - count
+      properties:
+        age:
+          $ref: "#/components/schemas/AgeBucket"
+        count:
+          type: integer
+    FailedStep:
+      description: The texts come from the newest published version that has the step.
+      type: object
+      required:
+        - templateId
+        - templateName
+        - stepId
+        - prompt
+        - failureCount
+      properties:
+        templateId:
+          type: string
+          format: uuid
+        templateName:
+          type: string
+        stepId:
+          type: string
+          format: uuid
+        prompt:
+          type: string
+        failureCount:
+          type: integer
+    DashboardMetrics:
+      type: object
+      required:
+        - siteCount
+        - current
+        - previous
+        - trendInterval
+        - trend
+        - openNonConformities
+        - mostFailedSteps
+      properties:
+        siteCount:
+          type: integer
+          description: The number of sites covered.
+        current:
+          $ref: "#/components/schemas/PeriodFigures"
+        previous:
+          $ref: "#/components/schemas/PeriodFigures"
+        trendInterval:
+          $ref: "#/components/schemas/TrendInterval"
+        trend:
+          description: Consecutive periods that cover the range, oldest first, empty ones
+            included.
+          type: array
+          items:
+            $ref: "#/components/schemas/PeriodFigures"
+        openNonConformities:
+          description: Issues from failing answers that were raised by the end of the
+            range and are now open or in progress. Always all four buckets,
+            youngest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/AgeBucketCount"
+        mostFailedSteps:
+          description: Up to five steps, by their failing answers in completed runs.
+          type: array
+          items:
+            $ref: "#/components/schemas/FailedStep"
+    OverdueSite:
+      type: object
+      required:
+        - siteId
+        - siteName
+        - overdueCount
+      properties:
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        overdueCount:
+          type: integer
+    Dashboard:
+      description: Only the first page has `metrics`. Its `previous` period has as
+        many days as the range and ends the day before it.
+      type: object
+      required:
+        - items
+      properties:
+        metrics:
+          $ref: "#/components/schemas/DashboardMetrics"
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/OverdueSite"
+        nextCursor:
+          type: string
+    WorkRecordPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/WorkRecord"
+        nextCursor:
+          type: string
+    NonConformityPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Issue"
+        nextCursor:
+          type: string
+    StepFailure:
+      type: object
+      required:
+        - run
+        - displayValue
+        - note
+      properties:
+        run:
+          $ref: "#/components/schemas/WorkRecord"
+        displayValue:
+          type: string
+          example: 7.5 °C
+        note:
+          type: string
+        issueId:
+          type: string
+          format: uuid
+        issueStatus:
+          $ref: "#/components/schemas/IssueStatus"
+    StepFailurePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StepFailure"
+        nextCursor:
+          type: string
+    HistoryKind:
+      description: "`overdue` is work past its due time that was never completed."
+      type: string
+      enum:
+        - run
+        - issue
+        - overdue
+    WorkStatus:
+      description: "`missed` is overdue work whose time window has closed."
+      type: string
+      enum:
+        - completed
+        - overdue
+        - missed
+    WorkRecord:
+      description: A completed run or an overdue assignment, as a list row.
+      type: object
+      required:
+        - id
+        - status
+        - late
+        - siteId
+        - siteName
+        - siteTimeZone
+        - templateId
+        - templateName
+        - category
+        - nonConformityCount
+        - corrected
+        - flags
+      properties:
+        id:
+          description: Opens the change log and, when the status is `completed`, the report.
+          type: string
+          format: uuid
+        status:
+          $ref: "#/components/schemas/WorkStatus"
+        late:
+          type: boolean
+          description: Completed after `dueAt`.
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        siteTimeZone:
+          type: string
+        templateId:
+          type: string
+          format: uuid
+        templateName:
+          type: string
+        category:
+          $ref: "#/components/schemas/Category"
+        memberId:
+          type: string
+          format: uuid
+        memberName:
+          description: Who completed it, or else its assignee. Absent for overdue shared
+            work.
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+          description: Absent for an unscheduled run.
+        completedAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+          description: When the submission arrived.
+        scoreTenths:
+          type: integer
+          description: The original score.
+        verdict:
+          $ref: "#/components/schemas/Verdict"
+        nonConformityCount:
+          type: integer
+        corrected:
+          type: boolean
+          description: A manager has added a correction.
+        flags:
+          type: array
+          items:
+            $ref: "#/components/schemas/RunFlag"
+    HistoryItem:
+      description: Has `issue` when its kind is `issue`, and `work` otherwise.
+      type: object
+      required:
+        - id
+        - kind
+        - occurredAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/HistoryKind"
+        occurredAt:
+          type: string
+          format: date-time
+        work:
+          $ref: "#/components/schemas/WorkRecord"
+        issue:
+          $ref: "#/components/schemas/Issue"
+    HistoryPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/HistoryItem"
+        nextCursor:
+          type: string
+    HistoryFilterOption:
+      type: object
+      required:
+        - id
+        - name
+        - active
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        active:
+          type: boolean
+          description: False once archived or deactivated.
+    HistoryFilterOptionPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/HistoryFilterOption"
+        nextCursor:
+          type: string
     InviteInput:
       type: object
       required:

@@ -1,0 +1,86 @@
+package history
+
+import (
+	"fmt"
+	"strconv"
+	"strings"
+
+	"github.com/oapi-codegen/runtime/types"
+
+	"roundmark/server/internal/api"
+	"roundmark/server/internal/scoring"
+)
+
+const (
+	dateLayout     = "2 Jan 2006"
+	dateTimeLayout = dateLayout + ", 15:04"
+)
+
+// cancelCauseLabels explains the cancellations for which nobody types a reason.
+var cancelCauseLabels = map[api.CancelCause]string{
+	api.CancelCauseReissued:          "Reissued on a newer version of the checklist",
+	api.CancelCauseScheduleChanged:   "No longer part of the schedule",
+	api.CancelCauseOriginalCompleted: "The assignment that it replaced was completed",
+}
+
+// FormatResponse returns response as users read it, or "" when it leaves step unanswered.
+func FormatResponse(step api.Step, response scoring.Response) string {
+	if response.NA {
+		return "N.A."
+	}
+	if response.IsEmpty() {
+		return ""
+	}
+	switch step.Type {
+	case api.StepTypePassfail, api.StepTypeYesno:
+		return formatEnum(response.Value)
+	case api.StepTypeNumber:
+		return strings.TrimSpace(response.Value + " " + step.Unit)
+	case api.StepTypeChoice:
+		option, _ := scoring.FindOption(step, response.Value)
+		return option.Label
+	case api.StepTypePhoto:
+		return "Photo attached"
+	case api.StepTypeSignature:
+		return "Signed by " + response.Value
+	default:
+		return response.Value
+	}
+}
+
+// formatEnum turns a value such as in_progress into "In progress".
+func formatEnum[Value ~string](value Value) string {
+	if value == "" {
+		return ""
+	}
+	words := strings.ReplaceAll(string(value), "_", " ")
+	return strings.ToUpper(words[:1]) + words[1:]
+}
+
+func formatTenths(tenths *int) string {
+	if tenths == nil {
+		return ""
+	}
+	return fmt.Sprintf("%d.%d", *tenths/10, *tenths%10)
+}
+
+func formatCount(count *int) string {
+	if count == nil {
+		return ""
+	}
+	return strconv.Itoa(*count)
+}
+
+func formatDate(date *types.Date) string {
+	if date == nil {
+		return ""
+	}
+	return date.Format(dateLayout)
+}
+
+func formatSourceAnswer(answerChanged bool) string {
+	if answerChanged {
+		return "No longer failing"
+	}
+	return "Failing"
+}
