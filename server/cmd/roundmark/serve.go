@@ -52,7 +52,7 @@ func runServer(ctx context.Context) error {
 	}
 	defer pool.Close()
 
-	apiConfig := httpserver.Config{Secret: []byte(settings.Secret)}
+	apiConfig := httpserver.Config{Secret: []byte(settings.Secret), TrustedProxies: settings.TrustedProxies}
 	dependencies := httpserver.Dependencies{
 		Pool:        pool,
 		Clock:       clock.System{},

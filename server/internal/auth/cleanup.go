@@ -14,7 +14,7 @@ import (
 // NewCleanupJob returns the job that deletes expired codes, sessions, rate limits and unsent emails.
 func NewCleanupJob(pool *pgxpool.Pool, clock clock.Clock) jobs.Job {
 	return jobs.Job{
-		Name:     "delete-expired-credentials",
+		Name:     "delete_expired_credentials",
 		Schedule: "@every 10m",
 		Run: func(ctx context.Context) error {
 			queries, now := database.New(pool), clock.Now()

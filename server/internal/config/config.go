@@ -4,6 +4,8 @@ package config
 import (
 	"fmt"
 	"log/slog"
+	"net/netip"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 
@@ -21,13 +23,32 @@ type Database struct {
 // Server holds the settings of the serve command.
 type Server struct {
 	Database
-	ListenAddress string          `env:"LISTEN_ADDRESS" envDefault:":8080"`
-	Secret        string          `env:"SERVER_SECRET,notEmpty"`
-	MediaURL      string          `env:"MEDIA_URL" envDefault:"file://./media?create_dir=true&no_tmp_dir=true"`
-	LogLevel      slog.Level      `env:"LOG_LEVEL" envDefault:"info"`
-	SMTP          mail.SMTPConfig `envPrefix:"SMTP_"`
+	ListenAddress  string          `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	Secret         string          `env:"SERVER_SECRET,notEmpty"`
+	MediaURL       string          `env:"MEDIA_URL" envDefault:"file://./media?create_dir=true&no_tmp_dir=true"`
+	LogLevel       slog.Level      `env:"LOG_LEVEL" envDefault:"info"`
+	TrustedProxies Networks        `env:"TRUSTED_PROXIES"`
+	SMTP           mail.SMTPConfig `envPrefix:"SMTP_"`
 
 	PushGateway notifications.GatewayConfig `envPrefix:"PUSH_GATEWAY_"`
+}
+
+// Networks is a list of CIDR ranges.
+type Networks []netip.Prefix
+
+// UnmarshalText reads CIDR ranges and single IP addresses, separated by commas or spaces.
+func (n *Networks) UnmarshalText(text []byte) error {
+	for entry := range strings.FieldsSeq(strings.ReplaceAll(string(text), ",", " ")) {
+		if address, err := netip.ParseAddr(entry); err == nil {
+			entry = fmt.Sprintf("%s/%d", address, address.BitLen())
+		}
+		network, err := netip.ParsePrefix(entry)
+		if err != nil {
+			return fmt.Errorf("%q is not an IP address or a CIDR range", entry)
+		}
+		*n = append(*n, network)
+	}
+	return nil
 }
 
 // LoadDatabase reads the database settings.

@@ -1,7 +1,9 @@
 package httpserver
 
 import (
+	"roundmark/server/internal/auth"
 	"roundmark/server/internal/jobs"
+	"roundmark/server/internal/mail"
 	"roundmark/server/internal/notifications"
 )
 
@@ -12,6 +14,8 @@ func ListJobs(config Config, dependencies Dependencies) []jobs.Job {
 		Pool: pool, Clock: clock, Logger: dependencies.Logger, Sender: dependencies.PushSender,
 	}
 	return []jobs.Job{
+		auth.NewCleanupJob(pool, clock),
+		mail.NewDeliveryJob(pool, clock, dependencies.MailSender),
 		// Last, so that running the jobs in order also delivers the notifications that they create.
 		{Name: "dispatch_pushes", Schedule: "@every 2s", Run: dispatcher.DispatchPushes},
 	}

@@ -64,5 +64,6 @@ func New(config Config, dependencies Dependencies) (http.Handler, error) {
 		BaseRouter:       router,
 		ErrorHandlerFunc: writeDecodingProblem,
 	})
-	return trackBodyStart(logRequests(dependencies.Logger, recoverPanics(router))), nil
+	handler := trackBodyStart(logRequests(dependencies.Logger, recoverPanics(router)))
+	return auth.RecordClientAddress(config.TrustedProxies, handler), nil
 }

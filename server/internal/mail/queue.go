@@ -50,7 +50,7 @@ func EnqueueMessages(
 // NewDeliveryJob returns the job that sends each queued message at least once.
 func NewDeliveryJob(pool *pgxpool.Pool, clock clock.Clock, sender Sender) jobs.Job {
 	dispatcher := dispatcher{queries: database.New(pool), clock: clock, sender: sender}
-	return jobs.Job{Name: "deliver-emails", Schedule: "@every 2s", Run: dispatcher.deliverDueEmails}
+	return jobs.Job{Name: "deliver_emails", Schedule: "@every 2s", Run: dispatcher.deliverDueEmails}
 }
 
 type dispatcher struct {
