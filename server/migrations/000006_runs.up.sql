@@ -66,3 +66,53 @@ CREATE TABLE corrections (
 );
 
 CREATE INDEX corrections_run_index ON corrections (run_id);
+
+CREATE INDEX runs_working_set_index ON runs (performer_id, completed_at, started_at);
+
+-- A correction or an uploaded photo still increases a completed run's revision.
+CREATE FUNCTION reject_completed_run_update() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF to_jsonb(new) - 'revision' <> to_jsonb(old) - 'revision' THEN
+        RAISE EXCEPTION 'UPDATE on runs is not allowed: run % is completed', old.id
+            USING ERRCODE = 'integrity_constraint_violation';
+    END IF;
+    RETURN new;
+END
+$$;
+
+CREATE TRIGGER runs_frozen BEFORE UPDATE ON runs
+FOR EACH ROW WHEN (old.completed_at IS NOT NULL) EXECUTE FUNCTION reject_completed_run_update();
+
+CREATE TRIGGER runs_undeletable BEFORE DELETE OR TRUNCATE ON runs
+FOR EACH STATEMENT EXECUTE FUNCTION reject_change();
+
+-- The report, which the completing transaction writes last, freezes a run's answers. The check
+-- runs once per statement, because a submission writes up to 500 rows.
+CREATE FUNCTION reject_reported_answers() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF EXISTS (
+        SELECT FROM reports WHERE run_id = ANY(ARRAY(SELECT DISTINCT run_id FROM changed_answers))
+    ) THEN
+        RAISE EXCEPTION '% on answers is not allowed: the run is completed', TG_OP
+            USING ERRCODE = 'integrity_constraint_violation';
+    END IF;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER answers_frozen_insert AFTER INSERT ON answers
+REFERENCING NEW TABLE AS changed_answers
+FOR EACH STATEMENT EXECUTE FUNCTION reject_reported_answers();
+
+CREATE TRIGGER answers_frozen_update AFTER UPDATE ON answers
+REFERENCING OLD TABLE AS changed_answers
+FOR EACH STATEMENT EXECUTE FUNCTION reject_reported_answers();
+
+CREATE TRIGGER answers_undeletable BEFORE UPDATE OF run_id OR DELETE OR TRUNCATE ON answers
+FOR EACH STATEMENT EXECUTE FUNCTION reject_change();
+
+CREATE TRIGGER reports_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON reports
+FOR EACH STATEMENT EXECUTE FUNCTION reject_change();
+
+CREATE TRIGGER corrections_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON corrections
+FOR EACH STATEMENT EXECUTE FUNCTION reject_change();

@@ -1,3 +1,38 @@
+paths:
+  /runs/{id}:
+    get:
+      operationId: getRun
+      summary: Get a run with its answers, photos and corrections. Any member of its site.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The run.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Run" }
+        default: { $ref: "#/components/responses/Problem" }
+  /runs/{id}/corrections:
+    post:
+      operationId: createCorrection
+      summary: Correct an answer of a completed run, keeping the original. Managers and admins.
+      description: >-
+        Idempotent by `id`. Problem codes: `run_not_completed`, `step_unknown`, `answer_invalid`,
+        `correction_unchanged`, `correction_id_taken`.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/CorrectionInput" }
+      responses:
+        "201":
+          description: The run, with the correction.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Run" }
+        default: { $ref: "#/components/responses/Problem" }
 components:
   schemas:
     Verdict:
@@ -70,6 +105,15 @@ components:
         answeredAt: { type: string, format: date-time }
         authorId: { type: string, format: uuid }
         authorName: { type: string }
+    CorrectionInput:
+      type: object
+      required: [id, stepId, value, na, reason]
+      properties:
+        id: { type: string, format: uuid }
+        stepId: { type: string, format: uuid }
+        value: { $ref: "#/components/schemas/AnswerValue" }
+        na: { type: boolean }
+        reason: { type: string, maxLength: 5000, pattern: \S }
     Correction:
       type: object
       required: [id, stepId, value, na, reason, authorName, createdAt]

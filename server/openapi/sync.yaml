@@ -1,3 +1,46 @@
+paths:
+  /sync/push:
+    post:
+      operationId: pushItems
+      summary: Store field work. Any member; each item is authorised separately.
+      description: >-
+        Each item has its own transaction. A replay is `applied` and writes nothing. NUL is removed
+        from all text. If `deviceTime` plus `clockOffsetMs` is over two minutes from the server's
+        time, the items' times are shifted by the difference and runs are flagged `clock_changed`.
+        A run is rejected with `item_invalid`, `answer_invalid`, `step_unknown`,
+        `required_step_missing`, `photo_limit_exceeded`, `photo_source_invalid`, `run_mismatch`,
+        `assignment_not_open`, `run_forbidden`, `role_forbidden`, `site_forbidden`,
+        `organisation_forbidden` or `not_found`.
+      x-max-body-bytes: 8388608
+      x-handler-validates-body: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PushBatch" }
+      responses:
+        "200":
+          description: The result of each item.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/PushResult" }
+        default: { $ref: "#/components/responses/Problem" }
+  /sync/pull:
+    get:
+      operationId: pullWorkingSet
+      summary: Get the changed collections of the caller's working set. Any member.
+      parameters:
+        - name: since
+          in: query
+          description: The `cursor` of the last pull. Without a valid one, all collections are sent.
+          schema: { type: string, maxLength: 2000 }
+      responses:
+        "200":
+          description: The changed collections.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/PullResult" }
+        default: { $ref: "#/components/responses/Problem" }
 components:
   schemas:
     PushItem:
