@@ -32,6 +32,7 @@ paths:
       parameters:
         - name: since
           in: query
+          allowEmptyValue: true
           description: The `cursor` of the last pull. Without a valid one, all collections are sent.
           schema: { type: string, maxLength: 2000 }
       responses:
@@ -48,6 +49,7 @@ components:
       type: object
       minProperties: 1
       maxProperties: 1
+      additionalProperties: false
       properties:
         run: { $ref: "#/components/schemas/RunInput" }
         issue: { $ref: "#/components/schemas/IssueInput" }

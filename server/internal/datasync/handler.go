@@ -2,6 +2,8 @@
 package datasync
 
 import (
+	"log/slog"
+
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"roundmark/server/internal/clock"
@@ -11,4 +13,6 @@ import (
 type Handler struct {
 	Pool  *pgxpool.Pool
 	Clock clock.Clock
+	// Logger receives the errors of single items, which do not fail their request.
+	Logger *slog.Logger
 }

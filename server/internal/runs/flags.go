@@ -18,10 +18,10 @@ func (p *Push) listFlags(edits []edit) []string {
 		api.RunFlagClockChanged:     p.Clock.IsUnreliable(latestStamp),
 	}
 	if assignment := p.Assignment; assignment != nil {
-		isReplaced := assignment.ReplacedByID != nil
+		isReassigned := assignment.CancelCause != nil && *assignment.CancelCause == string(api.CancelCauseReassigned)
 		isUnshared := assignment.AssigneeID == nil && !p.IsSharedWithMember && !isFlagged[api.RunFlagMemberLeftSite]
-		isFlagged[api.RunFlagAssignmentReassigned] = isReplaced || isUnshared
-		isFlagged[api.RunFlagAssignmentCancelled] = assignment.CancelledAt != nil && !isReplaced
+		isFlagged[api.RunFlagAssignmentReassigned] = isReassigned || isUnshared
+		isFlagged[api.RunFlagAssignmentCancelled] = assignment.CancelledAt != nil && !isReassigned
 		isFlagged[api.RunFlagOutsideWindow] = p.isOutsideWindow(latestStamp)
 	}
 

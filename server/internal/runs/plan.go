@@ -51,13 +51,19 @@ type Changes struct {
 	Answers []database.Answer
 	// Photos holds the records that are new or newly deleted.
 	Photos []database.Photo
-	// Digest is set when the push completes the run.
-	Digest         []byte
+	// Completion is set when the push completes the run.
+	Completion     *Completion
 	Entries        []auditlog.Entry
 	Failures       []issues.Failure
 	ClearedStepIDs []uuid.UUID
 	// IsAfterCompletion is true for new work on a run that was already completed.
 	IsAfterCompletion bool
+}
+
+// Completion holds a run's digest and the audit entry that records it.
+type Completion struct {
+	Digest []byte
+	Entry  auditlog.Entry
 }
 
 // PlanChanges authorises and validates the push and decides what it changes. It is pure.
@@ -121,8 +127,8 @@ func (p *Push) planProgress(edits []edit, photos mergedPhotos) (Changes, error) 
 	p.planFailures(&changes, answers, evaluation, photos)
 	p.planSupersededFailures(&changes, edits, answers, evaluation, photos)
 	if p.Input.Submission != nil {
-		changes.Digest = CalculateDigest(slices.Collect(maps.Values(answers)), photos.all)
-		p.planCompletion(&changes, evaluation)
+		digest := CalculateDigest(slices.Collect(maps.Values(answers)), photos.all)
+		changes.Completion = p.completeRun(changes.Run, evaluation, digest)
 	}
 	return changes, nil
 }
@@ -182,8 +188,7 @@ func (p *Push) buildRun(startedAt time.Time, flags []string) (database.Run, erro
 	return run, nil
 }
 
-func (p *Push) planCompletion(changes *Changes, evaluation scoring.Evaluation) {
-	run := changes.Run
+func (p *Push) completeRun(run *database.Run, evaluation scoring.Evaluation, digest []byte) *Completion {
 	completedAt := clock.GetLater(p.Clock.CorrectTime(p.Input.Submission.CompletedAt), run.StartedAt)
 	run.PerformerID = p.Member.ID
 	run.SubmissionID = &p.Input.Submission.ID
@@ -193,7 +198,7 @@ func (p *Push) planCompletion(changes *Changes, evaluation scoring.Evaluation) {
 
 	diff := auditlog.Diff{
 		"submissionId":       {To: run.SubmissionID},
-		"digest":             {To: hex.EncodeToString(changes.Digest)},
+		"digest":             {To: hex.EncodeToString(digest)},
 		"nonConformityCount": {To: run.NonConformityCount},
 	}
 	if run.ScoreTenths != nil {
@@ -202,7 +207,7 @@ func (p *Push) planCompletion(changes *Changes, evaluation scoring.Evaluation) {
 	if run.Verdict != nil {
 		diff["verdict"] = auditlog.Change{To: run.Verdict}
 	}
-	changes.Entries = append(changes.Entries, p.buildRunEntry(auditlog.ActionCompleted, completedAt, diff))
+	return &Completion{Digest: digest, Entry: p.buildRunEntry(auditlog.ActionCompleted, completedAt, diff)}
 }
 
 // planAfterCompletion keeps late work in the change log and leaves the run as it is.

@@ -5,9 +5,6 @@ SELECT pg_advisory_xact_lock(hashtextextended('run:' || @id::uuid, 0));
 -- name: GetRunRow :one
 SELECT * FROM runs WHERE id = @id;
 
--- name: LockRunAssignment :one
-SELECT * FROM assignments WHERE id = @id FOR NO KEY UPDATE;
-
 -- name: GetRunSiteState :one
 SELECT
     sqlc.embed(sites),
