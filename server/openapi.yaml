@@ -876,6 +876,47 @@ paths:
                 $ref: "#/components/schemas/Organisation"
         default:
           $ref: "#/components/responses/Problem"
+  /runs/{id}:
+    get:
+      operationId: getRun
+      summary: Get a run with its answers, photos and corrections. Any member of its
+        site.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The run.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Run"
+        default:
+          $ref: "#/components/responses/Problem"
+  /runs/{id}/corrections:
+    post:
+      operationId: createCorrection
+      summary: Correct an answer of a completed run, keeping the original. Managers
+        and admins.
+      description: "Idempotent by `id`. Problem codes: `run_not_completed`,
+        `step_unknown`, `answer_invalid`, `correction_unchanged`,
+        `correction_id_taken`."
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CorrectionInput"
+      responses:
+        "201":
+          description: The run, with the correction.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Run"
+        default:
+          $ref: "#/components/responses/Problem"
   /auth/code:
     post:
       operationId: requestSignInCode
@@ -1063,6 +1104,58 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Site"
+        default:
+          $ref: "#/components/responses/Problem"
+  /sync/push:
+    post:
+      operationId: pushItems
+      summary: Store field work. Any member; each item is authorised separately.
+      description: Each item has its own transaction. A replay is `applied` and writes
+        nothing. NUL is removed from all text. If `deviceTime` plus
+        `clockOffsetMs` is over two minutes from the server's time, the items'
+        times are shifted by the difference and runs are flagged
+        `clock_changed`. A run is rejected with `item_invalid`,
+        `answer_invalid`, `step_unknown`, `required_step_missing`,
+        `photo_limit_exceeded`, `photo_source_invalid`, `run_mismatch`,
+        `assignment_not_open`, `run_forbidden`, `role_forbidden`,
+        `site_forbidden`, `organisation_forbidden` or `not_found`.
+      x-max-body-bytes: 8388608
+      x-handler-validates-body: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PushBatch"
+      responses:
+        "200":
+          description: The result of each item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PushResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /sync/pull:
+    get:
+      operationId: pullWorkingSet
+      summary: Get the changed collections of the caller's working set. Any member.
+      parameters:
+        - name: since
+          in: query
+          allowEmptyValue: true
+          description: The `cursor` of the last pull. Without a valid one, all collections
+            are sent.
+          schema:
+            type: string
+            maxLength: 2000
+      responses:
+        "200":
+          description: The changed collections.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PullResult"
         default:
           $ref: "#/components/responses/Problem"
   /template-versions/{id}:
@@ -2804,6 +2897,29 @@ components:
           format: uuid
         authorName:
           type: string
+    CorrectionInput:
+      type: object
+      required:
+        - id
+        - stepId
+        - value
+        - na
+        - reason
+      properties:
+        id:
+          type: string
+          format: uuid
+        stepId:
+          type: string
+          format: uuid
+        value:
+          $ref: "#/components/schemas/AnswerValue"
+        na:
+          type: boolean
+        reason:
+          type: string
+          maxLength: 5000
+          pattern: \S
     Correction:
       type: object
       required:
@@ -3067,6 +3183,7 @@ components:
       type: object
       minProperties: 1
       maxProperties: 1
+      additionalProperties: false
       properties:
         run:
           $ref: "#/components/schemas/RunInput"

@@ -63,7 +63,7 @@ func newHandlers(sessions auth.Sessions, dependencies Dependencies) api.StrictSe
 		assignmentsHandler:   assignments.Handler{Pool: pool, Clock: clock},
 		authHandler:          auth.Handler{Pool: pool, Clock: clock, Sessions: sessions, MailSender: dependencies.MailSender},
 		dashboardHandler:     dashboard.Handler{Pool: pool, Clock: clock},
-		datasyncHandler:      datasync.Handler{Pool: pool, Clock: clock},
+		datasyncHandler:      datasync.Handler{Pool: pool, Clock: clock, Logger: dependencies.Logger},
 		exportsHandler:       exports.Handler{Pool: pool, Clock: clock, MediaBucket: bucket},
 		historyHandler:       history.Handler{Pool: pool, Clock: clock},
 		importsHandler:       imports.Handler{Pool: pool, Clock: clock},
