@@ -29,11 +29,7 @@ func ListTrainingReads(
 func ApplyTrainingRead(
 	ctx context.Context, tx *auditlog.Transaction, member access.Member, read api.TrainingRead,
 ) error {
-	template, err := tx.GetTemplateByID(ctx, read.TemplateID)
-	if err != nil {
-		return fmt.Errorf("get template %s: %w", read.TemplateID, err)
-	}
-	if err := member.CheckOrganisation(template.OrgID); err != nil {
+	if _, err := loadTemplate(ctx, tx.Queries, member, read.TemplateID); err != nil {
 		return err
 	}
 	isPublished, err := tx.HasPublishedTrainingItem(ctx, database.HasPublishedTrainingItemParams{
