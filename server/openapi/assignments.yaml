@@ -1,3 +1,50 @@
+paths:
+  /assignments:
+    get:
+      operationId: listUpcomingAssignments
+      summary: List the assignments not yet due, completed or cancelled, soonest first. Managers.
+      parameters:
+        - name: sites
+          in: query
+          explode: false
+          schema: { type: array, maxItems: 1500, items: { type: string, format: uuid } }
+        - name: memberId
+          in: query
+          description: The assignee. Shared assignments have none.
+          schema: { type: string, format: uuid }
+        - name: scheduleId
+          in: query
+          schema: { type: string, format: uuid }
+        - name: from
+          in: query
+          description: The first site-local due date.
+          schema: { type: string, format: date }
+        - name: to
+          in: query
+          description: The last site-local due date.
+          schema: { type: string, format: date }
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of assignments.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/AssignmentDetailPage" }
+        default: { $ref: "#/components/responses/Problem" }
+  /assignments/{id}:
+    get:
+      operationId: getAssignment
+      summary: Get an assignment. Any member with access to its site.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The assignment.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/AssignmentDetail" }
+        default: { $ref: "#/components/responses/Problem" }
 components:
   schemas:
     AssignmentStatus:
@@ -44,3 +91,25 @@ components:
         `original_completed` means that the assignment which this one replaced was completed.
       type: string
       enum: [manual, reassigned, reissued, schedule_changed, original_completed]
+    AssignmentDetail:
+      type: object
+      required: [assignment, status, missed, siteName, siteTimeZone, templateVersion]
+      properties:
+        assignment: { $ref: "#/components/schemas/Assignment" }
+        status: { $ref: "#/components/schemas/AssignmentStatus" }
+        missed: { type: boolean, description: It is overdue and its time window has closed. }
+        siteName: { type: string }
+        siteTimeZone: { type: string }
+        templateVersion: { type: integer }
+        assigneeName: { type: string }
+        cancelCause: { $ref: "#/components/schemas/CancelCause" }
+        cancelReason: { type: string }
+        replacedById: { type: string, format: uuid }
+    AssignmentDetailPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: "#/components/schemas/AssignmentDetail" }
+        nextCursor: { type: string }

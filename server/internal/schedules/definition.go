@@ -26,11 +26,15 @@ type definition struct {
 	// allowsOverdue is set while a manager saves the schedule. Only then is a one-off schedule
 	// generated after its due time, so that joining a site never brings old work with it.
 	allowsOverdue bool
+	// extendedHorizon, if later than the usual horizon, is the last date to generate.
+	extendedHorizon time.Time
 }
 
 // siteTarget is what a schedule requires at one site: an assignment per occurrence and assignee.
 type siteTarget struct {
-	site        database.Site
+	site     database.Site
+	location *time.Location
+	// occurrences lists those to generate now.
 	occurrences []occurrence
 	// assigneeIDs holds only sharedAssigneeID for a shared schedule. It is empty if nobody
 	// that the schedule is for can access the site.
@@ -72,10 +76,7 @@ func (d definition) loadTargets(ctx context.Context, queries *database.Queries, 
 	if err != nil {
 		return nil, fmt.Errorf("list assignable members: %w", err)
 	}
-	namedIDs := make(map[uuid.UUID]bool, len(d.assigneeIDs))
-	for _, assigneeID := range d.assigneeIDs {
-		namedIDs[assigneeID] = true
-	}
+	namedIDs := buildSet(d.assigneeIDs)
 	isForEveryone := d.schedule.Shared && len(d.assigneeIDs) == 0
 	assignableIDsBySite, assigneeIDsBySite := map[uuid.UUID][]uuid.UUID{}, map[uuid.UUID][]uuid.UUID{}
 	for _, member := range members {
@@ -91,13 +92,16 @@ func (d definition) loadTargets(ctx context.Context, queries *database.Queries, 
 		if !site.Active {
 			continue
 		}
+		location, err := timezone.LoadLocation(site.TimeZone)
+		if err != nil {
+			return nil, err
+		}
 		if _, found := occurrencesByZone[site.TimeZone]; !found {
-			if occurrencesByZone[site.TimeZone], err = d.listOccurrencesToGenerate(site.TimeZone, now); err != nil {
-				return nil, err
-			}
+			occurrencesByZone[site.TimeZone] = d.listOccurrencesToGenerate(location, now)
 		}
 		target := siteTarget{
 			site:          site,
+			location:      location,
 			occurrences:   occurrencesByZone[site.TimeZone],
 			assigneeIDs:   assigneeIDsBySite[site.ID],
 			assignableIDs: assignableIDsBySite[site.ID],
@@ -111,23 +115,21 @@ func (d definition) loadTargets(ctx context.Context, queries *database.Queries, 
 }
 
 // listOccurrencesToGenerate returns the occurrences up to the horizon. A one-off schedule has no horizon.
-func (d definition) listOccurrencesToGenerate(zoneName string, now time.Time) ([]occurrence, error) {
-	location, err := timezone.LoadLocation(zoneName)
-	if err != nil {
-		return nil, err
-	}
+func (d definition) listOccurrencesToGenerate(location *time.Location, now time.Time) []occurrence {
 	firstDate := timezone.GetLocalDate(now, location)
 	lastDate := firstDate.AddDate(0, 0, assignments.HorizonDayCount)
+	if d.extendedHorizon.After(lastDate) {
+		lastDate = d.extendedHorizon
+	}
 	if isOneOff(d.schedule) {
 		firstDate, lastDate = d.schedule.StartDate, d.schedule.StartDate
 	}
-	occurrences, err := listOccurrences(d.schedule, location, firstDate, lastDate)
-	if isOneOff(d.schedule) && d.allowsOverdue {
-		return occurrences, err
-	}
-	return removePastOccurrences(occurrences, now), err
+	return slices.DeleteFunc(listOccurrences(d.schedule, location, firstDate, lastDate), func(due occurrence) bool {
+		return !d.canIssue(due.dueAt, now)
+	})
 }
 
-func removePastOccurrences(occurrences []occurrence, now time.Time) []occurrence {
-	return slices.DeleteFunc(occurrences, func(candidate occurrence) bool { return candidate.dueAt.Before(now) })
+// canIssue reports whether an assignment due at dueAt may still be issued at now.
+func (d definition) canIssue(dueAt, now time.Time) bool {
+	return !dueAt.Before(now) || (isOneOff(d.schedule) && d.allowsOverdue)
 }

@@ -22,7 +22,7 @@ type slot struct {
 
 // planner compares a schedule's assignments with its targets.
 type planner struct {
-	schedule          database.Schedule
+	definition
 	templateVersionID uuid.UUID
 	now               time.Time
 	// filledSlots holds the slots that have an assignment, or whose cancellation is final.
@@ -34,21 +34,20 @@ type planner struct {
 
 // planChanges returns the changes that make existing match targets. In existing, the assignments
 // that can be regenerated come last.
-func planChanges(
-	schedule database.Schedule, templateVersionID uuid.UUID,
-	targets []siteTarget, existing []database.Assignment, now time.Time,
+func (d definition) planChanges(
+	templateVersionID uuid.UUID, targets []siteTarget, existing []database.Assignment, now time.Time,
 ) assignments.ChangeSet {
 	plan := planner{
-		schedule:          schedule,
+		definition:        d,
 		templateVersionID: templateVersionID,
 		now:               now,
 		filledSlots:       make(map[slot]bool, len(existing)),
 		heldSlots:         make(map[slot]bool, len(existing)),
 		changes:           assignments.ChangeSet{Cause: api.CancelCauseScheduleChanged},
 	}
-	targetsBySite := make(map[uuid.UUID]siteTarget, len(targets))
+	targetsBySite := make(map[uuid.UUID]*siteTarget, len(targets))
 	for _, target := range targets {
-		targetsBySite[target.site.ID] = target
+		targetsBySite[target.site.ID] = &target
 	}
 	for _, assignment := range existing {
 		plan.reviewAssignment(assignment, targetsBySite[assignment.SiteID])
@@ -59,8 +58,8 @@ func planChanges(
 	return plan.changes
 }
 
-// reviewAssignment keeps, cancels or replaces assignment.
-func (p *planner) reviewAssignment(assignment database.Assignment, target siteTarget) {
+// reviewAssignment keeps, cancels or replaces assignment. target is nil if its site requires nothing.
+func (p *planner) reviewAssignment(assignment database.Assignment, target *siteTarget) {
 	key := slot{
 		siteID:     assignment.SiteID,
 		dueDate:    assignment.DueDate,
@@ -86,17 +85,19 @@ func (p *planner) reviewAssignment(assignment database.Assignment, target siteTa
 	}
 }
 
-// buildExpectedDraft returns the assignment that target requires in the slot, if any. A manual
-// reassignment to holderID stays for as long as that member can work at the site.
-func (p *planner) buildExpectedDraft(key slot, holderID uuid.UUID, target siteTarget) (assignments.Draft, bool) {
-	index := slices.IndexFunc(target.occurrences, func(candidate occurrence) bool {
-		return candidate.dueDate.Equal(key.dueDate) && candidate.dueTime == key.dueTime
-	})
+// buildExpectedDraft returns the assignment that target requires in the slot, if any, even beyond the
+// horizon. A manual reassignment to holderID stays for as long as that member can work at the site.
+func (p *planner) buildExpectedDraft(key slot, holderID uuid.UUID, target *siteTarget) (assignments.Draft, bool) {
+	isScheduled := occursOnDate(p.schedule, key.dueDate) && slices.Contains(p.schedule.DueTimes, key.dueTime)
 	isSharedSlot := key.assigneeID == sharedAssigneeID
-	if index < 0 || isSharedSlot != p.schedule.Shared || p.filledSlots[key] {
+	if target == nil || !isScheduled || isSharedSlot != p.schedule.Shared || p.filledSlots[key] {
 		return assignments.Draft{}, false
 	}
-	draft := p.buildDraft(key, target.occurrences[index].dueAt)
+	dueAt := resolveLocalTime(key.dueDate, key.dueTime, target.location)
+	if !p.canIssue(dueAt, p.now) {
+		return assignments.Draft{}, false
+	}
+	draft := p.buildDraft(key, dueAt)
 	if holderID != key.assigneeID && slices.Contains(target.assignableIDs, holderID) {
 		draft.AssigneeID = &holderID
 		return draft, true

@@ -75,21 +75,30 @@ func Reconcile(ctx context.Context, tx *auditlog.Transaction, scope Scope) error
 
 // reconcileAssignments returns the assignments that it issued. tx must hold the scheduling lock.
 func (d definition) reconcileAssignments(ctx context.Context, tx *auditlog.Transaction) ([]assignments.Draft, error) {
+	changes, err := d.loadChanges(ctx, tx)
+	if err != nil {
+		return nil, err
+	}
+	return assignments.ApplyChanges(ctx, tx, changes)
+}
+
+// loadChanges returns the changes that make the stored assignments match the definition.
+func (d definition) loadChanges(ctx context.Context, tx *auditlog.Transaction) (assignments.ChangeSet, error) {
 	template, err := tx.GetTemplateToSchedule(ctx, d.schedule.TemplateID)
 	if err != nil {
-		return nil, fmt.Errorf("get template %s: %w", d.schedule.TemplateID, err)
+		return assignments.ChangeSet{}, fmt.Errorf("get template %s: %w", d.schedule.TemplateID, err)
 	}
 	if template.PublishedVersionID == nil {
-		return nil, fmt.Errorf("template of schedule %s has no published version", d.schedule.ID)
+		return assignments.ChangeSet{}, fmt.Errorf("template of schedule %s has no published version", d.schedule.ID)
 	}
 	var targets []siteTarget
 	if d.schedule.Active && template.ArchivedAt == nil {
 		if targets, err = d.loadTargets(ctx, tx.Queries, tx.Now); err != nil {
-			return nil, err
+			return assignments.ChangeSet{}, err
 		}
 	}
 
-	firstDate := tx.Now.Add(-maxZoneDifference)
+	firstDate := assignments.GetEarliestLocalDate(tx.Now)
 	if isOneOff(d.schedule) && d.schedule.StartDate.Before(firstDate) {
 		firstDate = d.schedule.StartDate
 	}
@@ -97,8 +106,7 @@ func (d definition) reconcileAssignments(ctx context.Context, tx *auditlog.Trans
 		ScheduleID: d.schedule.ID, FirstDate: firstDate, SiteIds: append(d.listSiteIDs(), d.previousSiteIDs...),
 	})
 	if err != nil {
-		return nil, fmt.Errorf("list assignments of schedule %s: %w", d.schedule.ID, err)
+		return assignments.ChangeSet{}, fmt.Errorf("list assignments of schedule %s: %w", d.schedule.ID, err)
 	}
-	changes := planChanges(d.schedule, *template.PublishedVersionID, targets, existing, tx.Now)
-	return assignments.ApplyChanges(ctx, tx, changes)
+	return d.planChanges(*template.PublishedVersionID, targets, existing, tx.Now), nil
 }

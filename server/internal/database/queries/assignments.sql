@@ -72,3 +72,8 @@ JOIN template_versions AS versions ON versions.id = assignments.template_version
 WHERE candidates.proximity_rank
     <= CASE WHEN candidates.is_upcoming THEN @upcoming_limit::integer ELSE @past_limit::integer END
 ORDER BY assignments.due_at, assignments.id;
+
+-- name: ListUnassignableSiteIDs :many
+SELECT unnest(@site_ids::uuid[])::uuid AS site_id
+EXCEPT
+SELECT site_id FROM assignable_members WHERE member_id = @member_id;

@@ -65,3 +65,6 @@ WHERE schedules.template_id = @template_id AND schedules.ended_at IS NULL AND si
             AND assignments.started_at IS NULL AND assignments.cancelled_at IS NULL
             AND assignments.overdue_recorded_at IS NULL
     ));
+
+-- name: ListAssignableSiteIDs :many
+SELECT site_id FROM assignable_members WHERE member_id = @member_id AND site_id = ANY(@site_ids::uuid[]);
