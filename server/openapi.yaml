@@ -12,6 +12,201 @@ info:
 security:
   - bearerAuth: []
 paths:
+  /assignments/{id}/reassign:
+    post:
+      operationId: reassignAssignment
+      summary: Cancel an assignment and issue it to another member. Managers of its
+        site.
+      description: "Field errors at assigneeId: `assignee_not_assignable`
+        (deactivated, an executive, or not at the site);
+        `assignee_already_assigned` (has this occurrence already). Problems
+        (409): `assignment_completed`, `assignment_cancelled`,
+        `assignment_missed`."
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReassignmentInput"
+      responses:
+        "200":
+          description: The new assignment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /assignments/{id}/cancel:
+    post:
+      operationId: cancelAssignment
+      summary: Cancel an assignment, which is not generated again. Managers of its site.
+      description: "Problems (409): `assignment_completed`, `assignment_cancelled`."
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CancellationInput"
+      responses:
+        "200":
+          description: The cancelled assignment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /assignments/reassign:
+    post:
+      operationId: reassignAssignmentRange
+      summary: Reassign a member's or site's upcoming assignments at the caller's
+        sites. Managers.
+      description: "Where the new assignee has the same occurrence already, the
+        assignment is cancelled and they get no second one. Field errors:
+        `member_or_site_required` (range.memberId); `end_before_start`
+        (range.to); `assignee_not_assignable` (assigneeId) unless they can work
+        at every site affected."
+      x-timeout-seconds: 120
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RangeReassignmentInput"
+      responses:
+        "200":
+          description: How many assignments were reassigned.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentCount"
+        default:
+          $ref: "#/components/responses/Problem"
+  /assignments/cancel:
+    post:
+      operationId: cancelAssignmentRange
+      summary: Cancel a member's or site's upcoming assignments at the caller's sites.
+        Managers.
+      description: "Field errors: `member_or_site_required` (range.memberId);
+        `end_before_start` and `range_too_far_ahead` (range.to)."
+      x-timeout-seconds: 120
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RangeCancellationInput"
+      responses:
+        "200":
+          description: How many assignments were cancelled.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentCount"
+        default:
+          $ref: "#/components/responses/Problem"
+  /templates/{id}/reissue:
+    get:
+      operationId: countReissuableAssignments
+      summary: Count a template's unstarted future assignments on older versions.
+        Managers.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: How many assignments a reissue would replace.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentCount"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: reissueAssignments
+      summary: Replace them with ones on the published version. Managers of every site
+        affected.
+      description: "Problems: `site_forbidden` (403)."
+      x-timeout-seconds: 120
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: How many assignments were reissued.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentCount"
+        default:
+          $ref: "#/components/responses/Problem"
+  /assignments:
+    get:
+      operationId: listUpcomingAssignments
+      summary: List the assignments not yet due, completed or cancelled, soonest
+        first. Managers.
+      parameters:
+        - name: sites
+          in: query
+          explode: false
+          schema:
+            type: array
+            maxItems: 1500
+            items:
+              type: string
+              format: uuid
+        - name: memberId
+          in: query
+          description: The assignee. Shared assignments have none.
+          schema:
+            type: string
+            format: uuid
+        - name: scheduleId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: from
+          in: query
+          description: The first site-local due date.
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          description: The last site-local due date.
+          schema:
+            type: string
+            format: date
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of assignments.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentDetailPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /assignments/{id}:
+    get:
+      operationId: getAssignment
+      summary: Get an assignment. Any member with access to its site.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The assignment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentDetail"
+        default:
+          $ref: "#/components/responses/Problem"
   /history/runs/{id}/changes:
     get:
       operationId: listRunChanges
@@ -532,6 +727,39 @@ paths:
                 $ref: "#/components/schemas/IssueDetail"
         default:
           $ref: "#/components/responses/Problem"
+  /live-status:
+    get:
+      operationId: getLiveStatus
+      summary: Show each active site's work for its own today. Managers and executives.
+      description: Sites that need attention come first, those with most overdue at
+        the top; then sites with work left, finished sites and sites with
+        nothing due, each by name.
+      parameters:
+        - name: sites
+          in: query
+          explode: false
+          schema:
+            type: array
+            maxItems: 1500
+            items:
+              type: string
+              format: uuid
+        - name: needsAttention
+          in: query
+          description: List only the sites that need attention. The totals do not change.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: The totals and one page of sites.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LiveStatus"
+        default:
+          $ref: "#/components/responses/Problem"
   /media:
     post:
       operationId: uploadMedia
@@ -915,6 +1143,159 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Run"
+        default:
+          $ref: "#/components/responses/Problem"
+  /schedules:
+    get:
+      operationId: listSchedules
+      summary: List the schedules that cover any of the member's sites, by checklist
+        name. Managers.
+      parameters:
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/ScheduleStatus"
+        - name: templateId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: search
+          in: query
+          description: Part of the checklist's name.
+          schema:
+            type: string
+            maxLength: 200
+        - name: sites
+          in: query
+          explode: false
+          schema:
+            type: array
+            maxItems: 1500
+            items:
+              type: string
+              format: uuid
+        - $ref: "#/components/parameters/PageCursor"
+        - $ref: "#/components/parameters/PageLimit"
+      responses:
+        "200":
+          description: One page of schedules.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SchedulePage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createSchedule
+      summary: Create a schedule and generate its assignments. Managers of every site
+        in it.
+      description: "Field errors: `template_not_published` and `template_archived`
+        (templateId); `weekdays_required`; `month_day_required`;
+        `date_out_of_range` (startDate, endDate); `end_before_start` and
+        `no_occurrences` (endDate); `assignees_required`,
+        `assignee_not_assignable` (an executive) and `assignees_without_sites`
+        (assigneeIds); `sites_deactivated` and `assignment_limit_exceeded`
+        (siteIds; over 150,000 assignments in 14 days)."
+      x-timeout-seconds: 120
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ScheduleInput"
+      responses:
+        "201":
+          description: The new schedule.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Schedule"
+        default:
+          $ref: "#/components/responses/Problem"
+  /schedules/preview:
+    post:
+      operationId: previewSchedule
+      summary: Show what a schedule would generate, without saving it. Managers.
+      description: Gives the field errors of createSchedule, except
+        `assignees_required`, `assignees_without_sites` and `sites_deactivated`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ScheduleInput"
+      responses:
+        "200":
+          description: The preview.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SchedulePreview"
+        default:
+          $ref: "#/components/responses/Problem"
+  /schedules/{id}:
+    get:
+      operationId: getSchedule
+      summary: Get a schedule. Managers of any site in it.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The schedule.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Schedule"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: updateSchedule
+      summary: Edit a schedule and its unstarted future assignments. Managers of every
+        site in it.
+      description: Gives the field errors of createSchedule, and `schedule_ended`
+        (409). A paused schedule stays paused.
+      x-timeout-seconds: 120
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ScheduleInput"
+      responses:
+        "200":
+          description: The schedule.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Schedule"
+        default:
+          $ref: "#/components/responses/Problem"
+  /schedules/{id}/status:
+    put:
+      operationId: setScheduleStatus
+      summary: Pause, resume or end a schedule. Managers of every site in it.
+      description: "Pausing and ending cancel the unstarted future assignments;
+        resuming issues them again. Ending is final. Problems (409):
+        `schedule_ended`; `template_archived` on resuming."
+      x-timeout-seconds: 120
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ScheduleStatusInput"
+      responses:
+        "200":
+          description: The schedule.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Schedule"
         default:
           $ref: "#/components/responses/Problem"
   /auth/code:
@@ -1607,6 +1988,83 @@ components:
         - medium
         - high
         - critical
+    CancelReason:
+      type: string
+      maxLength: 500
+      pattern: \S
+    ReassignReason:
+      type: string
+      maxLength: 500
+    AssignmentRange:
+      description: Selects the assignments that are not yet due, completed or
+        cancelled. It needs `memberId`, `siteId` or both. The dates are the
+        site's and inclusive. `to` is at most 90 days ahead
+        (`range_too_far_ahead`); occurrences beyond the 14 days already
+        generated are included.
+      type: object
+      required:
+        - from
+        - to
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+    ReassignmentInput:
+      type: object
+      required:
+        - assigneeId
+      properties:
+        assigneeId:
+          type: string
+          format: uuid
+        reason:
+          $ref: "#/components/schemas/ReassignReason"
+    CancellationInput:
+      type: object
+      required:
+        - reason
+      properties:
+        reason:
+          $ref: "#/components/schemas/CancelReason"
+    RangeReassignmentInput:
+      type: object
+      required:
+        - range
+        - assigneeId
+      properties:
+        range:
+          $ref: "#/components/schemas/AssignmentRange"
+        assigneeId:
+          type: string
+          format: uuid
+        reason:
+          $ref: "#/components/schemas/ReassignReason"
+    RangeCancellationInput:
+      type: object
+      required:
+        - range
+        - reason
+      properties:
+        range:
+          $ref: "#/components/schemas/AssignmentRange"
+        reason:
+          $ref: "#/components/schemas/CancelReason"
+    AssignmentCount:
+      type: object
+      required:
+        - assignmentCount
+      properties:
+        assignmentCount:
+          type: integer
     AssignmentStatus:
       type: string
       enum:
@@ -1690,6 +2148,49 @@ components:
         - reissued
         - schedule_changed
         - original_completed
+    AssignmentDetail:
+      type: object
+      required:
+        - assignment
+        - status
+        - missed
+        - siteName
+        - siteTimeZone
+        - templateVersion
+      properties:
+        assignment:
+          $ref: "#/components/schemas/Assignment"
+        status:
+          $ref: "#/components/schemas/AssignmentStatus"
+        missed:
+          type: boolean
+          description: It is overdue and its time window has closed.
+        siteName:
+          type: string
+        siteTimeZone:
+          type: string
+        templateVersion:
+          type: integer
+        assigneeName:
+          type: string
+        cancelCause:
+          $ref: "#/components/schemas/CancelCause"
+        cancelReason:
+          type: string
+        replacedById:
+          type: string
+          format: uuid
+    AssignmentDetailPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AssignmentDetail"
+        nextCursor:
+          type: string
     ChangeKind:
       description: >-
         What happened, with the fields that its entry may have.
@@ -2699,6 +3200,147 @@ components:
           items:
             type: string
             format: uuid
+    LiveCounts:
+      description: Today's assignments by status. Unscheduled runs are not counted.
+      type: object
+      required:
+        - notStarted
+        - inProgress
+        - completed
+        - overdue
+      properties:
+        notStarted:
+          type: integer
+        inProgress:
+          type: integer
+        completed:
+          type: integer
+        overdue:
+          type: integer
+    LiveRun:
+      type: object
+      required:
+        - performerName
+        - startedAt
+        - answeredCount
+        - nonConformityCount
+      properties:
+        performerName:
+          type: string
+        startedAt:
+          type: string
+          format: date-time
+        answeredCount:
+          type: integer
+        nonConformityCount:
+          type: integer
+        completedAt:
+          type: string
+          format: date-time
+        scoreTenths:
+          type: integer
+        verdict:
+          $ref: "#/components/schemas/Verdict"
+    LiveRow:
+      description: An assignment or an unscheduled run. `run` is set once it has been
+        started.
+      type: object
+      required:
+        - id
+        - templateName
+        - category
+        - stepCount
+        - status
+        - missed
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Of both the assignment and its run.
+        templateName:
+          type: string
+        category:
+          $ref: "#/components/schemas/Category"
+        stepCount:
+          type: integer
+        status:
+          $ref: "#/components/schemas/AssignmentStatus"
+        missed:
+          type: boolean
+          description: It is overdue and its time window has closed.
+        dueAt:
+          type: string
+          format: date-time
+          description: Absent for an unscheduled run.
+        assigneeName:
+          type: string
+          description: Absent if shared or unscheduled.
+        run:
+          $ref: "#/components/schemas/LiveRun"
+    LiveSite:
+      type: object
+      required:
+        - id
+        - name
+        - timeZone
+        - date
+        - needsAttention
+        - counts
+        - failedRunCount
+        - rows
+        - omittedRowCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        timeZone:
+          type: string
+        date:
+          type: string
+          format: date
+          description: Today at the site.
+        needsAttention:
+          type: boolean
+          description: It has overdue work or a failed run today.
+        counts:
+          $ref: "#/components/schemas/LiveCounts"
+        failedRunCount:
+          type: integer
+          description: Today's runs with the verdict `failed`.
+        rows:
+          description: Overdue, in progress, not started, then completed; each by due
+            time. At most 50, unless the request covers only this site.
+          type: array
+          items:
+            $ref: "#/components/schemas/LiveRow"
+        omittedRowCount:
+          type: integer
+    LiveStatus:
+      type: object
+      required:
+        - generatedAt
+        - totals
+        - siteCount
+        - attentionSiteCount
+        - items
+      properties:
+        generatedAt:
+          type: string
+          format: date-time
+        totals:
+          $ref: "#/components/schemas/LiveCounts"
+        siteCount:
+          type: integer
+        attentionSiteCount:
+          type: integer
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/LiveSite"
+        nextCursor:
+          type: string
     MediaPurpose:
       type: string
       enum:
@@ -3379,6 +4021,263 @@ components:
         - daily
         - weekly
         - monthly
+    ScheduleStatus:
+      description: A schedule is `ended` once a manager ends it or its last date has passed.
+      type: string
+      enum:
+        - active
+        - paused
+        - ended
+    ScheduleStatusInput:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          $ref: "#/components/schemas/ScheduleStatus"
+    ScheduleInput:
+      description: Fields that the recurrence does not use are ignored.
+      type: object
+      required:
+        - templateId
+        - siteIds
+        - assigneeIds
+        - shared
+        - recurrence
+        - dueTimes
+        - startDate
+      properties:
+        id:
+          description: Read on create only. Repeating a create with one ID saves one
+            schedule.
+          type: string
+          format: uuid
+        templateId:
+          type: string
+          format: uuid
+        siteIds:
+          type: array
+          minItems: 1
+          maxItems: 1500
+          items:
+            type: string
+            format: uuid
+        assigneeIds:
+          description: May be empty if `shared`, which means every worker, auditor and
+            manager of the site.
+          type: array
+          maxItems: 5000
+          items:
+            type: string
+            format: uuid
+        shared:
+          description: One assignment per site and occurrence, for any one of the assignees.
+          type: boolean
+        recurrence:
+          $ref: "#/components/schemas/Recurrence"
+        weekdays:
+          description: Required for `weekly`. 1 is Monday.
+          type: array
+          maxItems: 7
+          items:
+            type: integer
+            minimum: 1
+            maximum: 7
+        monthDay:
+          description: Required for `monthly`. A shorter month uses its last day.
+          type: integer
+          minimum: 1
+          maximum: 31
+        dueTimes:
+          description: HH:mm in each site's zone.
+          type: array
+          minItems: 1
+          maxItems: 24
+          items:
+            type: string
+            pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        startDate:
+          type: string
+          format: date
+          description: The only date of `once`.
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        windowBeforeMinutes:
+          description: How long before the due time a run can start. Absent means any time.
+          type: integer
+          minimum: 0
+          maximum: 10080
+        windowAfterMinutes:
+          description: How long after the due time the assignment closes. Absent means
+            never. If both sides are 0, the field error is `window_empty`.
+          type: integer
+          minimum: 0
+          maximum: 10080
+    ScheduleSummary:
+      type: object
+      required:
+        - id
+        - templateId
+        - templateName
+        - category
+        - templateArchived
+        - status
+        - canEdit
+        - shared
+        - recurrence
+        - weekdays
+        - dueTimes
+        - startDate
+        - siteCount
+        - firstSite
+        - assigneeCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        templateId:
+          type: string
+          format: uuid
+        templateName:
+          type: string
+        category:
+          $ref: "#/components/schemas/Category"
+        templateArchived:
+          type: boolean
+          description: Nothing is generated while it is set.
+        status:
+          $ref: "#/components/schemas/ScheduleStatus"
+        canEdit:
+          description: False if a manager ended it, or the member lacks one of its sites.
+          type: boolean
+        shared:
+          type: boolean
+        recurrence:
+          $ref: "#/components/schemas/Recurrence"
+        weekdays:
+          type: array
+          items:
+            type: integer
+        monthDay:
+          type: integer
+        dueTimes:
+          type: array
+          items:
+            type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        windowBeforeMinutes:
+          type: integer
+        windowAfterMinutes:
+          type: integer
+        siteCount:
+          type: integer
+        firstSite:
+          $ref: "#/components/schemas/ScheduleSite"
+        assigneeCount:
+          type: integer
+        firstAssigneeName:
+          type: string
+        nextDueAt:
+          type: string
+          format: date-time
+          description: At `firstSite`.
+    ScheduleSite:
+      type: object
+      required:
+        - id
+        - name
+        - timeZone
+        - active
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        timeZone:
+          type: string
+        active:
+          type: boolean
+    ScheduleAssignee:
+      type: object
+      required:
+        - id
+        - name
+        - active
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        active:
+          type: boolean
+    Schedule:
+      description: Lists, by name, only the sites that the member can access and their
+        assignees.
+      type: object
+      required:
+        - summary
+        - sites
+        - assignees
+      properties:
+        summary:
+          $ref: "#/components/schemas/ScheduleSummary"
+        sites:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScheduleSite"
+        assignees:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScheduleAssignee"
+    SchedulePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScheduleSummary"
+        nextCursor:
+          type: string
+    SchedulePreview:
+      type: object
+      required:
+        - nextDueTimes
+        - timeZone
+        - sitesWithoutAssignee
+        - alreadyOverdue
+        - assignmentCount
+      properties:
+        nextDueTimes:
+          description: Up to five, at the first site by name.
+          type: array
+          items:
+            type: string
+            format: date-time
+        timeZone:
+          type: string
+          description: The zone of that site.
+        sitesWithoutAssignee:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScheduleSite"
+        alreadyOverdue:
+          description: The schedule is `once`, and a due time has passed at one of its
+            sites.
+          type: boolean
+        assignmentCount:
+          description: Assignments from now to 14 days ahead; for `once`, all of them.
+          type: integer
     EmailAddress:
       description: Compared trimmed and without case.
       type: string
