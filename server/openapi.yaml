@@ -497,6 +497,182 @@ paths:
                 $ref: "#/components/schemas/HistoryFilterOptionPage"
         default:
           $ref: "#/components/responses/Problem"
+  /imports/procedure/preview:
+    post:
+      operationId: previewProcedureImport
+      summary: Turn a written procedure into template content, storing nothing.
+        Managers and admins.
+      description: Send the same text or file again with `table`, `headerRow` or
+        `columns` to change how it is read, then create the draft from
+        `content`. Every import reports an unusable file as `import_file_empty`,
+        `import_file_corrupt`, `import_file_password_protected`,
+        `import_format_outdated` (XLS, DOC), `import_format_unsupported`,
+        `import_encoding_unsupported`, `body_too_large` (10 MB),
+        `import_unzipped_too_large` (100 MB), `import_too_many_rows` (20,000),
+        `import_too_many_columns` (200) or `import_too_complex` (too much
+        formatting).
+      x-handler-validates-body: true
+      x-max-body-bytes: 10551296
+      x-timeout-seconds: 120
+      parameters:
+        - $ref: "#/components/parameters/ImportTableIndex"
+        - $ref: "#/components/parameters/ImportHeaderRow"
+        - $ref: "#/components/parameters/ImportColumns"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/ProcedureUpload"
+      responses:
+        "200":
+          description: What would be created, and what was skipped.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProcedurePreview"
+        default:
+          $ref: "#/components/responses/Problem"
+  /imports/sites/preview:
+    post:
+      operationId: previewSiteImport
+      summary: Show what importing a CSV or XLSX file of sites would do. Admins only.
+      description: Has the problem codes of `previewProcedureImport`.
+      x-handler-validates-body: true
+      x-max-body-bytes: 10551296
+      x-timeout-seconds: 120
+      parameters:
+        - $ref: "#/components/parameters/ImportTableIndex"
+        - $ref: "#/components/parameters/ImportHeaderRow"
+        - $ref: "#/components/parameters/ImportColumns"
+        - $ref: "#/components/parameters/ImportDefaultTimeZone"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/ImportUpload"
+      responses:
+        "200":
+          description: What would change, and the errors by row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /imports/sites:
+    post:
+      operationId: applySiteImport
+      summary: Create sites, or update them by code, leaving out rows with errors.
+        Admins only.
+      description: Takes the file and parameters of the preview. Adds the problem code
+        `import_column_missing`.
+      x-handler-validates-body: true
+      x-max-body-bytes: 10551296
+      x-timeout-seconds: 120
+      parameters:
+        - $ref: "#/components/parameters/ImportTableIndex"
+        - $ref: "#/components/parameters/ImportHeaderRow"
+        - $ref: "#/components/parameters/ImportColumns"
+        - $ref: "#/components/parameters/ImportDefaultTimeZone"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/ImportUpload"
+      responses:
+        "200":
+          description: What changed, and the errors by row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /imports/sites/sample:
+    get:
+      operationId: getSiteImportSample
+      summary: Get a CSV file of sites to fill in. Admins only.
+      responses:
+        "200":
+          description: The sample file.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportSample"
+        default:
+          $ref: "#/components/responses/Problem"
+  /imports/members/preview:
+    post:
+      operationId: previewMemberImport
+      summary: Show what importing a CSV or XLSX file of members would do. Admins only.
+      description: Has the problem codes of `previewProcedureImport`.
+      x-handler-validates-body: true
+      x-max-body-bytes: 10551296
+      x-timeout-seconds: 120
+      parameters:
+        - $ref: "#/components/parameters/ImportTableIndex"
+        - $ref: "#/components/parameters/ImportHeaderRow"
+        - $ref: "#/components/parameters/ImportColumns"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/ImportUpload"
+      responses:
+        "200":
+          description: What would change, and the errors by row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /imports/members:
+    post:
+      operationId: applyMemberImport
+      summary: Invite people, or update them by email, leaving out rows with errors.
+        Admins only.
+      description: Takes the file and parameters of the preview. Adds the problem code
+        `import_column_missing`.
+      x-handler-validates-body: true
+      x-max-body-bytes: 10551296
+      x-timeout-seconds: 120
+      parameters:
+        - $ref: "#/components/parameters/ImportTableIndex"
+        - $ref: "#/components/parameters/ImportHeaderRow"
+        - $ref: "#/components/parameters/ImportColumns"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/ImportUpload"
+      responses:
+        "200":
+          description: What changed, and the errors by row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /imports/members/sample:
+    get:
+      operationId: getMemberImportSample
+      summary: Get a CSV file of members to fill in. Admins only.
+      responses:
+        "200":
+          description: The sample file.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportSample"
+        default:
+          $ref: "#/components/responses/Problem"
   /invites:
     get:
       operationId: listInvites
@@ -1927,6 +2103,41 @@ components:
         items:
           type: string
           format: uuid
+    ImportTableIndex:
+      name: table
+      in: query
+      description: Index in `layout.tables` of the one sheet or table to read.
+        Detected by default.
+      schema:
+        type: integer
+        minimum: 0
+    ImportHeaderRow:
+      name: headerRow
+      in: query
+      description: Number of the row that names the columns, or 0 for none. Detected
+        by default.
+      schema:
+        type: integer
+        minimum: 0
+    ImportColumns:
+      name: columns
+      in: query
+      description: The meaning of each of `layout.columns`, in order. Detected by
+        default. Only `ignore` may repeat (`import_columns_invalid`).
+      explode: false
+      schema:
+        type: array
+        maxItems: 200
+        items:
+          $ref: "#/components/schemas/ColumnMeaning"
+    ImportDefaultTimeZone:
+      name: defaultTimeZone
+      in: query
+      description: IANA zone for new sites whose row has none.
+      schema:
+        type: string
+        minLength: 1
+        maxLength: 100
   responses:
     Problem:
       description: The request failed.
@@ -2724,6 +2935,309 @@ components:
             $ref: "#/components/schemas/HistoryFilterOption"
         nextCursor:
           type: string
+    ImportUpload:
+      type: object
+      required:
+        - file
+      properties:
+        file:
+          type: string
+          format: binary
+          description: At most 10 MB. Send its file name.
+    ProcedureUpload:
+      description: Exactly one of the two.
+      type: object
+      properties:
+        file:
+          description: A text, Markdown, CSV, XLSX or DOCX file of at most 10 MB. Send its
+            file name.
+          type: string
+          format: binary
+        text:
+          type: string
+          description: Pasted text, Markdown or spreadsheet cells.
+    ImportSample:
+      type: object
+      required:
+        - fileName
+        - content
+      properties:
+        fileName:
+          type: string
+        content:
+          type: string
+          description: CSV text to save as UTF-8 and share.
+    ColumnMeaning:
+      type: string
+      enum:
+        - ignore
+        - prompt
+        - section
+        - subsection
+        - type
+        - min
+        - max
+        - range
+        - unit
+        - weight
+        - guidance
+        - required
+        - critical
+        - options
+        - code
+        - name
+        - timeZone
+        - email
+        - firstName
+        - lastName
+        - role
+        - sites
+    ImportLayout:
+      description: How the file was read, and the choices that the user has.
+      type: object
+      required:
+        - tables
+        - isDocument
+        - columns
+        - availableMeanings
+        - missingMeanings
+      properties:
+        tables:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportTable"
+        isDocument:
+          description: True for text, Markdown and DOCX, which are read whole unless
+            `table` is sent.
+          type: boolean
+        tableIndex:
+          type: integer
+          description: Absent when a document was read whole.
+        headerRow:
+          type: integer
+          description: Absent when no row names the columns.
+        columns:
+          description: Empty when no table was read.
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportColumn"
+        availableMeanings:
+          description: What a column can mean in this kind of import.
+          type: array
+          items:
+            $ref: "#/components/schemas/ColumnMeaning"
+        missingMeanings:
+          description: Meanings that the user must give to a column before any row is read.
+          type: array
+          items:
+            $ref: "#/components/schemas/ColumnMeaning"
+    ImportTable:
+      type: object
+      required:
+        - name
+        - rowCount
+      properties:
+        name:
+          description: The sheet's name, the heading above the table, or its first cell.
+          type: string
+        rowCount:
+          type: integer
+    ImportColumn:
+      type: object
+      required:
+        - header
+        - samples
+        - meaning
+      properties:
+        header:
+          type: string
+          description: Empty when the column has no name.
+        samples:
+          description: The first three distinct values.
+          type: array
+          items:
+            type: string
+        meaning:
+          $ref: "#/components/schemas/ColumnMeaning"
+    ProcedurePreview:
+      description: Has either `content` or `refusal`. A refusal is not a problem
+        document, so that the user can still choose another table or other
+        columns from `layout`.
+      type: object
+      required:
+        - layout
+        - stepCount
+        - skipped
+        - skippedCount
+      properties:
+        layout:
+          $ref: "#/components/schemas/ImportLayout"
+        content:
+          $ref: "#/components/schemas/TemplateContent"
+        refusal:
+          description: "`step_limit_exceeded`: `stepCount` is over 500."
+          type: string
+          enum:
+            - no_steps
+            - step_limit_exceeded
+        stepCount:
+          type: integer
+        skipped:
+          description: The first 200.
+          type: array
+          items:
+            $ref: "#/components/schemas/SkippedText"
+        skippedCount:
+          type: integer
+    SkippedText:
+      type: object
+      required:
+        - reason
+        - text
+      properties:
+        reason:
+          $ref: "#/components/schemas/SkipReason"
+        text:
+          type: string
+          description: The first 200 characters.
+        rowNumber:
+          description: The row of the sheet or table; absent for other text.
+          type: integer
+          x-go-type-skip-optional-pointer: true
+        column:
+          $ref: "#/components/schemas/ColumnMeaning"
+    SkipReason:
+      description: "`paragraph`: prose between the steps. `details`: a date, name,
+        total or similar line of a paper form. `other_table`: a sheet or table
+        that was not read. `no_prompt`: a row whose step cell is empty.
+        `empty_section`: a heading without steps. The reasons that start with
+        `value_` have a `column` and keep the step: an invalid or ambiguous
+        (1,000) value is left out, and one that is too long is shortened."
+      type: string
+      enum:
+        - paragraph
+        - details
+        - other_table
+        - repeated_header
+        - no_prompt
+        - empty_section
+        - value_invalid
+        - value_ambiguous
+        - value_too_long
+    ImportResult:
+      description: The outcome of a site or member import. Each count is of rows.
+      type: object
+      required:
+        - layout
+        - createCount
+        - updateCount
+        - unchangedCount
+        - errorCount
+        - changes
+        - errors
+      properties:
+        layout:
+          $ref: "#/components/schemas/ImportLayout"
+        createCount:
+          type: integer
+          description: New sites or invites.
+        updateCount:
+          type: integer
+        unchangedCount:
+          type: integer
+        errorCount:
+          type: integer
+        changes:
+          description: The first 200 rows that create and the first 200 that update, in
+            row order.
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportChange"
+        errors:
+          description: The first 1,000, one for each row.
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportRowError"
+    ImportChange:
+      type: object
+      required:
+        - rowNumber
+        - action
+        - key
+        - name
+        - fields
+      properties:
+        rowNumber:
+          type: integer
+        action:
+          type: string
+          enum:
+            - create
+            - update
+        key:
+          type: string
+          description: The site's code or the member's email.
+        name:
+          type: string
+        fields:
+          description: The values that change, among `name`, `timeZone`, `role` and `sites`.
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportFieldChange"
+    ImportFieldChange:
+      description: A role is a `Role` value; sites are their names, joined by commas.
+      type: object
+      required:
+        - column
+        - from
+        - to
+      properties:
+        column:
+          $ref: "#/components/schemas/ColumnMeaning"
+        from:
+          type: string
+          description: Empty for a new record.
+        to:
+          type: string
+    ImportRowError:
+      type: object
+      required:
+        - rowNumber
+        - code
+        - column
+        - value
+      properties:
+        rowNumber:
+          type: integer
+          description: As a spreadsheet shows it.
+        code:
+          description: "`duplicate` has `firstRowNumber`, and `value_too_long` has
+            `maxLength`. `site_ambiguous`: several sites have that name.
+            `own_role`: an import cannot change the role of the admin who runs
+            it. `extra_cell`: `value` is beyond the last column, usually after a
+            comma that was not in quotes."
+          type: string
+          enum:
+            - value_missing
+            - value_too_long
+            - extra_cell
+            - duplicate
+            - time_zone_unknown
+            - email_invalid
+            - role_unknown
+            - site_unknown
+            - site_ambiguous
+            - member_deactivated
+            - own_role
+        column:
+          $ref: "#/components/schemas/ColumnMeaning"
+        value:
+          type: string
+          description: The first 200 characters of the value at fault.
+        firstRowNumber:
+          type: integer
+        maxLength:
+          type: integer
     InviteInput:
       type: object
       required:
