@@ -90,7 +90,7 @@ func (s scope) describeFailures(ctx context.Context, stepID uuid.UUID, rows []fa
 		}
 		failures[index] = api.StepFailure{
 			Run:          runs[index],
-			DisplayValue: history.FormatResponse(*version.StepsByID[stepID], scoring.Response{Value: row.Value}),
+			DisplayValue: scoring.FormatResponse(*version.StepsByID[stepID], scoring.Response{Value: row.Value}),
 			Note:         row.Note,
 			IssueID:      row.IssueID,
 			IssueStatus:  (*api.IssueStatus)(row.IssueStatus),

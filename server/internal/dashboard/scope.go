@@ -41,8 +41,8 @@ func readScope[Result any](
 		if err != nil {
 			return err
 		}
-		if err := queries.ConfigureDashboardPlanner(ctx); err != nil {
-			return fmt.Errorf("configure planner: %w", err)
+		if err := queries.UseCustomPlans(ctx); err != nil {
+			return fmt.Errorf("use custom plans: %w", err)
 		}
 		result, err = read(scope{queries: queries, member: member, siteIDs: siteIDs, dates: dates, now: h.Clock.Now()})
 		return err

@@ -8,7 +8,6 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"roundmark/server/internal/api"
-	"roundmark/server/internal/scoring"
 )
 
 const (
@@ -21,31 +20,6 @@ var cancelCauseLabels = map[api.CancelCause]string{
 	api.CancelCauseReissued:          "Reissued on a newer version of the checklist",
 	api.CancelCauseScheduleChanged:   "No longer part of the schedule",
 	api.CancelCauseOriginalCompleted: "The assignment that it replaced was completed",
-}
-
-// FormatResponse returns response as users read it, or "" when it leaves step unanswered.
-func FormatResponse(step api.Step, response scoring.Response) string {
-	if response.NA {
-		return "N.A."
-	}
-	if response.IsEmpty() {
-		return ""
-	}
-	switch step.Type {
-	case api.StepTypePassfail, api.StepTypeYesno:
-		return formatEnum(response.Value)
-	case api.StepTypeNumber:
-		return strings.TrimSpace(response.Value + " " + step.Unit)
-	case api.StepTypeChoice:
-		option, _ := scoring.FindOption(step, response.Value)
-		return option.Label
-	case api.StepTypePhoto:
-		return "Photo attached"
-	case api.StepTypeSignature:
-		return "Signed by " + response.Value
-	default:
-		return response.Value
-	}
 }
 
 // formatEnum turns a value such as in_progress into "In progress".

@@ -115,8 +115,8 @@ func (f entryFormatter) formatChanges(diff auditDiff) []api.FieldChange {
 func (f entryFormatter) formatAnswerChange(diff auditDiff) api.FieldChange {
 	answer := api.FieldChange{Field: api.ChangeFieldAnswer}
 	if step, found := f.stepsByID[diff.StepID.To]; found {
-		answer.From = FormatResponse(*step, scoring.Response{Value: diff.Value.From, NA: diff.NA.From})
-		answer.To = FormatResponse(*step, scoring.Response{Value: diff.Value.To, NA: diff.NA.To})
+		answer.From = scoring.FormatResponse(*step, scoring.Response{Value: diff.Value.From, NA: diff.NA.From})
+		answer.To = scoring.FormatResponse(*step, scoring.Response{Value: diff.Value.To, NA: diff.NA.To})
 	}
 	return answer
 }
