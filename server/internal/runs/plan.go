@@ -152,7 +152,9 @@ func (p *Push) planRun(changes *Changes, edits []edit) error {
 	run := *p.StoredRun
 	run.Revision++
 	run.Flags = flags
-	run.StartedAt = clock.GetEarlier(run.StartedAt, startedAt)
+	if !p.Clock.IsUnreliable(p.Input.StartedAt) {
+		run.StartedAt = clock.GetEarlier(run.StartedAt, startedAt)
+	}
 	diff.AddChange("flags", p.StoredRun.Flags, run.Flags)
 	diff.AddChange("startedAt", p.StoredRun.StartedAt, run.StartedAt)
 	changes.Run = &run
