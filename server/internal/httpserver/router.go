@@ -18,6 +18,9 @@ import (
 const (
 	defaultMaxBodyBytes   = 512 << 10
 	defaultTimeoutSeconds = 30
+	// readDeadlineMargin lets the request's own deadline pass first. When the read deadline passes,
+	// net/http cancels the connection's context, which looks like a client that went away.
+	readDeadlineMargin = time.Second
 	// timeoutResponseMargin keeps the connection writable for the response that reports a timeout.
 	timeoutResponseMargin = 5 * time.Second
 )
@@ -81,10 +84,11 @@ func limitBodySize(maxBodyBytes int64, next http.Handler) http.Handler {
 func limitDuration(timeout time.Duration, next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		deadline := time.Now().Add(timeout)
+		readDeadline := deadline.Add(readDeadlineMargin)
 		controller := http.NewResponseController(w)
 		err := errors.Join(
-			controller.SetReadDeadline(deadline),
-			controller.SetWriteDeadline(deadline.Add(timeoutResponseMargin)),
+			controller.SetReadDeadline(readDeadline),
+			controller.SetWriteDeadline(readDeadline.Add(timeoutResponseMargin)),
 		)
 		if err != nil {
 			writeProblem(w, r, err)
