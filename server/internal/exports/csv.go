@@ -1,0 +1,99 @@
+package exports
+
+import (
+	"bytes"
+	"context"
+	"io"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/errgroup"
+
+	"roundmark/server/internal/api"
+	"roundmark/server/internal/evidence"
+)
+
+// parallelBatchCount stays below the smallest default pool size, 4, so other requests still run.
+const parallelBatchCount = 3
+
+// DownloadCsv streams one table, site by site.
+func (h Handler) DownloadCsv(
+	ctx context.Context, request api.DownloadCsvRequestObject,
+) (api.DownloadCsvResponseObject, error) {
+	filter, err := h.authoriseFilter(ctx, api.GetExportSummaryParams(request.Params))
+	if err != nil {
+		return nil, err
+	}
+	selectRecords := h.selectRuns
+	if request.Table == api.ExportTableIssues {
+		selectRecords = h.selectIssues
+	}
+	selected, err := selectRecords(ctx, filter)
+	if err != nil {
+		return nil, err
+	}
+	batches := listSiteBatches(filter.sites, selected)
+
+	return download{
+		fileName:    filter.buildFileName(string(request.Table), ".csv"),
+		contentType: "text/csv; charset=utf-8",
+		writeBody: func(w io.Writer) error {
+			switch request.Table {
+			case api.ExportTableRuns:
+				return writeTable(ctx, h.Pool, w, evidence.RunsTable, evidence.LoadRunResults, batches)
+			case api.ExportTableAnswers:
+				return writeTable(ctx, h.Pool, w, evidence.AnswersTable, evidence.LoadRuns, batches)
+			default:
+				return writeTable(ctx, h.Pool, w, evidence.IssuesTable, evidence.LoadIssues, batches)
+			}
+		},
+	}, nil
+}
+
+type siteBatch struct {
+	site      evidence.Site
+	recordIDs []uuid.UUID
+}
+
+func listSiteBatches(sites []api.Site, selected batchesBySite) []siteBatch {
+	var batches []siteBatch
+	for _, site := range sites {
+		for _, recordIDs := range selected[site.ID] {
+			batches = append(batches, siteBatch{site: toEvidenceSite(site), recordIDs: recordIDs})
+		}
+	}
+	return batches
+}
+
+// writeTable loads and encodes parallelBatchCount batches at a time, and writes them in order.
+func writeTable[Record any](
+	ctx context.Context, pool *pgxpool.Pool, w io.Writer,
+	table evidence.Table[Record], loadRecords loadFunc[Record], batches []siteBatch,
+) error {
+	if _, err := w.Write(table.EncodeHeader()); err != nil {
+		return err
+	}
+	var buffers [parallelBatchCount]bytes.Buffer
+	for parallelBatches := range slices.Chunk(batches, parallelBatchCount) {
+		var group errgroup.Group
+		for index, batch := range parallelBatches {
+			group.Go(func() error {
+				records, err := loadBatch(ctx, pool, loadRecords, batch.recordIDs)
+				if err != nil {
+					return err
+				}
+				return table.AppendRows(&buffers[index], batch.site, records)
+			})
+		}
+		if err := group.Wait(); err != nil {
+			return err
+		}
+		for index := range parallelBatches {
+			if _, err := buffers[index].WriteTo(w); err != nil {
+				return err
+			}
+		}
+	}
+	return nil
+}
