@@ -13,7 +13,7 @@ import (
 	"roundmark/server/internal/database"
 )
 
-var errUsage = errors.New("usage: roundmark serve | migrate")
+var errUsage = errors.New("usage: roundmark serve | migrate | verify-log")
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -34,6 +34,8 @@ func runCommand(ctx context.Context, args []string) error {
 		return runServer(ctx)
 	case "migrate":
 		return runMigrations()
+	case "verify-log":
+		return runVerifyLog(ctx, args[1:], os.Stdout)
 	default:
 		return errUsage
 	}

@@ -20,12 +20,17 @@ type Database struct {
 	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
 }
 
+// Storage holds the locations of the database and the media store.
+type Storage struct {
+	Database
+	MediaURL string `env:"MEDIA_URL" envDefault:"file://./media?create_dir=true&no_tmp_dir=true"`
+}
+
 // Server holds the settings of the serve command.
 type Server struct {
-	Database
+	Storage
 	ListenAddress  string          `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	Secret         string          `env:"SERVER_SECRET,notEmpty"`
-	MediaURL       string          `env:"MEDIA_URL" envDefault:"file://./media?create_dir=true&no_tmp_dir=true"`
 	LogLevel       slog.Level      `env:"LOG_LEVEL" envDefault:"info"`
 	TrustedProxies Networks        `env:"TRUSTED_PROXIES"`
 	SMTP           mail.SMTPConfig `envPrefix:"SMTP_"`
@@ -54,6 +59,11 @@ func (n *Networks) UnmarshalText(text []byte) error {
 // LoadDatabase reads the database settings.
 func LoadDatabase() (Database, error) {
 	return env.ParseAs[Database]()
+}
+
+// LoadStorage reads the database and media store settings.
+func LoadStorage() (Storage, error) {
+	return env.ParseAs[Storage]()
 }
 
 // LoadServer reads the serve command's settings and refuses missing or unsafe ones.

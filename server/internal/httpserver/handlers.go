@@ -18,6 +18,7 @@ import (
 	"roundmark/server/internal/runs"
 	"roundmark/server/internal/schedules"
 	"roundmark/server/internal/templates"
+	"roundmark/server/internal/verification"
 )
 
 // The aliases give the embedded fields of handlers distinct names.
@@ -36,6 +37,7 @@ type (
 	runsHandler          = runs.Handler
 	schedulesHandler     = schedules.Handler
 	templatesHandler     = templates.Handler
+	verificationHandler  = verification.Handler
 )
 
 // handlers implements the generated interface with the methods of every feature.
@@ -54,6 +56,7 @@ type handlers struct {
 	runsHandler
 	schedulesHandler
 	templatesHandler
+	verificationHandler
 }
 
 func newHandlers(sessions auth.Sessions, dependencies Dependencies) api.StrictServerInterface {
@@ -74,6 +77,7 @@ func newHandlers(sessions auth.Sessions, dependencies Dependencies) api.StrictSe
 		runsHandler:          runs.Handler{Pool: pool, Clock: clock},
 		schedulesHandler:     schedules.Handler{Pool: pool, Clock: clock},
 		templatesHandler:     templates.Handler{Pool: pool, Clock: clock},
+		verificationHandler:  verification.Handler{Pool: pool, Clock: clock, MediaBucket: bucket},
 	}
 }
 

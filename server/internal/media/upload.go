@@ -92,8 +92,8 @@ func copyMatchingPhoto(destination io.Writer, form uploadForm, photo database.Ph
 func markPhotoUploaded(ctx context.Context, tx *auditlog.Transaction, photo database.Photo, contentType string) error {
 	// A push locks the run before its photos. The same order here prevents a deadlock.
 	if photo.RunID != nil {
-		if err := tx.IncreasePhotoRunRevision(ctx, *photo.RunID); err != nil {
-			return fmt.Errorf("increase revision of run %s: %w", photo.RunID, err)
+		if err := tx.IncrementRunRevision(ctx, *photo.RunID); err != nil {
+			return fmt.Errorf("increment revision of run %s: %w", photo.RunID, err)
 		}
 	}
 	rowCount, err := tx.MarkPhotoUploaded(ctx, database.MarkPhotoUploadedParams{

@@ -41,9 +41,6 @@ SELECT * FROM photos WHERE id = @id;
 UPDATE photos SET uploaded_at = @now::timestamptz, content_type = @content_type::text
 WHERE id = @id AND uploaded_at IS NULL;
 
--- name: IncreasePhotoRunRevision :exec
-UPDATE runs SET revision = revision + 1 WHERE id = @id;
-
 -- name: GetTrainingFile :one
 SELECT * FROM training_files WHERE id = @id;
 

@@ -22,6 +22,3 @@ SELECT site_id, array_agg(id ORDER BY created_at, id)::uuid[] AS ids FROM issues
 -- name: ListAuditEntriesOfSubjects :many
 SELECT * FROM audit_log WHERE subject_id = ANY(@subject_ids::uuid[]) AND chain_id = @chain_id
 ORDER BY subject_id, sequence;
-
--- name: GetRunScope :one
-SELECT org_id, site_id FROM runs WHERE id = @id;
