@@ -138,7 +138,7 @@ func loadDetail(
 
 func toAPIDetail(row database.GetAssignmentDetailRow, now time.Time) api.AssignmentDetail {
 	detail := api.AssignmentDetail{
-		Assignment:      toAPIAssignment(row.Assignment, row.TemplateName, row.Category, row.StepCount),
+		Assignment:      ToAPIAssignment(row.Assignment, row.TemplateName, row.Category, row.StepCount),
 		Status:          GetStatus(row.Assignment, now),
 		Missed:          IsMissed(row.Assignment, now),
 		SiteName:        row.SiteName,

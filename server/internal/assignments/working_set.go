@@ -54,7 +54,7 @@ func ListWorkingSet(
 		return nil, fmt.Errorf("list assignments of member %s: %w", member.ID, err)
 	}
 	return database.MapRows(rows, func(row database.ListWorkingSetAssignmentsRow) api.Assignment {
-		return toAPIAssignment(row.Assignment, row.TemplateName, row.Category, row.StepCount)
+		return ToAPIAssignment(row.Assignment, row.TemplateName, row.Category, row.StepCount)
 	}), nil
 }
 
@@ -78,7 +78,8 @@ func IsSharedWith(
 	return isShared, nil
 }
 
-func toAPIAssignment(assignment database.Assignment, templateName, category string, stepCount int) api.Assignment {
+// ToAPIAssignment returns assignment as the API describes it.
+func ToAPIAssignment(assignment database.Assignment, templateName, category string, stepCount int) api.Assignment {
 	return api.Assignment{
 		ID:                assignment.ID,
 		ScheduleID:        assignment.ScheduleID,

@@ -43,16 +43,9 @@ func (s scope) calculateMetrics(ctx context.Context) (*api.DashboardMetrics, err
 	if err != nil {
 		return nil, err
 	}
-	interval := s.dates.chooseTrendInterval()
-	return &api.DashboardMetrics{
-		SiteCount:           len(s.siteIDs),
-		Current:             counts.calculateFigures(s.dates),
-		Previous:            counts.calculateFigures(previousDates),
-		TrendInterval:       interval,
-		Trend:               database.MapRows(s.dates.splitByInterval(interval), counts.calculateFigures),
-		OpenNonConformities: ageCounts,
-		MostFailedSteps:     failedSteps,
-	}, nil
+	metrics := counts.CalculateMetrics(s.dates.from, s.dates.to)
+	metrics.SiteCount, metrics.OpenNonConformities, metrics.MostFailedSteps = len(s.siteIDs), ageCounts, failedSteps
+	return &metrics, nil
 }
 
 func (s scope) listOverdueSites(ctx context.Context, cursor *string, pageSize int) ([]api.OverdueSite, *string, error) {

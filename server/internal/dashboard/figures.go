@@ -3,6 +3,7 @@ package dashboard
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/oapi-codegen/runtime/types"
 
@@ -10,31 +11,43 @@ import (
 	"roundmark/server/internal/database"
 )
 
-// dailyCounts holds one row for each site-local date that has work.
-type dailyCounts struct {
-	assignments []database.CountDashboardAssignmentsByDateRow
-	runs        []database.CountDashboardRunsByDateRow
+// DailyCounts holds one row for each site-local date that has work.
+type DailyCounts struct {
+	Assignments []database.CountDashboardAssignmentsByDateRow
+	Runs        []database.CountDashboardRunsByDateRow
 }
 
-func (s scope) loadDailyCounts(ctx context.Context, dates dateRange) (dailyCounts, error) {
+func (s scope) loadDailyCounts(ctx context.Context, dates dateRange) (DailyCounts, error) {
 	assignments, err := s.queries.CountDashboardAssignmentsByDate(ctx, database.CountDashboardAssignmentsByDateParams{
 		OrgID: s.member.OrgID, SiteIds: s.siteIDs, FromDate: dates.from, ToDate: dates.to, Now: s.now,
 	})
 	if err != nil {
-		return dailyCounts{}, fmt.Errorf("count assignments by date: %w", err)
+		return DailyCounts{}, fmt.Errorf("count assignments by date: %w", err)
 	}
 	runs, err := s.queries.CountDashboardRunsByDate(ctx, database.CountDashboardRunsByDateParams{
 		OrgID: s.member.OrgID, SiteIds: s.siteIDs, FromDate: dates.from, ToDate: dates.to,
 	})
 	if err != nil {
-		return dailyCounts{}, fmt.Errorf("count runs by date: %w", err)
+		return DailyCounts{}, fmt.Errorf("count runs by date: %w", err)
 	}
-	return dailyCounts{assignments: assignments, runs: runs}, nil
+	return DailyCounts{Assignments: assignments, Runs: runs}, nil
 }
 
-func (c dailyCounts) calculateFigures(period dateRange) api.PeriodFigures {
+// CalculateMetrics returns the figures of the inclusive date range, its trend and the range before.
+func (c DailyCounts) CalculateMetrics(from, to time.Time) api.DashboardMetrics {
+	dates := dateRange{from: from, to: to}
+	interval := dates.chooseTrendInterval()
+	return api.DashboardMetrics{
+		Current:       c.calculateFigures(dates),
+		Previous:      c.calculateFigures(dates.getPreviousRange()),
+		TrendInterval: interval,
+		Trend:         database.MapRows(dates.splitByInterval(interval), c.calculateFigures),
+	}
+}
+
+func (c DailyCounts) calculateFigures(period dateRange) api.PeriodFigures {
 	figures := api.PeriodFigures{From: types.Date{Time: period.from}, To: types.Date{Time: period.to}}
-	for _, day := range c.assignments {
+	for _, day := range c.Assignments {
 		if period.containsDate(day.DueDate) {
 			figures.DueCount += day.DueCount
 			figures.CompletedCount += day.CompletedCount
@@ -42,7 +55,7 @@ func (c dailyCounts) calculateFigures(period dateRange) api.PeriodFigures {
 		}
 	}
 	scoreTenthsSum := 0
-	for _, day := range c.runs {
+	for _, day := range c.Runs {
 		if period.containsDate(day.LocalDate) {
 			scoreTenthsSum += int(day.ScoreTenthsSum)
 			figures.ScoredCount += day.ScoredCount

@@ -8,7 +8,6 @@ import (
 
 	"roundmark/server/internal/access"
 	"roundmark/server/internal/api"
-	"roundmark/server/internal/apperror"
 	"roundmark/server/internal/auditlog"
 	"roundmark/server/internal/database"
 )
@@ -26,7 +25,8 @@ func ApplyStatusChange(
 	if err != nil || isReplay {
 		return err
 	}
-	statuses, err := planStatusChange(issue, member, edit, input.Status)
+	input.CreatedAt = edit.createdAt
+	statuses, err := PlanStatusChange(issue, member, input, edit.leftSiteAt)
 	if err != nil {
 		return err
 	}
@@ -36,9 +36,6 @@ func ApplyStatusChange(
 		if err := storeComment(ctx, tx, issue, edit, comment); err != nil {
 			return err
 		}
-	} else if isCommentRequired(input) {
-		return apperror.NewFieldError("comment", "comment_required",
-			"comment is blank; resolving, reopening and photos require one")
 	}
 	if len(statuses) == 0 {
 		return nil
@@ -55,10 +52,6 @@ func ApplyStatusChange(
 		edit.recordChange(tx, entry)
 	}
 	return nil
-}
-
-func isCommentRequired(input api.StatusChangeInput) bool {
-	return input.Status == api.IssueStatusResolved || input.Status == api.IssueStatusOpen || len(input.Photos) > 0
 }
 
 // registerStatusChange stores changeID and reports whether it was stored already.

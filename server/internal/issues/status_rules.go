@@ -2,6 +2,7 @@ package issues
 
 import (
 	"slices"
+	"time"
 
 	"roundmark/server/internal/access"
 	"roundmark/server/internal/api"
@@ -14,15 +15,21 @@ var statusOrder = []api.IssueStatus{
 	api.IssueStatusOpen, api.IssueStatusInProgress, api.IssueStatusResolved, api.IssueStatusVerified,
 }
 
-// planStatusChange returns the statuses that issue passes through when member moves it to target.
-// It returns none if the change was superseded while the phone was offline.
-func planStatusChange(
-	issue database.Issue, member access.Member, edit offlineEdit, target api.IssueStatus,
+// PlanStatusChange returns the statuses that issue passes through when member makes the change.
+// It returns none if the change was superseded while the phone was offline. leftSiteAt is set if
+// member has been removed from the issue's site.
+func PlanStatusChange(
+	issue database.Issue, member access.Member, input api.StatusChangeInput, leftSiteAt *time.Time,
 ) ([]api.IssueStatus, error) {
+	target := input.Status
 	if err := checkStatusPermission(issue, member, target); err != nil {
 		return nil, err
 	}
-	if isSuperseded(issue, member, edit) {
+	if isCommentRequired(input) && normaliseText(input.Comment) == "" {
+		return nil, apperror.NewFieldError("comment", "comment_required",
+			"comment is blank; resolving, reopening and photos require one")
+	}
+	if isSuperseded(issue, member, input.CreatedAt, leftSiteAt) {
 		return nil, nil
 	}
 	current := api.IssueStatus(issue.Status)
@@ -53,10 +60,14 @@ func checkStatusPermission(issue database.Issue, member access.Member, target ap
 	}
 }
 
-func isSuperseded(issue database.Issue, member access.Member, edit offlineEdit) bool {
+func isCommentRequired(input api.StatusChangeInput) bool {
+	return input.Status == api.IssueStatusResolved || input.Status == api.IssueStatusOpen || len(input.Photos) > 0
+}
+
+func isSuperseded(issue database.Issue, member access.Member, createdAt time.Time, leftSiteAt *time.Time) bool {
 	wasReassigned := !member.IsManager() && !isOwner(issue, member)
-	wasReopenedLater := issue.ReopenedAt != nil && issue.ReopenedAt.After(edit.createdAt)
-	hadLeftSite := edit.leftSiteAt != nil && edit.leftSiteAt.Before(edit.createdAt)
+	wasReopenedLater := issue.ReopenedAt != nil && issue.ReopenedAt.After(createdAt)
+	hadLeftSite := leftSiteAt != nil && leftSiteAt.Before(createdAt)
 	return wasReassigned || wasReopenedLater || hadLeftSite
 }
 
