@@ -74,6 +74,9 @@ func (h Handler) UpdateSchedule(
 func saveSchedule(
 	ctx context.Context, tx *auditlog.Transaction, member access.Member, previous definition, input api.ScheduleInput,
 ) (api.Schedule, error) {
+	if err := checkNotEnded(previous.schedule); err != nil {
+		return api.Schedule{}, err
+	}
 	current, err := parseInput(ctx, tx.Queries, member, input, tx.Now)
 	if err != nil {
 		return api.Schedule{}, err
