@@ -74,3 +74,41 @@ func TestListSitesReturnsOnlyWorkersOwnSites(t *testing.T) {
 	require.Len(t, *response.JSON200, 1)
 	require.Equal(t, server.Site.ID, (*response.JSON200)[0].ID)
 }
+
+func TestUpdateSiteKeepsItDeactivated(t *testing.T) {
+	t.Parallel()
+	server, admin := startServerWithAdmin(t)
+	_, err := admin.DeactivateSiteWithResponse(t.Context(), server.Site.ID)
+	require.NoError(t, err)
+
+	_, err = admin.UpdateSiteWithResponse(t.Context(), server.Site.ID, buildSiteInput())
+
+	require.NoError(t, err)
+	response, err := admin.ListSitesWithResponse(t.Context())
+	require.NoError(t, err)
+	expected := api.Site{ID: server.Site.ID, Name: "Harbour Street", Code: "HS-1", TimeZone: "Europe/London"}
+	require.Equal(t, []api.Site{expected}, *response.JSON200)
+}
+
+func TestRepeatedSiteUpdateWritesOneAuditEntry(t *testing.T) {
+	t.Parallel()
+	server, admin := startServerWithAdmin(t)
+
+	for range 2 {
+		_, err := admin.UpdateSiteWithResponse(t.Context(), server.Site.ID, buildSiteInput())
+		require.NoError(t, err)
+	}
+
+	require.Equal(t, []string{"site.updated"}, server.ListAuditActions(t, server.Site.ID))
+}
+
+func TestUpdateSiteRejectsCodeOfAnotherSite(t *testing.T) {
+	t.Parallel()
+	server, admin := startServerWithAdmin(t)
+	server.CreateSite(t, "hs-1", "Europe/London")
+
+	response, err := admin.UpdateSiteWithResponse(t.Context(), server.Site.ID, buildSiteInput())
+
+	require.NoError(t, err)
+	testserver.RequireProblem(t, response.ApplicationProblemJSONDefault, http.StatusBadRequest, "site_code_taken")
+}
