@@ -34,6 +34,10 @@ CREATE INDEX issues_site_list_index ON issues (site_id, status, created_at, id);
 CREATE INDEX issues_owner_index ON issues (owner_id, status, created_at, id) WHERE owner_id IS NOT NULL;
 CREATE INDEX issues_reporter_index ON issues (reported_by, status, created_at, id);
 
+-- Most issues are medium, so a filter on another severity would otherwise read the whole history.
+CREATE INDEX issues_severity_list_index ON issues (org_id, status, severity, created_at, id)
+WHERE severity <> 'medium';
+
 -- Repeats are the unresolved non-conformities of one step at one site.
 CREATE INDEX issues_repeat_index ON issues (site_id, source_step_id, source_template_id, created_at, id)
 WHERE status IN ('open', 'in_progress');

@@ -33,8 +33,8 @@ type Failure struct {
 	Note       string
 	AuthorID   uuid.UUID
 	AnsweredAt time.Time
-	// AfterCompletion marks an edit that arrived for a completed run. It creates a missing issue
-	// but never changes an existing one.
+	// AfterCompletion marks an edit that arrived too late to become the run's answer. It creates a
+	// missing issue but never changes an existing one.
 	AfterCompletion bool
 }
 

@@ -15,7 +15,7 @@ const (
 	maxOwnedIssueCount          = 200
 	maxReportedIssueCount       = 100
 	maxPreviousFailureCount     = 1000
-	maxPreviousFailureSiteCount = 50
+	maxPreviousFailureSiteCount = 25
 )
 
 // ListWorkingSet returns the open and in-progress issues that member owns or reported at their
@@ -35,7 +35,8 @@ func ListWorkingSet(ctx context.Context, queries *database.Queries, member acces
 }
 
 // ListPreviousFailures returns the steps that failed in the last completed run of each template at
-// the member's sites, newest first. It is empty for a role that runs no checklists.
+// up to maxPreviousFailureSiteCount of the member's sites, newest first. It is empty for a role
+// that runs no checklists.
 func ListPreviousFailures(
 	ctx context.Context, queries *database.Queries, member access.Member,
 ) ([]api.PreviousFailure, error) {

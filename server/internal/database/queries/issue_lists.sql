@@ -31,7 +31,7 @@ WITH chosen_sites AS (
     ORDER BY
         sites.id IN (
             SELECT assignments.site_id FROM assignments WHERE assignments.assignee_id = @member_id::uuid
-            ORDER BY assignments.due_at DESC LIMIT @max_site_count::integer
+            ORDER BY assignments.due_at DESC LIMIT 100
         ) DESC,
         sites.id = ANY(@site_ids::uuid[]) DESC,
         sites.id
@@ -71,10 +71,14 @@ WITH matching AS NOT MATERIALIZED (
         AND (NOT @mine::boolean OR issues.owner_id = @member_id::uuid OR issues.reported_by = @member_id::uuid)
 ),
 page AS (
-    SELECT newest.id, newest.site_id, newest.source_step_id, newest.source_template_id, newest.status, newest.created_at
+    SELECT
+        newest.id, newest.site_id, newest.source_step_id, newest.source_template_id, newest.status,
+        newest.created_at
     FROM (SELECT DISTINCT unnest(@statuses::text[]) AS status) AS requested
     CROSS JOIN LATERAL (
-        SELECT listed.id, listed.site_id, listed.source_step_id, listed.source_template_id, listed.status, listed.created_at
+        SELECT
+            listed.id, listed.site_id, listed.source_step_id, listed.source_template_id, listed.status,
+            listed.created_at
         FROM matching AS listed
         WHERE listed.org_id = @org_id::uuid AND listed.status = requested.status
             AND (@all_sites::boolean OR listed.site_id = ANY(@site_ids::uuid[]))
