@@ -7,6 +7,14 @@ CREATE FUNCTION normalise_search_text(value text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
 AS $$ SELECT lower(public.unaccent('public.unaccent'::regdictionary, value)) $$;
 
+-- Returns one LIKE pattern per word of search, which matches normalised text that contains the word.
+CREATE FUNCTION build_search_patterns(search text) RETURNS SETOF text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+AS $$
+    SELECT '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%'
+    FROM regexp_split_to_table(normalise_search_text(search), '\s+') AS word
+$$;
+
 CREATE TABLE organisations (
     id uuid PRIMARY KEY,
     name text NOT NULL,
@@ -38,11 +46,12 @@ CREATE TABLE members (
     created_at timestamptz NOT NULL,
     last_used_at timestamptz, -- when an access token was last issued
     signed_out_at timestamptz, -- when an admin last revoked all of the member's sessions
+    search_name text NOT NULL GENERATED ALWAYS AS (normalise_search_text(name)) STORED,
     UNIQUE (org_id, id),
     UNIQUE (user_id, org_id)
 );
 
-CREATE INDEX members_name_index ON members (org_id, normalise_search_text(name), id);
+CREATE INDEX members_name_index ON members (org_id, search_name);
 
 -- A removed row is kept so that work done offline before the removal is still accepted.
 CREATE TABLE member_sites (
@@ -60,8 +69,7 @@ CREATE INDEX member_sites_site_index ON member_sites (site_id) WHERE removed_at 
 CREATE VIEW member_details AS
 SELECT
     members.id, members.org_id, members.name, users.email, members.role, members.active,
-    members.created_at, members.last_used_at,
-    normalise_search_text(members.name)::text AS sort_name,
+    members.created_at, members.last_used_at, members.search_name,
     ARRAY(
         SELECT site_id FROM member_sites
         WHERE member_id = members.id AND removed_at IS NULL ORDER BY site_id
@@ -93,6 +101,7 @@ CREATE TABLE invites (
     expires_at timestamptz NOT NULL,
     accepted_at timestamptz,
     revoked_at timestamptz,
+    search_name text NOT NULL GENERATED ALWAYS AS (normalise_search_text(name)) STORED,
     FOREIGN KEY (org_id, invited_by) REFERENCES members (org_id, id)
 );
 

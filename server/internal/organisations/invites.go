@@ -147,7 +147,7 @@ func searchInvites(
 	}
 	pageSize := paging.GetPageSize(params.Limit)
 	rows, err = queries.SearchPendingInvites(ctx, database.SearchPendingInvitesParams{
-		OrgID: orgID, BeforeID: beforeID, SearchTerms: splitSearchTerms(params.Search), RowLimit: pageSize + 1,
+		OrgID: orgID, BeforeID: beforeID, Search: params.Search, RowLimit: pageSize + 1,
 	})
 	if err != nil {
 		return nil, nil, fmt.Errorf("search invites: %w", err)

@@ -13,8 +13,8 @@ import (
 )
 
 type memberSortKey struct {
-	SortName string    `json:"sortName"`
-	ID       uuid.UUID `json:"id"`
+	SearchName string    `json:"searchName"`
+	ID         uuid.UUID `json:"id"`
 }
 
 // ListMembers returns one page of the organisation's members, with its totals.
@@ -80,21 +80,21 @@ func searchMembers(
 	}
 	pageSize := paging.GetPageSize(params.Limit)
 	members, err = queries.SearchMemberDetails(ctx, database.SearchMemberDetailsParams{
-		OrgID:         orgID,
-		AfterSortName: after.SortName,
-		AfterID:       after.ID,
-		Role:          (*string)(params.Role),
-		Active:        params.Active,
-		AnySite:       len(params.Sites) == 0,
-		SiteIds:       params.Sites,
-		SearchTerms:   splitSearchTerms(params.Search),
-		RowLimit:      pageSize + 1,
+		OrgID:           orgID,
+		AfterSearchName: after.SearchName,
+		AfterID:         after.ID,
+		Role:            (*string)(params.Role),
+		Active:          params.Active,
+		AnySite:         len(params.Sites) == 0,
+		SiteIds:         params.Sites,
+		Search:          params.Search,
+		RowLimit:        pageSize + 1,
 	})
 	if err != nil {
 		return nil, nil, fmt.Errorf("search members: %w", err)
 	}
 	return paging.SplitPage(members, pageSize, func(member database.MemberDetail) memberSortKey {
-		return memberSortKey{SortName: member.SortName, ID: member.ID}
+		return memberSortKey{SearchName: member.SearchName, ID: member.ID}
 	})
 }
 

@@ -23,10 +23,3 @@ func validateName(path, name string) (string, error) {
 	}
 	return normalised, nil
 }
-
-func splitSearchTerms(search *string) []string {
-	if search == nil {
-		return nil
-	}
-	return strings.Fields(*search)
-}

@@ -42,10 +42,8 @@ SELECT sqlc.embed(invites), inviters.name AS invited_by_name
 FROM invites JOIN members AS inviters ON inviters.id = invites.invited_by
 WHERE invites.org_id = @org_id AND accepted_at IS NULL AND revoked_at IS NULL
     AND invites.id < @before_id::uuid
-    AND NOT EXISTS (
-        SELECT FROM unnest(@search_terms::text[]) AS term
-        WHERE strpos(normalise_search_text(invites.name || ' ' || email), normalise_search_text(term)) = 0
-    )
+    AND invites.search_name || ' ' || email
+        LIKE ALL (ARRAY(SELECT build_search_patterns(sqlc.narg(search)::text)))
 ORDER BY invites.id DESC
 LIMIT @row_limit::integer;
 

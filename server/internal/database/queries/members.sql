@@ -63,7 +63,8 @@ FROM (
         unnest(@ids::uuid[]) AS id, unnest(@names::text[]) AS name, unnest(@roles::text[]) AS role,
         unnest(@active_flags::boolean[]) AS active
 ) AS input
-WHERE members.id = input.id;
+WHERE members.id = input.id
+    AND (members.name, members.role, members.active) <> (input.name, input.role, input.active);
 
 -- name: HasActiveAdmin :one
 SELECT EXISTS (SELECT FROM members WHERE org_id = @org_id AND role = 'admin' AND active);
@@ -77,17 +78,15 @@ SELECT * FROM member_details WHERE id = @id;
 -- name: SearchMemberDetails :many
 SELECT * FROM member_details
 WHERE member_details.org_id = @org_id
-    AND (sort_name, id) > (@after_sort_name::text, @after_id::uuid)
+    AND (search_name, id) > (@after_search_name::text, @after_id::uuid)
     AND (sqlc.narg(role)::text IS NULL OR role = sqlc.narg(role))
     AND (sqlc.narg(active)::boolean IS NULL OR active = sqlc.narg(active))
     AND (@any_site::boolean OR id IN (
         SELECT member_id FROM member_sites WHERE site_id = ANY(@site_ids::uuid[]) AND removed_at IS NULL
     ))
-    AND NOT EXISTS (
-        SELECT FROM unnest(@search_terms::text[]) AS term
-        WHERE strpos(normalise_search_text(name || ' ' || email), normalise_search_text(term)) = 0
-    )
-ORDER BY sort_name, id
+    AND search_name || ' ' || email
+        LIKE ALL (ARRAY(SELECT build_search_patterns(sqlc.narg(search)::text)))
+ORDER BY search_name, id
 LIMIT @row_limit::integer;
 
 -- name: CountOrganisationMembers :one
@@ -110,4 +109,4 @@ LEFT JOIN (
 ) AS shared ON shared.member_id = members.id
 WHERE members.org_id = @org_id AND members.active AND members.role <> 'executive'
     AND (members.role = 'admin' OR shared.member_id IS NOT NULL)
-ORDER BY normalise_search_text(members.name), members.id;
+ORDER BY members.search_name, members.id;
