@@ -34,20 +34,10 @@ func EscapeText(text string) string {
 	return text
 }
 
-// FormatResponse returns an answer as a report displays it, without the unit of a number.
-func FormatResponse(step *api.Step, response scoring.Response) string {
-	if response.NA {
-		return "N.A."
-	}
-	switch step.Type {
-	case api.StepTypePassfail, api.StepTypeYesno, api.StepTypePhoto:
-		return formatLabel(response.Value)
-	case api.StepTypeChoice:
-		option, _ := scoring.FindOption(*step, response.Value)
-		return option.Label
-	default:
-		return response.Value
-	}
+// formatAnswer leaves out a number's unit, so that the cell stays a number.
+func formatAnswer(step api.Step, response scoring.Response) string {
+	step.Unit = ""
+	return EscapeText(scoring.FormatResponse(step, response))
 }
 
 // GetCompletionStatus classifies a completed run. dueAt is nil for an unscheduled one.

@@ -123,9 +123,9 @@ func buildAnswerRows(site Site, location *time.Location, run *Run) [][]string {
 			})
 			rows = append(rows, []string{
 				site.Name, site.Code, templateName, completedAt, sectionTitle, EscapeText(step.Prompt),
-				EscapeText(FormatResponse(&step, answer.Response)), EscapeText(step.Unit), outcomeLabels[outcome],
+				formatAnswer(step, answer.Response), EscapeText(step.Unit), outcomeLabels[outcome],
 				EscapeText(answer.Note), EscapeText(answer.AuthorName), formatTime(&answer.AnsweredAt, location),
-				site.TimeZone, EscapeText(FormatResponse(&step, correction.Response)), EscapeText(correction.Reason),
+				site.TimeZone, formatAnswer(step, correction.Response), EscapeText(correction.Reason),
 				photoPaths, runID,
 			})
 		}

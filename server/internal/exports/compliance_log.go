@@ -3,7 +3,6 @@ package exports
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -195,7 +194,7 @@ func toComplianceCorrection(
 	row database.ListComplianceCorrectionsRow, version *templates.Version,
 ) api.ComplianceCorrection {
 	correction := row.Correction
-	step := version.StepsByID[correction.StepID]
+	step := *version.StepsByID[correction.StepID]
 	return api.ComplianceCorrection{
 		ID:             correction.ID,
 		SiteID:         row.SiteID,
@@ -203,18 +202,10 @@ func toComplianceCorrection(
 		RunCompletedAt: row.RunCompletedAt,
 		TemplateName:   version.Content.Name,
 		Prompt:         step.Prompt,
-		OriginalValue:  formatWithUnit(step, scoring.Response{Value: row.OriginalValue, NA: row.OriginalNa}),
-		CorrectedValue: formatWithUnit(step, scoring.Response{Value: correction.Value, NA: correction.Na}),
+		OriginalValue:  scoring.FormatResponse(step, scoring.Response{Value: row.OriginalValue, NA: row.OriginalNa}),
+		CorrectedValue: scoring.FormatResponse(step, scoring.Response{Value: correction.Value, NA: correction.Na}),
 		Reason:         correction.Reason,
 		AuthorName:     row.AuthorName,
 		CreatedAt:      correction.CreatedAt,
 	}
-}
-
-func formatWithUnit(step *api.Step, response scoring.Response) string {
-	text := evidence.FormatResponse(step, response)
-	if step.Type != api.StepTypeNumber || response.Value == "" {
-		return text
-	}
-	return strings.TrimSpace(text + " " + step.Unit)
 }
