@@ -3,13 +3,11 @@ package main
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"net/http"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"roundmark/server/dev/fake"
 	"roundmark/server/dev/seed"
@@ -48,8 +46,8 @@ func (s *devServer) buildHandler(webDirectory string) (http.Handler, error) {
 }
 
 func (s *devServer) seedIfEmpty(ctx context.Context) error {
-	_, _, err := s.findLogin(ctx, api.RoleAdmin)
-	if !errors.Is(err, pgx.ErrNoRows) {
+	isComplete, err := seed.IsComplete(ctx, s.dependencies.Pool)
+	if err != nil || isComplete {
 		return err
 	}
 	fmt.Println("Creating the demo organisation…")
