@@ -23,15 +23,19 @@ func (h Handler) ListDashboardFailures(
 	ctx context.Context, request api.ListDashboardFailuresRequestObject,
 ) (api.ListDashboardFailuresResponseObject, error) {
 	params := request.Params
-	page, err := readScope(ctx, h, params.From, params.To, params.Sites, func(s scope) (api.StepFailurePage, error) {
-		return s.listFailures(ctx, params)
+	requestScope, err := h.resolveScope(ctx, params.From, params.To, params.Sites)
+	if err != nil {
+		return nil, err
+	}
+	page, err := readPage(ctx, requestScope, func(r reader) (api.StepFailurePage, error) {
+		return r.listFailures(ctx, params)
 	})
 	return api.ListDashboardFailures200JSONResponse(page), err
 }
 
-func (s scope) listMostFailedSteps(ctx context.Context) ([]api.FailedStep, error) {
-	rows, err := s.queries.ListDashboardFailedSteps(ctx, database.ListDashboardFailedStepsParams{
-		OrgID: s.member.OrgID, SiteIds: s.siteIDs, FromDate: s.dates.from, ToDate: s.dates.to,
+func (r reader) listMostFailedSteps(ctx context.Context) ([]api.FailedStep, error) {
+	rows, err := r.queries.ListDashboardFailedSteps(ctx, database.ListDashboardFailedStepsParams{
+		OrgID: r.member.OrgID, SiteIds: r.siteIDs, FromDate: r.dates.from, ToDate: r.dates.to,
 		RowLimit: mostFailedStepCount,
 	})
 	if err != nil {
@@ -48,17 +52,17 @@ func (s scope) listMostFailedSteps(ctx context.Context) ([]api.FailedStep, error
 	}), nil
 }
 
-func (s scope) listFailures(ctx context.Context, params api.ListDashboardFailuresParams) (api.StepFailurePage, error) {
-	if err := history.CheckTemplateFilter(ctx, s.queries, s.member, params.TemplateID); err != nil {
+func (r reader) listFailures(ctx context.Context, params api.ListDashboardFailuresParams) (api.StepFailurePage, error) {
+	if err := history.CheckTemplateFilter(ctx, r.queries, r.member, params.TemplateID); err != nil {
 		return api.StepFailurePage{}, err
 	}
-	cursor, err := s.decodeDescendingCursor(params.Cursor)
+	cursor, err := r.decodeDescendingCursor(params.Cursor)
 	if err != nil {
 		return api.StepFailurePage{}, err
 	}
 	pageSize := paging.GetPageSize(params.Limit)
-	rows, err := s.queries.ListDashboardFailures(ctx, database.ListDashboardFailuresParams{
-		OrgID: s.member.OrgID, SiteIds: s.siteIDs, FromDate: s.dates.from, ToDate: s.dates.to,
+	rows, err := r.queries.ListDashboardFailures(ctx, database.ListDashboardFailuresParams{
+		OrgID: r.member.OrgID, SiteIds: r.siteIDs, FromDate: r.dates.from, ToDate: r.dates.to,
 		TemplateID: params.TemplateID, StepID: params.StepID,
 		CursorDate: cursor.LocalDate, CursorTime: cursor.OccurredAt, CursorID: cursor.ID, RowLimit: pageSize + 1,
 	})
@@ -71,20 +75,20 @@ func (s scope) listFailures(ctx context.Context, params api.ListDashboardFailure
 	if err != nil {
 		return api.StepFailurePage{}, err
 	}
-	failures, err := s.describeFailures(ctx, params.StepID, rows)
+	failures, err := r.describeFailures(ctx, params.StepID, rows)
 	return api.StepFailurePage{Items: failures, NextCursor: nextCursor}, err
 }
 
 // describeFailures formats each value with the step as it was in the run's template version.
-func (s scope) describeFailures(ctx context.Context, stepID uuid.UUID, rows []failureRow) ([]api.StepFailure, error) {
+func (r reader) describeFailures(ctx context.Context, stepID uuid.UUID, rows []failureRow) ([]api.StepFailure, error) {
 	runIDs := database.MapRows(rows, func(row failureRow) uuid.UUID { return row.ID })
-	runs, err := history.ListWorkRecordsByID(ctx, s.queries, runIDs, s.now)
+	runs, err := history.ListWorkRecordsByID(ctx, r.queries, runIDs, r.now)
 	if err != nil {
 		return nil, err
 	}
 	failures := make([]api.StepFailure, len(rows))
 	for index, row := range rows {
-		version, err := templates.LoadVersion(ctx, s.queries, row.TemplateVersionID)
+		version, err := templates.LoadVersion(ctx, r.queries, row.TemplateVersionID)
 		if err != nil {
 			return nil, err
 		}

@@ -17,20 +17,26 @@ type DailyCounts struct {
 	Runs        []database.CountDashboardRunsByDateRow
 }
 
-func (s scope) loadDailyCounts(ctx context.Context, dates dateRange) (DailyCounts, error) {
-	assignments, err := s.queries.CountDashboardAssignmentsByDate(ctx, database.CountDashboardAssignmentsByDateParams{
-		OrgID: s.member.OrgID, SiteIds: s.siteIDs, FromDate: dates.from, ToDate: dates.to, Now: s.now,
+func (r reader) countAssignmentsByDate(
+	ctx context.Context, dates dateRange,
+) ([]database.CountDashboardAssignmentsByDateRow, error) {
+	rows, err := r.queries.CountDashboardAssignmentsByDate(ctx, database.CountDashboardAssignmentsByDateParams{
+		OrgID: r.member.OrgID, SiteIds: r.siteIDs, FromDate: dates.from, ToDate: dates.to, Now: r.now,
 	})
 	if err != nil {
-		return DailyCounts{}, fmt.Errorf("count assignments by date: %w", err)
+		return nil, fmt.Errorf("count assignments by date: %w", err)
 	}
-	runs, err := s.queries.CountDashboardRunsByDate(ctx, database.CountDashboardRunsByDateParams{
-		OrgID: s.member.OrgID, SiteIds: s.siteIDs, FromDate: dates.from, ToDate: dates.to,
+	return rows, nil
+}
+
+func (r reader) countRunsByDate(ctx context.Context, dates dateRange) ([]database.CountDashboardRunsByDateRow, error) {
+	rows, err := r.queries.CountDashboardRunsByDate(ctx, database.CountDashboardRunsByDateParams{
+		OrgID: r.member.OrgID, SiteIds: r.siteIDs, FromDate: dates.from, ToDate: dates.to,
 	})
 	if err != nil {
-		return DailyCounts{}, fmt.Errorf("count runs by date: %w", err)
+		return nil, fmt.Errorf("count runs by date: %w", err)
 	}
-	return DailyCounts{Assignments: assignments, Runs: runs}, nil
+	return rows, nil
 }
 
 // CalculateMetrics returns the figures of the inclusive date range, its trend and the range before.

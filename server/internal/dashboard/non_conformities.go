@@ -3,7 +3,6 @@ package dashboard
 import (
 	"context"
 	"fmt"
-	"math"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,6 +14,9 @@ import (
 	"roundmark/server/internal/timezone"
 )
 
+// unlimitedAgeDays exceeds the age of any issue and still gives a valid date.
+const unlimitedAgeDays = 1_000_000
+
 // ageBucket holds inclusive bounds.
 type ageBucket struct {
 	name             api.AgeBucket
@@ -25,7 +27,7 @@ var ageBuckets = []ageBucket{
 	{name: api.AgeBucketDays0To2, minDays: 0, maxDays: 2},
 	{name: api.AgeBucketDays3To7, minDays: 3, maxDays: 7},
 	{name: api.AgeBucketDays8To30, minDays: 8, maxDays: 30},
-	{name: api.AgeBucketDaysOver30, minDays: 31, maxDays: math.MaxInt32},
+	{name: api.AgeBucketDaysOver30, minDays: 31, maxDays: unlimitedAgeDays},
 }
 
 // ListDashboardNonConformities returns the open non-conformities of one age bucket, or of all.
@@ -33,19 +35,23 @@ func (h Handler) ListDashboardNonConformities(
 	ctx context.Context, request api.ListDashboardNonConformitiesRequestObject,
 ) (api.ListDashboardNonConformitiesResponseObject, error) {
 	params := request.Params
-	page, err := readScope(ctx, h, params.From, params.To, params.Sites, func(s scope) (api.NonConformityPage, error) {
-		return s.listNonConformities(ctx, params)
+	requestScope, err := h.resolveScope(ctx, params.From, params.To, params.Sites)
+	if err != nil {
+		return nil, err
+	}
+	page, err := readPage(ctx, requestScope, func(r reader) (api.NonConformityPage, error) {
+		return r.listNonConformities(ctx, params)
 	})
 	return api.ListDashboardNonConformities200JSONResponse(page), err
 }
 
-func (s scope) countNonConformitiesByAge(ctx context.Context) ([]api.AgeBucketCount, error) {
-	siteIDs, currentDates, err := s.loadCurrentDates(ctx)
+func (r reader) countNonConformitiesByAge(ctx context.Context) ([]api.AgeBucketCount, error) {
+	siteIDs, currentDates, err := r.loadCurrentDates(ctx)
 	if err != nil {
 		return nil, err
 	}
-	rows, err := s.queries.CountDashboardNonConformitiesByAge(ctx, database.CountDashboardNonConformitiesByAgeParams{
-		OrgID: s.member.OrgID, SiteIds: siteIDs, CurrentDates: currentDates, ToDate: s.dates.to,
+	rows, err := r.queries.CountDashboardNonConformitiesByAge(ctx, database.CountDashboardNonConformitiesByAgeParams{
+		OrgID: r.member.OrgID, SiteIds: siteIDs, CurrentDates: currentDates, ToDate: r.dates.to,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("count open non-conformities: %w", err)
@@ -61,20 +67,22 @@ func (s scope) countNonConformitiesByAge(ctx context.Context) ([]api.AgeBucketCo
 	}), nil
 }
 
-func (s scope) listNonConformities(
+func (r reader) listNonConformities(
 	ctx context.Context, params api.ListDashboardNonConformitiesParams,
 ) (api.NonConformityPage, error) {
-	cursor, err := paging.DecodeCursor(params.Cursor, sortKey{})
-	if err != nil {
-		return api.NonConformityPage{}, err
-	}
-	siteIDs, currentDates, err := s.loadCurrentDates(ctx)
-	if err != nil {
-		return api.NonConformityPage{}, err
-	}
 	bucket, pageSize := findAgeBucket(params.Age), paging.GetPageSize(params.Limit)
-	keys, err := s.queries.ListDashboardNonConformityKeys(ctx, database.ListDashboardNonConformityKeysParams{
-		OrgID: s.member.OrgID, SiteIds: siteIDs, CurrentDates: currentDates, ToDate: s.dates.to,
+	// No site's date is more than a day behind UTC, so the bucket holds nothing older than this.
+	firstPageKey := sortKey{LocalDate: timezone.GetLocalDate(r.now, time.UTC).AddDate(0, 0, -bucket.maxDays-1)}
+	cursor, err := paging.DecodeCursor(params.Cursor, firstPageKey)
+	if err != nil {
+		return api.NonConformityPage{}, err
+	}
+	siteIDs, currentDates, err := r.loadCurrentDates(ctx)
+	if err != nil {
+		return api.NonConformityPage{}, err
+	}
+	keys, err := r.queries.ListDashboardNonConformityKeys(ctx, database.ListDashboardNonConformityKeysParams{
+		OrgID: r.member.OrgID, SiteIds: siteIDs, CurrentDates: currentDates, ToDate: r.dates.to,
 		MinAgeDays: bucket.minDays, MaxAgeDays: bucket.maxDays,
 		CursorDate: cursor.LocalDate, CursorTime: cursor.OccurredAt, CursorID: cursor.ID, RowLimit: pageSize + 1,
 	})
@@ -85,7 +93,7 @@ func (s scope) listNonConformities(
 	if err != nil {
 		return api.NonConformityPage{}, err
 	}
-	items, err := issues.ListByID(ctx, s.queries, issueIDs)
+	items, err := issues.ListByID(ctx, r.queries, issueIDs)
 	return api.NonConformityPage{Items: items, NextCursor: nextCursor}, err
 }
 
@@ -96,12 +104,12 @@ func findAgeBucket(name *api.AgeBucket) ageBucket {
 			return bucket
 		}
 	}
-	return ageBucket{maxDays: math.MaxInt32}
+	return ageBucket{maxDays: unlimitedAgeDays}
 }
 
 // loadCurrentDates returns the scope's sites and, at the same index, today's date in each zone.
-func (s scope) loadCurrentDates(ctx context.Context) (siteIDs []uuid.UUID, currentDates []time.Time, err error) {
-	sites, err := s.queries.ListSitesByID(ctx, s.siteIDs)
+func (r reader) loadCurrentDates(ctx context.Context) (siteIDs []uuid.UUID, currentDates []time.Time, err error) {
+	sites, err := r.queries.ListSitesByID(ctx, r.siteIDs)
 	if err != nil {
 		return nil, nil, fmt.Errorf("list sites: %w", err)
 	}
@@ -111,7 +119,7 @@ func (s scope) loadCurrentDates(ctx context.Context) (siteIDs []uuid.UUID, curre
 			return nil, nil, fmt.Errorf("load time zone of site %s: %w", site.ID, err)
 		}
 		siteIDs = append(siteIDs, site.ID)
-		currentDates = append(currentDates, timezone.GetLocalDate(s.now, location))
+		currentDates = append(currentDates, timezone.GetLocalDate(r.now, location))
 	}
 	return siteIDs, currentDates, nil
 }

@@ -6,46 +6,57 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/oapi-codegen/runtime/types"
 
 	"roundmark/server/internal/access"
 	"roundmark/server/internal/database"
 )
 
-// scope is the sites and dates that one request covers, and the snapshot that it reads.
+// scope is the sites and dates that one request covers.
 type scope struct {
-	queries *database.Queries
+	pool    *pgxpool.Pool
 	member  access.Member
 	siteIDs []uuid.UUID
 	dates   dateRange
 	now     time.Time
 }
 
-// readScope authorises and validates the parameters that all dashboard operations share, then
-// calls read in one snapshot, so that the figures of a response agree with each other.
-func readScope[Result any](
-	ctx context.Context, h Handler, from, to types.Date, requestedSiteIDs []uuid.UUID,
-	read func(scope) (Result, error),
-) (Result, error) {
-	var result Result
+// reader reads the records of a scope from one snapshot.
+type reader struct {
+	scope
+	queries *database.Queries
+}
+
+// resolveScope authorises and validates the parameters that all dashboard operations share.
+func (h Handler) resolveScope(ctx context.Context, from, to types.Date, requestedSiteIDs []uuid.UUID) (scope, error) {
 	member, err := access.RequireMember(ctx, access.OversightRoles)
 	if err != nil {
-		return result, err
+		return scope{}, err
 	}
 	dates := dateRange{from: from.Time, to: to.Time}
 	if err := validateDateRange(dates); err != nil {
-		return result, err
+		return scope{}, err
 	}
-	err = database.ReadSnapshot(ctx, h.Pool, func(queries *database.Queries) error {
-		siteIDs, err := member.ResolveSiteFilter(ctx, queries, requestedSiteIDs)
-		if err != nil {
-			return err
-		}
+	siteIDs, err := member.ResolveSiteFilter(ctx, database.New(h.Pool), requestedSiteIDs)
+	return scope{pool: h.Pool, member: member, siteIDs: siteIDs, dates: dates, now: h.Clock.Now()}, err
+}
+
+func (s scope) readSnapshot(ctx context.Context, read func(reader) error) error {
+	return database.ReadSnapshot(ctx, s.pool, func(queries *database.Queries) error {
 		if err := queries.UseCustomPlans(ctx); err != nil {
 			return fmt.Errorf("use custom plans: %w", err)
 		}
-		result, err = read(scope{queries: queries, member: member, siteIDs: siteIDs, dates: dates, now: h.Clock.Now()})
+		return read(reader{scope: s, queries: queries})
+	})
+}
+
+// readPage returns the page that read takes from a new snapshot of s.
+func readPage[Page any](ctx context.Context, s scope, read func(reader) (Page, error)) (Page, error) {
+	var page Page
+	err := s.readSnapshot(ctx, func(r reader) (err error) {
+		page, err = read(r)
 		return err
 	})
-	return result, err
+	return page, err
 }

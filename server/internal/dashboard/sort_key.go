@@ -18,8 +18,8 @@ type sortKey = struct {
 }
 
 // decodeDescendingCursor returns the key that the rows of a newest-first page sort below.
-func (s scope) decodeDescendingCursor(cursor *string) (sortKey, error) {
-	return paging.DecodeCursor(cursor, sortKey{LocalDate: s.dates.to.AddDate(0, 0, 1)})
+func (r reader) decodeDescendingCursor(cursor *string) (sortKey, error) {
+	return paging.DecodeCursor(cursor, sortKey{LocalDate: r.dates.to.AddDate(0, 0, 1)})
 }
 
 // splitKeyPage returns the IDs on the page and the cursor of the next page.

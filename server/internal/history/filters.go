@@ -16,7 +16,7 @@ import (
 // maxZoneOffset is the largest distance between UTC and any time zone.
 const maxZoneOffset = 14 * time.Hour
 
-const localDateExpression = "(occurred_at AT TIME ZONE (SELECT time_zone FROM sites WHERE sites.id = site_id))::date"
+const localDateExpression = "(occurred_at AT TIME ZONE time_zone)::date"
 
 // CheckTemplateFilter refuses an unknown template, or one of another organisation.
 func CheckTemplateFilter(

@@ -51,7 +51,11 @@ func (q recordQuery) listKeys(ctx context.Context, pool *pgxpool.Pool, rowLimit 
 		materialisation = "MATERIALIZED"
 	}
 	statement := fmt.Sprintf(`
-		WITH matches AS %s (SELECT occurred_at, id, kind FROM %s WHERE %s)
+		WITH matches AS %s (
+			SELECT occurred_at, id, kind
+			FROM %s LEFT JOIN (SELECT id AS site_id, time_zone FROM sites) AS site USING (site_id)
+			WHERE %s
+		)
 		SELECT occurred_at, id, kind FROM matches ORDER BY occurred_at DESC, id DESC LIMIT %d`,
 		materialisation, q.relation, strings.Join(q.conditions, " AND "), rowLimit)
 	// This mode plans the statement for its values, on which the best index depends.
