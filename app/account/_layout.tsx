@@ -1,0 +1,3 @@
+import { ALL_ROLES, createGuardedLayout } from "@/domains/session";
+
+export default createGuardedLayout(ALL_ROLES);

@@ -1,0 +1,1 @@
+export { SiteFormScreen as default } from "@/domains/sites";

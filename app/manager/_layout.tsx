@@ -1,0 +1,3 @@
+import { MANAGER_ROLES, createGuardedLayout } from "@/domains/session";
+
+export default createGuardedLayout(MANAGER_ROLES);

@@ -1,0 +1,3 @@
+import { OVERSIGHT_ROLES, createGuardedLayout } from "@/domains/session";
+
+export default createGuardedLayout(OVERSIGHT_ROLES);

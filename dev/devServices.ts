@@ -1,0 +1,19 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+import type { Services } from "@/services";
+
+import { createBrowserServices } from "./browser/browserServices";
+
+const API_PORT = 8080;
+
+export function createDevServices(): Services {
+  if (Platform.OS === "web") {
+    // The dev server itself serves an exported preview.
+    return createBrowserServices(__DEV__ ? `http://${location.hostname}:${API_PORT}` : location.origin);
+  }
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- some native modules throw when a browser loads them
+  const device: typeof import("@/services/deviceServices") = require("@/services/deviceServices");
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  return device.createDeviceServices(`http://${hostname}:${API_PORT}`);
+}

@@ -1,0 +1,57 @@
+const TRANSFORMED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "tamagui",
+  "@tamagui",
+  "@shopify/flash-list",
+  "gifted-charts-core",
+  "@bugsnag",
+];
+
+const sharedOptions = {
+  roots: ["<rootDir>/src", "<rootDir>/dev"],
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    // Tests talk to real servers, which needs the Node builds.
+    "^axios$": require.resolve("axios"),
+    "^uuid$": require.resolve("uuid"),
+  },
+};
+
+/** Tests that depend on the platform, and so run under both presets. */
+const PLATFORM_TESTS = ["<rootDir>/src/{services,bootstrap}/**/*.test.{ts,tsx}"];
+
+/**
+ * @param {"ios" | "android"} platform
+ * @param {string[]} testMatch
+ */
+function buildPhoneProject(platform, testMatch) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    resolver: "react-native-worklets/jest/resolver.js",
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/setupPhoneTests.ts"],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: "logic",
+      testMatch: ["**/*.test.ts"],
+      testPathIgnorePatterns: ["/src/services/", "/src/bootstrap/"],
+    },
+    buildPhoneProject("ios", ["**/*.test.tsx", ...PLATFORM_TESTS]),
+    buildPhoneProject("android", PLATFORM_TESTS),
+  ],
+};

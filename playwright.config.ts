@@ -1,0 +1,14 @@
+import { defineConfig } from "@playwright/test";
+
+import { BROWSER_OPTIONS } from "./e2e/support/browser";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  reporter: "list",
+  use: { ...BROWSER_OPTIONS, actionTimeout: 15_000, screenshot: "only-on-failure" },
+});

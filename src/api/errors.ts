@@ -1,0 +1,48 @@
+import { isAxiosError } from "axios";
+
+import type { ProblemDetails } from "./generated";
+import { zProblemDetails } from "./generated/zod.gen";
+
+/** Text for users, keyed by problem code. */
+export type ErrorMessages = Readonly<Record<string, string>>;
+
+const MESSAGES_BY_STATUS: Readonly<Record<number, string>> = {
+  400: "Something you entered wasn't accepted. Check it and try again.",
+  401: "Sign in again to continue.",
+  403: "You don't have access to this.",
+  404: "This no longer exists.",
+  409: "This has changed since you opened it. Refresh and try again.",
+  413: "This is too large to send.",
+  429: "Too many attempts. Wait a moment and try again.",
+};
+const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
+
+/** Returns the server's problem document, if `error` is a response that holds one. */
+export function getProblem(error: unknown): ProblemDetails | undefined {
+  return isAxiosError(error) ? zProblemDetails.safeParse(error.response?.data).data : undefined;
+}
+
+/** Reports whether the request got no response. */
+export function isConnectionError(error: unknown): boolean {
+  return isAxiosError(error) && !error.response;
+}
+
+/** Reports whether the server refused the request, so that repeating it cannot succeed. */
+export function isRefusal(error: unknown): boolean {
+  const status = getProblem(error)?.status;
+  return status !== undefined && status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(status);
+}
+
+/** Returns the delay that the response's Retry-After header asks for, or 0. */
+export function getRetryAfterMs(error: unknown): number {
+  const seconds = isAxiosError(error) ? Number(error.response?.headers["retry-after"]) : 0;
+  return seconds > 0 ? seconds * 1000 : 0;
+}
+
+/** Returns the text that tells a user about `error`, preferring an entry of `messages`. */
+export function describeError(error: unknown, messages: ErrorMessages = {}): string {
+  if (isConnectionError(error)) return "Can't connect. Check your connection and try again.";
+  const problem = getProblem(error);
+  const message = problem && (messages[problem.code] ?? MESSAGES_BY_STATUS[problem.status]);
+  return message ?? "Something went wrong. Try again.";
+}

@@ -1,0 +1,7 @@
+export { createConnection, type Connection } from "./connection";
+export { describeError, getProblem, getRetryAfterMs, isConnectionError, isRefusal, type ErrorMessages } from "./errors";
+export * from "./generated";
+export type { Client } from "./generated/client";
+export * from "./generated/zod.gen";
+export { buildMultipartOptions } from "./multipart";
+export { PAGING_OPTIONS } from "./paging";

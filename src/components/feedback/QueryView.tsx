@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+
+import { formatAge } from "@/utils/dates";
+
+import { Banner } from "./Banner";
+import { ErrorState } from "./EmptyState";
+import { Skeleton } from "./Skeleton";
+
+/** The part of a React Query result that the state components read. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  dataUpdatedAt: number;
+  errorUpdatedAt: number;
+  refetch: () => Promise<unknown>;
+}
+
+/** Shows a query's loading or error state, or its data, which stays on screen if a refresh fails. */
+export function QueryView<Data>({ query, children }: { query: QueryState<Data>; children: (data: Data) => ReactNode }): ReactNode {
+  if (query.data === undefined) return <QueryPlaceholder query={query} />;
+  return (
+    <>
+      <StaleDataBanner query={query} />
+      {children(query.data)}
+    </>
+  );
+}
+
+/** What a query without data shows. */
+export function QueryPlaceholder({ query }: { query: Pick<QueryState<unknown>, "error" | "refetch"> }): ReactNode {
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />;
+}
+
+export function StaleDataBanner({ query }: { query: QueryState<unknown> }): ReactNode {
+  if (!query.error || query.data === undefined) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="time"
+      message={`Couldn't refresh. Last updated ${formatAge(query.dataUpdatedAt, query.errorUpdatedAt)}.`}
+      action={{ label: "Retry", onPress: query.refetch }}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import { useEffect, useState, type ReactNode } from "react";
+
+import { ConfirmSheet } from "../feedback/ConfirmSheet";
+import { goBack } from "./Header";
+
+interface UnsavedChangesGuardProps {
+  isDirty: boolean;
+  /** Once true, the guard lifts and the screen closes. */
+  isSaved?: boolean;
+}
+
+/** Asks before a form with unsaved changes is left, by any button or gesture. */
+export function UnsavedChangesGuard({ isDirty, isSaved = false }: UnsavedChangesGuardProps): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (isSaved) goBack();
+  }, [isSaved]);
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== undefined}
+      title="Discard your changes?"
+      message="What you entered here hasn't been saved."
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      isDestructive
+      onClose={() => setBlockedAction(undefined)}
+      onConfirm={() => {
+        setBlockedAction(undefined);
+        if (blockedAction) navigation.dispatch(blockedAction);
+      }}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ReactNode } from "react";
+
+import { useColors, type ColorName } from "@/theme";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A decorative icon. The control or text beside it carries the meaning. */
+export function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode {
+  return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
+}

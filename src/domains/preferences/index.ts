@@ -1,0 +1,1 @@
+export { createPreferencesStore, PreferencesContext, usePreferences, type Preferences } from "./preferences";

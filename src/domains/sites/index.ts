@@ -1,0 +1,3 @@
+export { SiteFormScreen } from "./screens/SiteFormScreen";
+export { SiteScreen } from "./screens/SiteScreen";
+export { SitesScreen } from "./screens/SitesScreen";

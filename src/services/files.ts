@@ -1,0 +1,88 @@
+import { CryptoDigestAlgorithm, digest } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
+
+import { encodeHex } from "@/utils/hex";
+import { createId } from "@/utils/ids";
+
+export interface FileDigest {
+  byteSize: number;
+  sha256: string;
+}
+
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  path: string;
+  onProgress?: (byteCount: number) => void;
+  signal?: AbortSignal;
+}
+
+export interface FileReference {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+/**
+ * Files that the app keeps. Each `path` is relative to the documents directory, whose absolute
+ * location changes when iOS updates the app. A file appears at its path only when it is complete.
+ */
+export interface FileService {
+  /** Moves the temporary file at `sourceUri` to `path`. */
+  storeFile: (sourceUri: string, path: string) => Promise<FileDigest>;
+  downloadFile: (request: DownloadRequest) => Promise<void>;
+  writeText: (path: string, text: string) => Promise<void>;
+  /** Returns undefined when there is no file at `path`. */
+  readText: (path: string) => Promise<string | undefined>;
+  /** Returns undefined when there is no file at `path`. */
+  findUri: (path: string) => Promise<string | undefined>;
+  listFiles: (directoryPath: string) => Promise<{ name: string; modifiedAtMs: number }[]>;
+  deleteFile: (path: string) => Promise<void>;
+  /** Returns the value to append to a FormData. */
+  createUploadPart: (source: FileReference) => Promise<Blob>;
+}
+
+function findFile(path: string): File | undefined {
+  const file = new File(Paths.document, path);
+  return file.exists ? file : undefined;
+}
+
+async function moveToDocuments(source: File, path: string): Promise<void> {
+  const destination = new File(Paths.document, path);
+  destination.parentDirectory.create({ intermediates: true, idempotent: true });
+  await source.move(destination, { overwrite: true });
+}
+
+export const deviceFiles: FileService = {
+  storeFile: async (sourceUri, path) => {
+    const source = new File(sourceUri);
+    const bytes = await source.bytes();
+    const sha256 = encodeHex(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+    await moveToDocuments(source, path);
+    return { byteSize: bytes.byteLength, sha256 };
+  },
+  downloadFile: async ({ url, headers, path, onProgress, signal }) => {
+    const download = await File.downloadFileAsync(url, new File(Paths.cache, createId()), {
+      headers,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+    });
+    await moveToDocuments(download, path);
+  },
+  writeText: async (path, text) => {
+    const temporaryFile = new File(Paths.cache, createId());
+    temporaryFile.write(text);
+    await moveToDocuments(temporaryFile, path);
+  },
+  readText: async (path) => findFile(path)?.text(),
+  findUri: async (path) => findFile(path)?.uri,
+  listFiles: async (directoryPath) => {
+    const directory = new Directory(Paths.document, directoryPath);
+    return (directory.exists ? directory.list() : [])
+      .filter((entry) => entry instanceof File)
+      .map((file) => ({ name: file.name, modifiedAtMs: file.lastModified ?? 0 }));
+  },
+  deleteFile: async (path) => findFile(path)?.delete(),
+  // React Native's FormData reads this shape from disk natively; the DOM types know only Blob.
+  createUploadPart: async ({ uri, name, mimeType }) => ({ uri, name, type: mimeType }) as unknown as Blob,
+};

@@ -1,0 +1,80 @@
+import { getProblem, isRefusal, pushItems, type PushItemResult } from "@/api";
+
+import { listItemPhotos } from "./actions";
+import { collectBatch, type BatchEntry } from "./pushBatch";
+import type { RecordChanges } from "./records";
+import { listRunAnswers, type WorkspaceState } from "./state";
+import { writeRecords, type Workspace } from "./workspace";
+
+const PUSH_TIMEOUT_MS = 90_000;
+
+/**
+ * Pushes until nothing is pending. The IDs of items that the server asks to retry are added to
+ * `deferredIds`, and are left for a later cycle.
+ */
+export async function pushPendingRecords(workspace: Workspace, deferredIds: Set<string>): Promise<void> {
+  for (;;) {
+    const batch = await collectBatch(workspace, deferredIds);
+    if (batch.length === 0) return;
+    const results = await sendBatch(workspace, batch);
+    for (const [index, entry] of batch.entries()) {
+      const result = results[index];
+      if (result?.status === "applied") {
+        await writeRecords(workspace, (state) => acknowledgeEntry(state, entry));
+      } else if (result?.status === "rejected") {
+        await writeRecords(workspace, (state) => rejectEntry(state, entry.id, result.code ?? "rejected"));
+      } else {
+        deferredIds.add(entry.id);
+      }
+    }
+  }
+}
+
+async function sendBatch(workspace: Workspace, batch: BatchEntry[]): Promise<PushItemResult[]> {
+  try {
+    const { data } = await pushItems({
+      client: workspace.connection.client,
+      timeout: PUSH_TIMEOUT_MS,
+      body: {
+        deviceTime: new Date(workspace.getDeviceTimeMs()).toISOString(),
+        clockOffsetMs: workspace.store.getState().workingSet.clockOffsetMs,
+        items: batch.map((entry) => entry.item),
+      },
+    });
+    return data.results;
+  } catch (error) {
+    // A batch refused whole, for its size for example, must not block the records behind it.
+    if (!isRefusal(error)) throw error;
+    return batch.map(() => ({ status: "rejected", code: getProblem(error)?.code }));
+  }
+}
+
+/** Clears the pending flag of exactly what was sent; an edit made meanwhile stays pending. */
+function acknowledgeEntry(state: WorkspaceState, { id, item }: BatchEntry): RecordChanges {
+  const run = state.runs[id];
+  const action = state.actions[id];
+  const sentEditIds = new Set(item.run?.answers.map((edit) => edit.id));
+  const sentAnswers = listRunAnswers(state, id).filter((answer) => sentEditIds.has(answer.edit.id));
+  const sentPhotos = (item.run?.photos ?? listItemPhotos(item)).flatMap((input) => {
+    const photo = state.photos[input.id];
+    return photo && photo.input.deletedAt === input.deletedAt ? [photo] : [];
+  });
+  return {
+    save: {
+      runs: clearPending(run && run.submission?.id === item.run?.submission?.id ? [run] : []),
+      actions: clearPending(action ? [action] : []),
+      answers: clearPending(sentAnswers),
+      photos: clearPending(sentPhotos),
+    },
+  };
+}
+
+function clearPending<Row extends { pending: boolean }>(rows: Row[]): Row[] {
+  return rows.filter((row) => row.pending).map((row) => ({ ...row, pending: false }));
+}
+
+function rejectEntry(state: WorkspaceState, id: string, rejectionCode: string): RecordChanges {
+  const run = state.runs[id];
+  const action = state.actions[id];
+  return { save: { runs: run && [{ ...run, rejectionCode }], actions: action && [{ ...action, rejectionCode }] } };
+}

@@ -1,0 +1,81 @@
+import { getRun, getTemplateVersion, zRun, zTemplateVersion, type Run, type TemplateVersion } from "@/api";
+
+import { findRunHeader } from "./runView";
+import { applyChanges, listRunAnswers } from "./state";
+import { loadRunAnswers, type Workspace } from "./workspace";
+
+export type CacheDirectory = "templateVersions" | "runs";
+
+/** Returns the published version from the phone, downloading it first if it is missing. */
+export async function loadTemplateVersion(workspace: Workspace, versionId: string): Promise<TemplateVersion> {
+  const name = `templateVersions/${versionId}`;
+  const cachedVersion = await workspace.documents.readDocument(name, zTemplateVersion);
+  if (cachedVersion) return cachedVersion;
+  const { data } = await getTemplateVersion({ client: workspace.connection.client, path: { id: versionId } });
+  await workspace.documents.writeDocument(name, data);
+  return data;
+}
+
+/**
+ * Puts all that `buildRunView` needs into the store, and returns the run's template version. It
+ * calls the server only for what the phone lacks.
+ */
+export async function loadRun(workspace: Workspace, runId: string): Promise<TemplateVersion> {
+  await Promise.all([loadRunAnswers(workspace, runId), loadCachedRun(workspace, runId)]);
+  const state = workspace.store.getState();
+  const { assignments, runs } = state.workingSet;
+  const isCompletedElsewhere =
+    [...assignments, ...runs].some(({ id, completedAt }) => id === runId && completedAt) &&
+    !state.runs[runId] &&
+    !state.serverRuns[runId]?.summary.completedAt;
+  const localHeader = isCompletedElsewhere ? undefined : findRunHeader(state, runId);
+  const header = localHeader ?? (await downloadRun(workspace, runId)).summary;
+  return loadTemplateVersion(workspace, header.templateVersionId);
+}
+
+export function loadCachedRun(workspace: Workspace, runId: string): Promise<void> {
+  return workspace.enqueueTask(async () => {
+    if (workspace.store.getState().serverRuns[runId]) return;
+    const run = await workspace.documents.readDocument(`runs/${runId}`, zRun);
+    if (run) workspace.store.setState(({ serverRuns }) => ({ serverRuns: { ...serverRuns, [runId]: run } }));
+  });
+}
+
+/** Replaces the phone's copy of the run, and deletes the local answers that the copy reflects. */
+export async function downloadRun(workspace: Workspace, runId: string): Promise<Run> {
+  const { store, cachedRevisions } = workspace;
+  const initialRevision = await getCachedRevision(workspace, runId);
+  const acknowledgedAnswers = new Set(listRunAnswers(store.getState(), runId).filter((answer) => !answer.pending));
+  const { data: run } = await getRun({ client: workspace.connection.client, path: { id: runId } });
+
+  await workspace.enqueueTask(async () => {
+    // An overlapping download may have stored a newer copy.
+    if (cachedRevisions.get(runId) !== initialRevision) return;
+    // A pending submission must carry the answers that the user saw when submitting.
+    if (store.getState().runs[runId]?.pending) return;
+    await workspace.documents.writeDocument(`runs/${runId}`, run);
+    cachedRevisions.set(runId, run.summary.revision);
+    store.setState(({ serverRuns }) => ({ serverRuns: { ...serverRuns, [runId]: run } }));
+
+    const answers = listRunAnswers(store.getState(), runId).filter((answer) => acknowledgedAnswers.has(answer));
+    await workspace.records.writeChanges({ remove: { answers } });
+    store.setState((state) => applyChanges(state, { remove: { answers } }));
+  });
+  return run;
+}
+
+/** Returns 0 when the phone has no copy of the run. */
+export async function getCachedRevision(workspace: Workspace, runId: string): Promise<number> {
+  const { cachedRevisions, documents } = workspace;
+  if (!cachedRevisions.has(runId)) {
+    const run = await documents.readDocument(`runs/${runId}`, zRun.pick({ summary: true }));
+    if (!cachedRevisions.has(runId)) cachedRevisions.set(runId, run?.summary.revision ?? 0);
+  }
+  return cachedRevisions.get(runId) ?? 0;
+}
+
+/** Returns the modification time of each document in `directory`, by ID. */
+export async function listCachedDocuments(workspace: Workspace, directory: CacheDirectory): Promise<Map<string, number>> {
+  const files = await workspace.files.listFiles(`${workspace.memberId}/${directory}`);
+  return new Map(files.map(({ name, modifiedAtMs }) => [name.replace(".json", ""), modifiedAtMs]));
+}

@@ -1,0 +1,68 @@
+// Instants are shown in their site's zone. date-fns-tz does the conversion because it needs only
+// the part of Intl that Hermes has.
+import { addDays } from "date-fns/addDays";
+import { format } from "date-fns/format";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { parseISO } from "date-fns/parseISO";
+import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+
+/** An ISO 8601 timestamp, or milliseconds since the epoch. */
+export type Instant = string | number;
+
+const ISO_DATE_PATTERN = "yyyy-MM-dd";
+
+/** Returns "09:00". */
+export function formatTime(instant: Instant, timeZone: string): string {
+  return formatInTimeZone(new Date(instant), timeZone, "HH:mm");
+}
+
+/** Returns "09:00", or "09:00 Berlin time" when `timeZone` differs from the phone's. */
+export function formatSiteTime(instant: Instant, timeZone: string): string {
+  const time = formatTime(instant, timeZone);
+  return time === format(instant, "HH:mm") ? time : `${time} ${getZoneCity(timeZone)} time`;
+}
+
+/** Returns "9 Jan 2027, 10:31". */
+export function formatDateTime(instant: Instant, timeZone: string): string {
+  return formatInTimeZone(new Date(instant), timeZone, "d MMM yyyy, HH:mm");
+}
+
+/** Returns "Today, 10:31" or "Tue 5 Jan, 10:31". */
+export function formatRecentTime(instant: Instant, timeZone: string, nowMs: number): string {
+  const day = formatDay(getLocalDate(instant, timeZone), getLocalDate(nowMs, timeZone));
+  return `${day}, ${formatTime(instant, timeZone)}`;
+}
+
+/** Returns "Today", "Tomorrow", "Yesterday" or "Tue 12 Jan", with the year if it is not today's. */
+export function formatDay(isoDate: string, todayIsoDate: string): string {
+  if (isoDate === todayIsoDate) return "Today";
+  if (isoDate === shiftDate(todayIsoDate, 1)) return "Tomorrow";
+  if (isoDate === shiftDate(todayIsoDate, -1)) return "Yesterday";
+  const isSameYear = isoDate.slice(0, 4) === todayIsoDate.slice(0, 4);
+  return formatDate(isoDate, isSameYear ? "EEE d MMM" : undefined);
+}
+
+/** Formats a calendar date ("2027-01-09") with a date-fns `pattern`. */
+export function formatDate(isoDate: string, pattern = "d MMM yyyy"): string {
+  return format(parseISO(isoDate), pattern);
+}
+
+/** Returns "just now" or "4 minutes ago". */
+export function formatAge(instant: Instant, nowMs: number): string {
+  if (nowMs - new Date(instant).getTime() < 2000) return "just now";
+  return formatDistanceStrict(instant, nowMs, { addSuffix: true });
+}
+
+/** Returns the calendar date of `instant` in `timeZone`, or in the phone's zone. */
+export function getLocalDate(instant: Instant, timeZone?: string): string {
+  return timeZone ? formatInTimeZone(new Date(instant), timeZone, ISO_DATE_PATTERN) : format(instant, ISO_DATE_PATTERN);
+}
+
+export function shiftDate(isoDate: string, dayCount: number): string {
+  return format(addDays(parseISO(isoDate), dayCount), ISO_DATE_PATTERN);
+}
+
+/** Returns "New York" for "America/New_York". */
+export function getZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}
