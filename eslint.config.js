@@ -20,7 +20,9 @@ const LAYERS = [
 const layerZones = LAYERS.slice(1).flatMap((layer, index) =>
   layer.map((target) => ({
     target,
-    from: LAYERS.slice(0, index + 2).flat().filter((source) => source !== target),
+    from: LAYERS.slice(0, index + 2)
+      .flat()
+      .filter((source) => source !== target),
     message: "Imports point down the layers listed in eslint.config.js.",
   }))
 );
@@ -29,7 +31,12 @@ const domainNames = readdirSync("src/domains");
 const domainIndexes = domainNames.map((name) => `./${name}/index.ts`);
 const domainMessage = "Import a domain through its index.ts.";
 const domainZones = [
-  { target: ["app", "src/bootstrap"], from: "src/domains", except: domainIndexes, message: domainMessage },
+  {
+    target: ["app", "src/bootstrap"],
+    from: "src/domains",
+    except: domainIndexes,
+    message: domainMessage,
+  },
   ...domainNames.map((name) => ({
     target: `src/domains/${name}`,
     from: "src/domains",
@@ -43,7 +50,10 @@ module.exports = defineConfig([
   expoConfig,
   {
     plugins: { "simple-import-sort": simpleImportSort },
-    settings: { "import/resolver": { typescript: true } },
+    settings: {
+      "import/resolver": { typescript: true },
+      "import/ignore": ["node_modules", "generated"],
+    },
     rules: {
       "simple-import-sort/imports": "error",
       // tsc reports these, and far faster.
@@ -58,20 +68,28 @@ module.exports = defineConfig([
   { files: ["**/*.js", "**/*.mjs"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["**/*.ts", "**/*.tsx"],
-    rules: { "@typescript-eslint/no-explicit-any": "error", "@typescript-eslint/no-non-null-assertion": "error" },
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+    },
   },
   {
     files: ["**/*.ts", "**/*.tsx"],
     ignores: TEST_FILES,
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
-      "@typescript-eslint/no-empty-object-type": ["error", { allowInterfaces: "with-single-extends" }],
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones: [...layerZones, ...domainZones] }],
     },
   },
   {
     files: ["src/sync/**", "src/scoring/**"],
-    rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-native*", "expo*"] }] },
+    rules: {
+      "no-restricted-imports": ["error", { patterns: ["react", "react-native*", "expo*"] }],
+    },
   },
 ]);

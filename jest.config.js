@@ -15,6 +15,7 @@ const sharedOptions = {
   roots: ["<rootDir>/src", "<rootDir>/dev"],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",
+    "^@dev/(.*)$": "<rootDir>/dev/$1",
     // Tests talk to real servers, which needs the Node builds.
     "^axios$": require.resolve("axios"),
     "^uuid$": require.resolve("uuid"),

@@ -10,7 +10,9 @@ const API_PORT = 8080;
 export function createDevServices(): Services {
   if (Platform.OS === "web") {
     // The dev server itself serves an exported preview.
-    return createBrowserServices(__DEV__ ? `http://${location.hostname}:${API_PORT}` : location.origin);
+    return createBrowserServices(
+      __DEV__ ? `http://${location.hostname}:${API_PORT}` : location.origin
+    );
   }
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- some native modules throw when a browser loads them
   const device: typeof import("@/services/deviceServices") = require("@/services/deviceServices");

@@ -1,5 +1,6 @@
 // Merges the per-resource files in server/openapi/ into server/openapi.yaml.
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+
 import { parse, stringify } from "yaml";
 
 const SOURCE_DIRECTORY = "server/openapi";

@@ -1,3 +1,3 @@
-import { MANAGER_ROLES, createGuardedLayout } from "@/domains/session";
+import { createGuardedLayout, MANAGER_ROLES } from "@/domains/session";
 
 export default createGuardedLayout(MANAGER_ROLES);

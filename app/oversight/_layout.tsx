@@ -1,3 +1,3 @@
-import { OVERSIGHT_ROLES, createGuardedLayout } from "@/domains/session";
+import { createGuardedLayout, OVERSIGHT_ROLES } from "@/domains/session";
 
 export default createGuardedLayout(OVERSIGHT_ROLES);

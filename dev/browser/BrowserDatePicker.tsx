@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
 import { parse } from "date-fns/parse";
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import type { DatePickerProps } from "@/services";
 
@@ -18,7 +18,9 @@ export function BrowserDatePicker(props: DatePickerProps): ReactNode {
       defaultValue={format(initialValue, pattern)}
       min={minimumDate && format(minimumDate, pattern)}
       max={maximumDate && format(maximumDate, pattern)}
-      onChange={({ target }) => target.validity.valid && setValue(parse(target.value, pattern, initialValue))}
+      onChange={({ target }) =>
+        target.validity.valid && setValue(parse(target.value, pattern, initialValue))
+      }
       style={{ padding: 12, fontSize: 20, colorScheme }}
     />
   );

@@ -19,7 +19,10 @@ export function createBlobFiles(store: FileStore): FileService {
     storeFile: async (sourceUri, path) => {
       const blob = await fetchBlob(sourceUri);
       await saveBlob(path, blob);
-      return { byteSize: blob.size, sha256: encodeHex(await crypto.subtle.digest("SHA-256", await blob.arrayBuffer())) };
+      return {
+        byteSize: blob.size,
+        sha256: encodeHex(await crypto.subtle.digest("SHA-256", await blob.arrayBuffer())),
+      };
     },
     downloadFile: async ({ url, headers, path, onProgress, signal }) => {
       const blob = await fetchBlob(url, { headers, signal });
@@ -35,11 +38,15 @@ export function createBlobFiles(store: FileStore): FileService {
     listFiles: async (directoryPath) =>
       [...(await store.entries())]
         .filter(([path]) => path.startsWith(`${directoryPath}/`))
-        .map(([path, file]) => ({ name: path.slice(directoryPath.length + 1), modifiedAtMs: file.lastModified })),
+        .map(([path, file]) => ({
+          name: path.slice(directoryPath.length + 1),
+          modifiedAtMs: file.lastModified,
+        })),
     deleteFile: async (path) => {
       await store.delete(path);
     },
-    createUploadPart: async ({ uri, name, mimeType }) => new File([await fetchBlob(uri)], name, { type: mimeType }),
+    createUploadPart: async ({ uri, name, mimeType }) =>
+      new File([await fetchBlob(uri)], name, { type: mimeType }),
   };
 }
 

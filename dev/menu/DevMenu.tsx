@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { Icon, Sheet, Touchable } from "@/components";
 import { RADIUS, useColors } from "@/theme";

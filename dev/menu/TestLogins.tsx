@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
-import { describeError, zSession, type Role } from "@/api";
+import { describeError, type Role, zSession } from "@/api";
 import { Banner, PillGroup, SectionLabel } from "@/components";
 import { ALL_ROLES, ROLE_LABELS, useSession } from "@/domains/session";
 
@@ -26,7 +26,12 @@ export function TestLogins({ onSignedIn }: { onSignedIn: () => void }): ReactNod
   return (
     <>
       <SectionLabel>Sign in as</SectionLabel>
-      <PillGroup label="Sign in as" options={ROLE_OPTIONS} value={session?.profile?.role} onChange={signIn} />
+      <PillGroup
+        label="Sign in as"
+        options={ROLE_OPTIONS}
+        value={session?.profile?.role}
+        onChange={signIn}
+      />
       <Banner tone="danger" message={errorMessage} />
     </>
   );

@@ -14,15 +14,23 @@ export interface ServerProcess {
 }
 
 /** Starts a Go server and resolves once it has printed its address. */
-export async function startServerProcess(binaryName: string, args: string[] = []): Promise<ServerProcess> {
-  const child = spawn(path.join(BINARY_DIRECTORY, binaryName), args, { stdio: ["pipe", "pipe", "inherit"] });
+export async function startServerProcess(
+  binaryName: string,
+  args: string[] = []
+): Promise<ServerProcess> {
+  const child = spawn(path.join(BINARY_DIRECTORY, binaryName), args, {
+    stdio: ["pipe", "pipe", "inherit"],
+  });
   const exit = once(child, "exit");
   const port = await new Promise<string>((resolve, reject) => {
     createInterface({ input: child.stdout }).on("line", (line) => {
       const match = /http:\/\/[\w.]+:(\d+)/.exec(line);
       if (match?.[1]) resolve(match[1]);
     });
-    exit.then(([code]) => reject(new Error(`${binaryName} exited with code ${code} before listening`)), reject);
+    exit.then(
+      ([code]) => reject(new Error(`${binaryName} exited with code ${code} before listening`)),
+      reject
+    );
   });
   return {
     url: `http://127.0.0.1:${port}`,

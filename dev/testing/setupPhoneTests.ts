@@ -1,4 +1,14 @@
 import "react-native-gesture-handler/jestSetup";
 
-jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
-jest.mock("react-native-safe-area-context", () => jest.requireActual("react-native-safe-area-context/jest/mock").default);
+import { configure } from "@testing-library/react-native";
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest")
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default
+);
+
+// Screens wait for a real server.
+configure({ asyncUtilTimeout: 20_000 });

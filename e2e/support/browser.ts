@@ -7,8 +7,11 @@ const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? "").split(path.delimiter);
-  const candidates = directories.flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  const candidates = directories.flatMap((directory) =>
+    CHROMIUM_NAMES.map((name) => path.join(directory, name))
+  );
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error("Chromium is not on PATH; install it or set CHROMIUM_PATH");
   return executablePath;
 }
@@ -18,5 +21,8 @@ export const BROWSER_OPTIONS = {
   viewport: { width: 390, height: 844 },
   locale: "en-GB",
   timezoneId: "Europe/London",
-  launchOptions: { executablePath: findChromium(), args: ["--use-fake-device-for-media-stream", "--disable-gpu"] },
+  launchOptions: {
+    executablePath: findChromium(),
+    args: ["--use-fake-device-for-media-stream", "--disable-gpu"],
+  },
 } satisfies PlaywrightTestConfig["use"];

@@ -2,7 +2,7 @@ import { create as createAxios, isAxiosError } from "axios";
 
 import { getProblem } from "./errors";
 import { refreshSession, type Session } from "./generated";
-import { createClient, type Client } from "./generated/client";
+import { type Client, createClient } from "./generated/client";
 
 const REQUEST_TIMEOUT_MS = 30_000;
 /** Two thirds of an access token's lifetime. */
@@ -24,7 +24,11 @@ interface ConnectionOptions {
   onSessionEnded?: (code: string) => void;
 }
 
-export function createConnection({ baseUrl, session, onSessionEnded }: ConnectionOptions): Connection {
+export function createConnection({
+  baseUrl,
+  session,
+  onSessionEnded,
+}: ConnectionOptions): Connection {
   const publicAxios = createAxios({ timeout: REQUEST_TIMEOUT_MS });
   const publicClient = createClient({ axios: publicAxios, baseURL: baseUrl, throwOnError: true });
   if (!session) return { baseUrl, client: publicClient, getAuthHeaders: async () => ({}) };

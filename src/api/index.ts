@@ -1,5 +1,12 @@
 export { createConnection, type Connection } from "./connection";
-export { describeError, getProblem, getRetryAfterMs, isConnectionError, isRefusal, type ErrorMessages } from "./errors";
+export {
+  describeError,
+  getProblem,
+  getRetryAfterMs,
+  isConnectionError,
+  isRefusal,
+  type ErrorMessages,
+} from "./errors";
 export * from "./generated";
 export type { Client } from "./generated/client";
 export * from "./generated/zod.gen";

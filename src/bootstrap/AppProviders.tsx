@@ -1,16 +1,16 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactNode, useEffect, useState } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import { setBackgroundColorAsync } from "expo-system-ui";
-import { StatusBar } from "expo-status-bar";
 import { useStore } from "zustand";
 
 import { ToastHost } from "@/components";
 import { createPreferencesStore, PreferencesContext } from "@/domains/preferences";
 import { SessionProvider } from "@/domains/session";
-import { ServicesContext, type Services } from "@/services";
+import { type Services, ServicesContext } from "@/services";
 import type { SessionManager } from "@/sync";
 import { ThemeProvider, useColors, useThemeName } from "@/theme";
 import { installValidationMessages } from "@/utils/validationMessages";

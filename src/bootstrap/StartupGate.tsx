@@ -4,7 +4,7 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { useFonts } from "expo-font";
 import { hideAsync } from "expo-splash-screen";
-import { useEffect, type ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { YStack } from "tamagui";
 
 import { EmptyState } from "@/components";
@@ -43,7 +43,11 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
           tone="danger"
           title="Can't open your saved work"
           message="Nothing has been deleted. Check that your phone has free storage, then try again."
-          action={{ label: "Retry", icon: "refresh", onPress: () => sessionManager.restoreSession() }}
+          action={{
+            label: "Retry",
+            icon: "refresh",
+            onPress: () => sessionManager.restoreSession(),
+          }}
         />
       )}
     </YStack>

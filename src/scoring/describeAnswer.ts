@@ -26,7 +26,11 @@ export function describeAnswer(step: Step, response: StepResponse | undefined): 
 }
 
 /** Returns a number step's pass range, or undefined when it has no bound. */
-export function describeRange({ min, max, unit }: Pick<Step, "min" | "max" | "unit">): string | undefined {
+export function describeRange({
+  min,
+  max,
+  unit,
+}: Pick<Step, "min" | "max" | "unit">): string | undefined {
   if (min !== undefined && max !== undefined) {
     return `${formatReading(min)} to ${formatReading(max, unit)}`;
   }

@@ -25,7 +25,10 @@ export interface Evaluation {
 export function evaluateRun(content: TemplateContent, responses: Responses): Evaluation {
   const steps = listVisibleSteps(content, responses);
   const passingWeight = sumWeights(steps, "pass");
-  const scoreTenths = calculateScoreTenths(passingWeight, passingWeight + sumWeights(steps, "fail"));
+  const scoreTenths = calculateScoreTenths(
+    passingWeight,
+    passingWeight + sumWeights(steps, "fail")
+  );
   return {
     steps,
     answeredCount: steps.filter(({ outcome }) => outcome !== "unanswered").length,
@@ -35,7 +38,10 @@ export function evaluateRun(content: TemplateContent, responses: Responses): Eva
 }
 
 /** Returns the percentage in tenths, rounded half up, or undefined when `totalWeight` is 0. */
-export function calculateScoreTenths(passingWeight: number, totalWeight: number): number | undefined {
+export function calculateScoreTenths(
+  passingWeight: number,
+  totalWeight: number
+): number | undefined {
   if (totalWeight === 0) return undefined;
   return Math.floor((2000 * passingWeight + totalWeight) / (2 * totalWeight));
 }
@@ -63,7 +69,10 @@ function listVisibleSteps(content: TemplateContent, responses: Responses): StepR
 }
 
 function sumWeights(steps: StepResult[], outcome: Outcome): number {
-  return steps.reduce((sum, result) => sum + (result.outcome === outcome ? result.step.weight : 0), 0);
+  return steps.reduce(
+    (sum, result) => sum + (result.outcome === outcome ? result.step.weight : 0),
+    0
+  );
 }
 
 function decideVerdict(

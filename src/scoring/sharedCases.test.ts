@@ -16,7 +16,10 @@ test.each(cases.scores)(
 );
 
 test.each(cases.runs)("$name", ({ content, responses, expected }) => {
-  const evaluation = evaluateRun(zTemplateContent.parse(content), responses as unknown as Responses);
+  const evaluation = evaluateRun(
+    zTemplateContent.parse(content),
+    responses as unknown as Responses
+  );
 
   expect({
     visibleStepIds: evaluation.steps.map(({ step }) => step.id),

@@ -1,5 +1,5 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from "react";
+import { type ReactNode, useCallback, useLayoutEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 
 export interface DatePickerProps {
@@ -16,7 +16,11 @@ export interface DatePickerProps {
 
 /** Shows the platform's picker for as long as it is mounted. */
 export function DeviceDatePicker(props: DatePickerProps): ReactNode {
-  return Platform.OS === "android" ? <AndroidDatePicker {...props} /> : <IosDatePicker {...props} />;
+  return Platform.OS === "android" ? (
+    <AndroidDatePicker {...props} />
+  ) : (
+    <IosDatePicker {...props} />
+  );
 }
 
 function AndroidDatePicker(props: DatePickerProps): ReactNode {
@@ -27,7 +31,10 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
   useLayoutEffect(() => {
     latestProps.current = props;
   });
-  const confirmValue = useCallback((_event: unknown, date: Date) => latestProps.current.onConfirm(date), []);
+  const confirmValue = useCallback(
+    (_event: unknown, date: Date) => latestProps.current.onConfirm(date),
+    []
+  );
   const cancelPicker = useCallback(() => latestProps.current.onCancel(), []);
 
   return (

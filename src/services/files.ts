@@ -84,5 +84,6 @@ export const deviceFiles: FileService = {
   },
   deleteFile: async (path) => findFile(path)?.delete(),
   // React Native's FormData reads this shape from disk natively; the DOM types know only Blob.
-  createUploadPart: async ({ uri, name, mimeType }) => ({ uri, name, type: mimeType }) as unknown as Blob,
+  createUploadPart: async ({ uri, name, mimeType }) =>
+    ({ uri, name, type: mimeType }) as unknown as Blob,
 };

@@ -2,10 +2,10 @@ import type { PhotoInput } from "@/api";
 import { createId } from "@/utils/ids";
 
 import { createTimestamp } from "./clock";
-import { recordSchemas, type LocalAction } from "./records";
+import { type LocalAction, recordSchemas } from "./records";
 import { buildPhoto } from "./runEdits";
 import type { WorkspaceState } from "./state";
-import { writeRecords, type Workspace } from "./workspace";
+import { type Workspace, writeRecords } from "./workspace";
 
 type ActionItem = LocalAction["item"];
 
@@ -29,7 +29,9 @@ export async function saveAction(
 
 /** Returns the actions in the order in which they were made. */
 export function listActions(state: Pick<WorkspaceState, "actions">): LocalAction[] {
-  return Object.values(state.actions).sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
+  return Object.values(state.actions).sort(
+    (left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt)
+  );
 }
 
 export function getItemIssueId({ issue, comment, statusChange }: ActionItem): string | undefined {

@@ -23,7 +23,11 @@ export async function runSyncCycle(workspace: Workspace, signal?: AbortSignal): 
   return deferredIds.size === 0;
 }
 
-async function uploadPhotos(workspace: Workspace, deferredIds: Set<string>, signal?: AbortSignal): Promise<void> {
+async function uploadPhotos(
+  workspace: Workspace,
+  deferredIds: Set<string>,
+  signal?: AbortSignal
+): Promise<void> {
   while (!signal?.aborted) {
     const photo = findNextUpload(workspace, deferredIds);
     if (!photo) return;

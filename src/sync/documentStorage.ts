@@ -23,7 +23,8 @@ export function createDocumentStorage(files: FileService, memberId: string): Doc
       const text = await enqueueTask(() => files.readText(getPath(name)));
       return text === undefined ? undefined : parseJson(text, schema);
     },
-    writeDocument: (name, value) => enqueueTask(() => files.writeText(getPath(name), JSON.stringify(value))),
+    writeDocument: (name, value) =>
+      enqueueTask(() => files.writeText(getPath(name), JSON.stringify(value))),
     deleteDocument: (name) => enqueueTask(() => files.deleteFile(getPath(name))),
   };
 }

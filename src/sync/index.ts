@@ -1,10 +1,29 @@
 export { getItemIssueId, listActions, saveAction } from "./actions";
 export { getServerTimeMs } from "./clock";
 export { getPhotoPath, storePhotoFile, type CapturedImage } from "./photoFiles";
-export { deleteRejectedAction, findQueueEntry, listQueueEntries, retryQueueEntry, type QueueEntry } from "./queue";
+export {
+  deleteRejectedAction,
+  findQueueEntry,
+  listQueueEntries,
+  retryQueueEntry,
+  type QueueEntry,
+} from "./queue";
 export type { LocalAction, LocalPhoto, LocalRun, RunHeader } from "./records";
-export { discardRun, reopenRejectedRun, saveStepEdit, startUnscheduledRun, submitRun, type StepEdit } from "./runEdits";
-export { buildRunView, toLocalPhotoView, toServerPhotoView, type PhotoView, type RunView } from "./runView";
+export {
+  discardRun,
+  reopenRejectedRun,
+  saveStepEdit,
+  startUnscheduledRun,
+  submitRun,
+  type StepEdit,
+} from "./runEdits";
+export {
+  buildRunView,
+  toLocalPhotoView,
+  toServerPhotoView,
+  type PhotoView,
+  type RunView,
+} from "./runView";
 export { downloadRun, loadRun, loadTemplateVersion } from "./serverCache";
 export { SessionManager, type SessionState } from "./sessionManager";
 export { listOwnerPhotos, type WorkingSet, type WorkspaceState } from "./state";

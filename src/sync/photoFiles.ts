@@ -1,4 +1,4 @@
-import { zPhotoInput, type PhotoInput, type PhotoSource } from "@/api";
+import { type PhotoInput, type PhotoSource, zPhotoInput } from "@/api";
 import { createId } from "@/utils/ids";
 
 import { createTimestamp } from "./clock";
@@ -12,12 +12,18 @@ export interface CapturedImage {
   source: PhotoSource;
 }
 
-export function getPhotoPath(memberId: string, { id, source }: Pick<PhotoInput, "id" | "source">): string {
+export function getPhotoPath(
+  memberId: string,
+  { id, source }: Pick<PhotoInput, "id" | "source">
+): string {
   return `${memberId}/photos/${id}.${source === "signature" ? "png" : "jpg"}`;
 }
 
 /** Moves `image` out of the cache, which the system may empty, and returns its record. */
-export async function storePhotoFile(workspace: Workspace, { uri, ...image }: CapturedImage): Promise<PhotoInput> {
+export async function storePhotoFile(
+  workspace: Workspace,
+  { uri, ...image }: CapturedImage
+): Promise<PhotoInput> {
   const photo = { ...image, id: createId(), takenAt: createTimestamp(workspace) };
   const digest = await workspace.files.storeFile(uri, getPhotoPath(workspace.memberId, photo));
   return zPhotoInput.parse({ ...photo, ...digest });

@@ -3,9 +3,9 @@ import { getPhotoPath } from "./photoFiles";
 import { listNeededVersionIds } from "./pull";
 import { findQueueEntry } from "./queue";
 import type { LocalPhoto, LocalRun } from "./records";
-import { listCachedDocuments, type CacheDirectory } from "./serverCache";
+import { type CacheDirectory, listCachedDocuments } from "./serverCache";
 import { listOwnerPhotos, listRunAnswers, type WorkspaceState } from "./state";
-import { writeRecords, type Workspace } from "./workspace";
+import { type Workspace, writeRecords } from "./workspace";
 
 /** How long a finished run stays available offline. */
 const RETENTION_MS = 14 * 24 * 60 * 60_000;
@@ -16,18 +16,31 @@ export async function pruneSyncedRecords(workspace: Workspace): Promise<void> {
   let photos: LocalPhoto[] = [];
   await writeRecords(workspace, (state) => {
     const isSynced = ({ id }: { id: string }): boolean => !findQueueEntry(state, id);
-    const runs = Object.values(state.runs).filter((run) => isExpired(state, run, cutoffMs) && isSynced(run));
+    const runs = Object.values(state.runs).filter(
+      (run) => isExpired(state, run, cutoffMs) && isSynced(run)
+    );
     const actions = Object.values(state.actions).filter(isSynced);
     photos = [...runs, ...actions].flatMap(({ id }) => listOwnerPhotos(state, id));
-    return { remove: { runs, actions, photos, answers: runs.flatMap(({ id }) => listRunAnswers(state, id)) } };
+    return {
+      remove: {
+        runs,
+        actions,
+        photos,
+        answers: runs.flatMap(({ id }) => listRunAnswers(state, id)),
+      },
+    };
   });
-  for (const photo of photos) await workspace.files.deleteFile(getPhotoPath(workspace.memberId, photo.input));
+  for (const photo of photos)
+    await workspace.files.deleteFile(getPhotoPath(workspace.memberId, photo.input));
 }
 
 /** Deletes old copies of server data that neither the working set nor local work refers to. */
 export async function pruneCachedDocuments(workspace: Workspace): Promise<void> {
   const state = workspace.store.getState();
-  const runIds = new Set([...Object.keys(state.runs), ...state.workingSet.runs.map(({ id }) => id)]);
+  const runIds = new Set([
+    ...Object.keys(state.runs),
+    ...state.workingSet.runs.map(({ id }) => id),
+  ]);
   await pruneDirectory(workspace, "runs", runIds);
   await pruneDirectory(workspace, "templateVersions", listNeededVersionIds(state));
 }
@@ -40,7 +53,11 @@ function isExpired(state: WorkspaceState, run: LocalRun, cutoffMs: number): bool
   return completedAt !== undefined && Date.parse(completedAt) < cutoffMs;
 }
 
-async function pruneDirectory(workspace: Workspace, directory: CacheDirectory, neededIds: Set<string>): Promise<void> {
+async function pruneDirectory(
+  workspace: Workspace,
+  directory: CacheDirectory,
+  neededIds: Set<string>
+): Promise<void> {
   const cutoffMs = workspace.getDeviceTimeMs() - RETENTION_MS;
   for (const [id, modifiedAtMs] of await listCachedDocuments(workspace, directory)) {
     if (neededIds.has(id) || modifiedAtMs >= cutoffMs) continue;

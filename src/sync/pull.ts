@@ -1,6 +1,11 @@
 import { isConnectionError, isRefusal, pullWorkingSet } from "@/api";
 
-import { downloadRun, getCachedRevision, listCachedDocuments, loadTemplateVersion } from "./serverCache";
+import {
+  downloadRun,
+  getCachedRevision,
+  listCachedDocuments,
+  loadTemplateVersion,
+} from "./serverCache";
 import { listRunAnswers, type WorkspaceState } from "./state";
 import type { Workspace } from "./workspace";
 
@@ -16,7 +21,8 @@ export async function pullChanges(workspace: Workspace): Promise<void> {
   // Measuring at arrival makes the estimate lag the server, so edits are never in its future.
   const clockOffsetMs = Date.parse(data.serverTime) - workspace.getDeviceTimeMs();
   const workingSet = { ...previous, ...data, clockOffsetMs };
-  const hasOffsetMoved = Math.abs(clockOffsetMs - previous.clockOffsetMs) > CLOCK_OFFSET_TOLERANCE_MS;
+  const hasOffsetMoved =
+    Math.abs(clockOffsetMs - previous.clockOffsetMs) > CLOCK_OFFSET_TOLERANCE_MS;
   if (data.cursor !== previous.cursor || hasOffsetMoved) {
     await workspace.documents.writeDocument("workingSet", workingSet);
   }
@@ -31,7 +37,9 @@ export async function downloadMissingDocuments(workspace: Workspace): Promise<vo
     ...[...listNeededVersionIds(state)]
       .filter((versionId) => !cachedVersions.has(versionId))
       .map((versionId) => () => loadTemplateVersion(workspace, versionId)),
-    ...(await listOutdatedRunIds(workspace, state)).map((runId) => () => downloadRun(workspace, runId)),
+    ...(await listOutdatedRunIds(workspace, state)).map(
+      (runId) => () => downloadRun(workspace, runId)
+    ),
   ];
 
   // One failing document must not keep the others from the phone.

@@ -1,10 +1,10 @@
-import { getProblem, isRefusal, pushItems, type PushItemResult } from "@/api";
+import { getProblem, isRefusal, type PushItemResult, pushItems } from "@/api";
 
 import { listItemPhotos } from "./actions";
-import { collectBatch, type BatchEntry } from "./pushBatch";
+import { type BatchEntry, collectBatch } from "./pushBatch";
 import type { RecordChanges } from "./records";
 import { listRunAnswers, type WorkspaceState } from "./state";
-import { writeRecords, type Workspace } from "./workspace";
+import { type Workspace, writeRecords } from "./workspace";
 
 const PUSH_TIMEOUT_MS = 90_000;
 
@@ -12,7 +12,10 @@ const PUSH_TIMEOUT_MS = 90_000;
  * Pushes until nothing is pending. The IDs of items that the server asks to retry are added to
  * `deferredIds`, and are left for a later cycle.
  */
-export async function pushPendingRecords(workspace: Workspace, deferredIds: Set<string>): Promise<void> {
+export async function pushPendingRecords(
+  workspace: Workspace,
+  deferredIds: Set<string>
+): Promise<void> {
   for (;;) {
     const batch = await collectBatch(workspace, deferredIds);
     if (batch.length === 0) return;
@@ -22,7 +25,9 @@ export async function pushPendingRecords(workspace: Workspace, deferredIds: Set<
       if (result?.status === "applied") {
         await writeRecords(workspace, (state) => acknowledgeEntry(state, entry));
       } else if (result?.status === "rejected") {
-        await writeRecords(workspace, (state) => rejectEntry(state, entry.id, result.code ?? "rejected"));
+        await writeRecords(workspace, (state) =>
+          rejectEntry(state, entry.id, result.code ?? "rejected")
+        );
       } else {
         deferredIds.add(entry.id);
       }
@@ -76,5 +81,10 @@ function clearPending<Row extends { pending: boolean }>(rows: Row[]): Row[] {
 function rejectEntry(state: WorkspaceState, id: string, rejectionCode: string): RecordChanges {
   const run = state.runs[id];
   const action = state.actions[id];
-  return { save: { runs: run && [{ ...run, rejectionCode }], actions: action && [{ ...action, rejectionCode }] } };
+  return {
+    save: {
+      runs: run && [{ ...run, rejectionCode }],
+      actions: action && [{ ...action, rejectionCode }],
+    },
+  };
 }

@@ -18,7 +18,10 @@ export interface BatchEntry {
 }
 
 /** Returns the next items to push, except those of `deferredIds`. Issues go before runs. */
-export async function collectBatch(workspace: Workspace, deferredIds: ReadonlySet<string>): Promise<BatchEntry[]> {
+export async function collectBatch(
+  workspace: Workspace,
+  deferredIds: ReadonlySet<string>
+): Promise<BatchEntry[]> {
   const state = workspace.store.getState();
   const batch: BatchEntry[] = [];
   let batchLength = 0;
@@ -51,7 +54,9 @@ async function loadRunItem(workspace: Workspace, runId: string): Promise<PushIte
   if (!run) return undefined;
   if (run.pending) await loadCachedRun(workspace, runId);
   const input = buildRunInput(workspace.store.getState(), run);
-  return run.pending || input.answers.length > 0 || input.photos.length > 0 ? { run: input } : undefined;
+  return run.pending || input.answers.length > 0 || input.photos.length > 0
+    ? { run: input }
+    : undefined;
 }
 
 /** A submission carries every answer and photo; any other push only the pending ones. */

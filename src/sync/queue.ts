@@ -1,7 +1,7 @@
 import { listActions } from "./actions";
 import type { LocalAction, LocalPhoto, LocalRun } from "./records";
 import { listOwnerPhotos, listRunAnswers, type WorkspaceState } from "./state";
-import { writeRecords, type Workspace } from "./workspace";
+import { type Workspace, writeRecords } from "./workspace";
 
 /** A run or action of which some part is not on the server yet. Exactly one of the two is set. */
 export interface QueueEntry {
@@ -20,7 +20,9 @@ export function isUploadNeeded(state: QueueState, photo: LocalPhoto): boolean {
   if (photo.uploadState === "uploaded") return false;
   if (!photo.input.deletedAt) return true;
   const serverRun = state.serverRuns[photo.ownerId];
-  return Boolean(serverRun?.summary.completedAt && serverRun.photos.some(({ id }) => id === photo.id));
+  return Boolean(
+    serverRun?.summary.completedAt && serverRun.photos.some(({ id }) => id === photo.id)
+  );
 }
 
 /** Returns undefined when the run or action and its last photo are stored on the server. */
@@ -30,7 +32,9 @@ export function findQueueEntry(state: QueueState, id: string): QueueEntry | unde
   const owner = run ?? action;
   if (!owner) return undefined;
   const pendingAnswerCount = listRunAnswers(state, id).filter((answer) => answer.pending).length;
-  const photos = listOwnerPhotos(state, id).filter((photo) => photo.pending || isUploadNeeded(state, photo));
+  const photos = listOwnerPhotos(state, id).filter(
+    (photo) => photo.pending || isUploadNeeded(state, photo)
+  );
   if (!owner.pending && pendingAnswerCount === 0 && photos.length === 0) return undefined;
 
   const rejectionCode = [owner, ...photos].find((record) => record.rejectionCode)?.rejectionCode;
@@ -38,7 +42,9 @@ export function findQueueEntry(state: QueueState, id: string): QueueEntry | unde
 }
 
 export function listQueueEntries(state: QueueState): QueueEntry[] {
-  return [...listActions(state), ...Object.values(state.runs)].flatMap(({ id }) => findQueueEntry(state, id) ?? []);
+  return [...listActions(state), ...Object.values(state.runs)].flatMap(
+    ({ id }) => findQueueEntry(state, id) ?? []
+  );
 }
 
 /** Queues a rejected run or action again, with the records of its rejected photos. */
@@ -51,7 +57,11 @@ export async function retryQueueEntry(workspace: Workspace, id: string): Promise
       save: {
         runs: run && [{ ...run, pending: run.submission !== undefined, rejectionCode: undefined }],
         actions: action && [{ ...action, pending: true, rejectionCode: undefined }],
-        photos: rejectedPhotos.map((photo) => ({ ...photo, pending: true, rejectionCode: undefined })),
+        photos: rejectedPhotos.map((photo) => ({
+          ...photo,
+          pending: true,
+          rejectionCode: undefined,
+        })),
       },
     };
   });
@@ -62,6 +72,8 @@ export async function retryQueueEntry(workspace: Workspace, id: string): Promise
 export function deleteRejectedAction(workspace: Workspace, id: string): Promise<void> {
   return writeRecords(workspace, (state) => {
     const action = state.actions[id];
-    return action?.rejectionCode ? { remove: { actions: [action], photos: listOwnerPhotos(state, id) } } : {};
+    return action?.rejectionCode
+      ? { remove: { actions: [action], photos: listOwnerPhotos(state, id) } }
+      : {};
   });
 }

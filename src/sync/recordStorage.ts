@@ -3,7 +3,13 @@ import { z } from "zod";
 import type { KeyValueStorage } from "@/services/storage";
 import { parseJson } from "@/utils/json";
 
-import { recordSchemas, type RecordChanges, type RecordOf, type Records, type TableName } from "./records";
+import {
+  type RecordChanges,
+  type RecordOf,
+  type Records,
+  recordSchemas,
+  type TableName,
+} from "./records";
 
 const STORAGE_FORMAT = 1;
 // A run comes before its answers and photos, in case a platform applies only part of a multiSet.
@@ -17,11 +23,17 @@ export interface ReadResult<Table extends TableName> {
 /** One member's records, each under its own key: `<memberId>/<table>/<id>`. */
 export interface RecordStorage {
   /** Reads the records of `table`, stored before this opened, whose ID starts with `idPrefix`. */
-  readRecords: <Table extends TableName>(table: Table, idPrefix?: string) => Promise<ReadResult<Table>>;
+  readRecords: <Table extends TableName>(
+    table: Table,
+    idPrefix?: string
+  ) => Promise<ReadResult<Table>>;
   writeChanges: (changes: RecordChanges) => Promise<void>;
 }
 
-export async function openRecordStorage(storage: KeyValueStorage, memberId: string): Promise<RecordStorage> {
+export async function openRecordStorage(
+  storage: KeyValueStorage,
+  memberId: string
+): Promise<RecordStorage> {
   const initialKeys = await storage.getAllKeys();
 
   function listEntries(records: Records = {}): { key: string; record: unknown }[] {
@@ -30,7 +42,10 @@ export async function openRecordStorage(storage: KeyValueStorage, memberId: stri
     );
   }
 
-  async function readRecords<Table extends TableName>(table: Table, idPrefix = ""): Promise<ReadResult<Table>> {
+  async function readRecords<Table extends TableName>(
+    table: Table,
+    idPrefix = ""
+  ): Promise<ReadResult<Table>> {
     const keyPrefix = `${memberId}/${table}/${idPrefix}`;
     const keys = initialKeys.filter((key) => key.startsWith(keyPrefix));
     const recordSchema: z.ZodType = recordSchemas[table];

@@ -1,11 +1,17 @@
-import { zAnswerEdit, type AnswerEdit, type PhotoInput, type PublishedTemplate, type Site } from "@/api";
+import {
+  type AnswerEdit,
+  type PhotoInput,
+  type PublishedTemplate,
+  type Site,
+  zAnswerEdit,
+} from "@/api";
 import { createId } from "@/utils/ids";
 
 import { createTimestamp } from "./clock";
 import type { LocalAnswer, LocalPhoto, LocalRun } from "./records";
 import { findRunHeader, mergeAnswers } from "./runView";
 import type { WorkspaceState } from "./state";
-import { loadRunAnswers, writeRecords, type Workspace } from "./workspace";
+import { loadRunAnswers, type Workspace, writeRecords } from "./workspace";
 
 /** Changes to one step, stored in a single write. */
 export interface StepEdit {
@@ -18,12 +24,22 @@ export interface StepEdit {
 }
 
 /** Saves `edit` on the phone, starting the run if needed. Rejects if storage fails. */
-export async function saveStepEdit(workspace: Workspace, runId: string, stepId: string, edit: StepEdit): Promise<void> {
+export async function saveStepEdit(
+  workspace: Workspace,
+  runId: string,
+  stepId: string,
+  edit: StepEdit
+): Promise<void> {
   await loadRunAnswers(workspace, runId);
   await writeRecords(workspace, (state) => ({
     save: {
-      runs: state.runs[runId] && !state.runs[runId].discarded ? [] : [buildRun(workspace, state, runId)],
-      answers: edit.answer ? [buildAnswer(workspace, state, runId, { ...edit.answer, stepId })] : [],
+      runs:
+        state.runs[runId] && !state.runs[runId].discarded
+          ? []
+          : [buildRun(workspace, state, runId)],
+      answers: edit.answer
+        ? [buildAnswer(workspace, state, runId, { ...edit.answer, stepId })]
+        : [],
       photos: [
         ...(edit.addedPhotos ?? []).map((photo) => buildPhoto(runId, { ...photo, stepId })),
         ...markPhotosDeleted(workspace, state, edit.deletedPhotoIds ?? []),
@@ -39,15 +55,24 @@ export async function submitRun(workspace: Workspace, runId: string): Promise<vo
   await writeRecords(workspace, (state) => {
     const run = buildRun(workspace, state, runId);
     if (run.submission) return {};
-    const answerTimes = Object.values(mergeAnswers(state, runId)).map((answer) => answer.answeredAt);
-    const submission = { id: createId(), completedAt: createTimestamp(workspace, [run.startedAt, ...answerTimes]) };
+    const answerTimes = Object.values(mergeAnswers(state, runId)).map(
+      (answer) => answer.answeredAt
+    );
+    const submission = {
+      id: createId(),
+      completedAt: createTimestamp(workspace, [run.startedAt, ...answerTimes]),
+    };
     return { save: { runs: [{ ...run, submission, pending: true, rejectionCode: undefined }] } };
   });
   workspace.onLocalChange?.("urgent");
 }
 
 /** Creates a run that has no assignment, and returns its ID. */
-export async function startUnscheduledRun(workspace: Workspace, template: PublishedTemplate, site: Site): Promise<string> {
+export async function startUnscheduledRun(
+  workspace: Workspace,
+  template: PublishedTemplate,
+  site: Site
+): Promise<string> {
   const run: LocalRun = {
     id: createId(),
     siteId: site.id,
@@ -77,7 +102,9 @@ export function reopenRejectedRun(workspace: Workspace, runId: string): Promise<
   return writeRecords(workspace, ({ runs }) => {
     const run = runs[runId];
     if (!run?.rejectionCode) return {};
-    return { save: { runs: [{ ...run, submission: undefined, pending: false, rejectionCode: undefined }] } };
+    return {
+      save: { runs: [{ ...run, submission: undefined, pending: false, rejectionCode: undefined }] },
+    };
   });
 }
 
@@ -117,7 +144,11 @@ function buildAnswer(
   return { id, runId, edit, pending: true };
 }
 
-function markPhotosDeleted(workspace: Workspace, state: WorkspaceState, photoIds: string[]): LocalPhoto[] {
+function markPhotosDeleted(
+  workspace: Workspace,
+  state: WorkspaceState,
+  photoIds: string[]
+): LocalPhoto[] {
   return photoIds
     .flatMap((photoId) => state.photos[photoId] ?? [])
     .map((photo) => ({

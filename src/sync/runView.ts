@@ -1,7 +1,7 @@
 import type { Answer, Photo, Run } from "@/api";
 
 import { getPhotoPath } from "./photoFiles";
-import { runHeaderSchema, type LocalPhoto, type LocalRun, type RunHeader } from "./records";
+import { type LocalPhoto, type LocalRun, type RunHeader, runHeaderSchema } from "./records";
 import { listOwnerPhotos, listRunAnswers, type WorkspaceState } from "./state";
 
 /** A photo to display. `localPath` is set when this phone took it and still has its file. */
@@ -22,7 +22,10 @@ export interface RunView {
   serverRun: Run | undefined;
 }
 
-export type RunViewState = Pick<WorkspaceState, "workingSet" | "runs" | "answers" | "photos" | "serverRuns">;
+export type RunViewState = Pick<
+  WorkspaceState,
+  "workingSet" | "runs" | "answers" | "photos" | "serverRuns"
+>;
 
 /** Returns undefined if the phone knows no such run or assignment. Call `loadRun` first. */
 export function buildRunView(state: RunViewState, runId: string): RunView | undefined {
@@ -42,19 +45,27 @@ export function buildRunView(state: RunViewState, runId: string): RunView | unde
 
 export function findRunHeader(state: RunViewState, runId: string): RunHeader | undefined {
   const { runs, assignments, sites } = state.workingSet;
-  const run = state.serverRuns[runId]?.summary ?? state.runs[runId] ?? runs.find(({ id }) => id === runId);
+  const run =
+    state.serverRuns[runId]?.summary ?? state.runs[runId] ?? runs.find(({ id }) => id === runId);
   if (run) return runHeaderSchema.parse(run);
 
   const assignment = assignments.find(({ id }) => id === runId);
   const site = sites.find(({ id }) => id === assignment?.siteId);
   if (!site) return undefined;
-  return runHeaderSchema.parse({ ...assignment, assignmentId: runId, siteName: site.name, siteTimeZone: site.timeZone });
+  return runHeaderSchema.parse({
+    ...assignment,
+    assignmentId: runId,
+    siteName: site.name,
+    siteTimeZone: site.timeZone,
+  });
 }
 
 /** A local record exists only until the server's copy reflects it, so it is the newer of the two. */
 export function mergeAnswers(state: RunViewState, runId: string): Record<string, Answer> {
   const serverRun = state.serverRuns[runId];
-  const answers = Object.fromEntries((serverRun?.answers ?? []).map((answer) => [answer.stepId, answer]));
+  const answers = Object.fromEntries(
+    (serverRun?.answers ?? []).map((answer) => [answer.stepId, answer])
+  );
   if (serverRun?.summary.completedAt) return answers;
 
   const { memberId, name } = state.workingSet.profile;
@@ -68,7 +79,9 @@ export function mergePhotos(state: RunViewState, runId: string): PhotoView[] {
   const serverRun = state.serverRuns[runId];
   const photos = new Map(serverRun?.photos.map((photo) => [photo.id, toServerPhotoView(photo)]));
   for (const photo of listOwnerPhotos(state, runId)) {
-    const isPartOfRun = serverRun?.summary.completedAt ? photos.has(photo.id) : !photo.input.deletedAt;
+    const isPartOfRun = serverRun?.summary.completedAt
+      ? photos.has(photo.id)
+      : !photo.input.deletedAt;
     if (isPartOfRun) {
       const localView = toLocalPhotoView(state.workingSet.profile.memberId, photo);
       photos.set(photo.id, { ...photos.get(photo.id), ...localView });
@@ -76,7 +89,9 @@ export function mergePhotos(state: RunViewState, runId: string): PhotoView[] {
       photos.delete(photo.id);
     }
   }
-  return [...photos.values()].sort((left, right) => Date.parse(left.takenAt) - Date.parse(right.takenAt));
+  return [...photos.values()].sort(
+    (left, right) => Date.parse(left.takenAt) - Date.parse(right.takenAt)
+  );
 }
 
 export function toServerPhotoView(photo: Photo): PhotoView {

@@ -1,4 +1,11 @@
-import { getRun, getTemplateVersion, zRun, zTemplateVersion, type Run, type TemplateVersion } from "@/api";
+import {
+  getRun,
+  getTemplateVersion,
+  type Run,
+  type TemplateVersion,
+  zRun,
+  zTemplateVersion,
+} from "@/api";
 
 import { findRunHeader } from "./runView";
 import { applyChanges, listRunAnswers } from "./state";
@@ -7,11 +14,17 @@ import { loadRunAnswers, type Workspace } from "./workspace";
 export type CacheDirectory = "templateVersions" | "runs";
 
 /** Returns the published version from the phone, downloading it first if it is missing. */
-export async function loadTemplateVersion(workspace: Workspace, versionId: string): Promise<TemplateVersion> {
+export async function loadTemplateVersion(
+  workspace: Workspace,
+  versionId: string
+): Promise<TemplateVersion> {
   const name = `templateVersions/${versionId}`;
   const cachedVersion = await workspace.documents.readDocument(name, zTemplateVersion);
   if (cachedVersion) return cachedVersion;
-  const { data } = await getTemplateVersion({ client: workspace.connection.client, path: { id: versionId } });
+  const { data } = await getTemplateVersion({
+    client: workspace.connection.client,
+    path: { id: versionId },
+  });
   await workspace.documents.writeDocument(name, data);
   return data;
 }
@@ -37,7 +50,10 @@ export function loadCachedRun(workspace: Workspace, runId: string): Promise<void
   return workspace.enqueueTask(async () => {
     if (workspace.store.getState().serverRuns[runId]) return;
     const run = await workspace.documents.readDocument(`runs/${runId}`, zRun);
-    if (run) workspace.store.setState(({ serverRuns }) => ({ serverRuns: { ...serverRuns, [runId]: run } }));
+    if (run)
+      workspace.store.setState(({ serverRuns }) => ({
+        serverRuns: { ...serverRuns, [runId]: run },
+      }));
   });
 }
 
@@ -45,7 +61,9 @@ export function loadCachedRun(workspace: Workspace, runId: string): Promise<void
 export async function downloadRun(workspace: Workspace, runId: string): Promise<Run> {
   const { store, cachedRevisions } = workspace;
   const initialRevision = await getCachedRevision(workspace, runId);
-  const acknowledgedAnswers = new Set(listRunAnswers(store.getState(), runId).filter((answer) => !answer.pending));
+  const acknowledgedAnswers = new Set(
+    listRunAnswers(store.getState(), runId).filter((answer) => !answer.pending)
+  );
   const { data: run } = await getRun({ client: workspace.connection.client, path: { id: runId } });
 
   await workspace.enqueueTask(async () => {
@@ -57,7 +75,9 @@ export async function downloadRun(workspace: Workspace, runId: string): Promise<
     cachedRevisions.set(runId, run.summary.revision);
     store.setState(({ serverRuns }) => ({ serverRuns: { ...serverRuns, [runId]: run } }));
 
-    const answers = listRunAnswers(store.getState(), runId).filter((answer) => acknowledgedAnswers.has(answer));
+    const answers = listRunAnswers(store.getState(), runId).filter((answer) =>
+      acknowledgedAnswers.has(answer)
+    );
     await workspace.records.writeChanges({ remove: { answers } });
     store.setState((state) => applyChanges(state, { remove: { answers } }));
   });
@@ -75,7 +95,10 @@ export async function getCachedRevision(workspace: Workspace, runId: string): Pr
 }
 
 /** Returns the modification time of each document in `directory`, by ID. */
-export async function listCachedDocuments(workspace: Workspace, directory: CacheDirectory): Promise<Map<string, number>> {
+export async function listCachedDocuments(
+  workspace: Workspace,
+  directory: CacheDirectory
+): Promise<Map<string, number>> {
   const files = await workspace.files.listFiles(`${workspace.memberId}/${directory}`);
   return new Map(files.map(({ name, modifiedAtMs }) => [name.replace(".json", ""), modifiedAtMs]));
 }

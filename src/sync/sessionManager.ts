@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { createConnection, signOut, zSession, type Connection, type Session } from "@/api";
+import { type Connection, createConnection, type Session, signOut, zSession } from "@/api";
 import type { Services } from "@/services";
 import { parseJson } from "@/utils/json";
 import { createTaskQueue } from "@/utils/taskQueue";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { zPullResult, type Profile, type Run } from "@/api";
+import { type Profile, type Run, zPullResult } from "@/api";
 
 import type { LocalAction, LocalAnswer, LocalPhoto, LocalRun, RecordChanges } from "./records";
 
@@ -53,7 +53,10 @@ export function createEmptyWorkingSet(profile: Profile): WorkingSet {
 }
 
 /** Returns `state` with `changes` applied. Untouched tables and runs keep their identity. */
-export function applyChanges(state: WorkspaceState, { save = {}, remove = {} }: RecordChanges): WorkspaceState {
+export function applyChanges(
+  state: WorkspaceState,
+  { save = {}, remove = {} }: RecordChanges
+): WorkspaceState {
   return {
     ...state,
     runs: updateTable(state.runs, save.runs, remove.runs),
@@ -63,7 +66,11 @@ export function applyChanges(state: WorkspaceState, { save = {}, remove = {} }: 
   };
 }
 
-function updateTable<Row extends { id: string }>(table: ById<Row>, saved: Row[] = [], removed: Row[] = []): ById<Row> {
+function updateTable<Row extends { id: string }>(
+  table: ById<Row>,
+  saved: Row[] = [],
+  removed: Row[] = []
+): ById<Row> {
   if (saved.length === 0 && removed.length === 0) return table;
   const nextTable = { ...table };
   for (const row of saved) nextTable[row.id] = row;
@@ -79,16 +86,26 @@ function updateAnswers(
   let nextAnswers = answers;
   for (const runId of new Set([...saved, ...removed].map((answer) => answer.runId))) {
     const isOfRun = (answer: LocalAnswer): boolean => answer.runId === runId;
-    const runAnswers = updateTable(answers[runId] ?? {}, saved.filter(isOfRun), removed.filter(isOfRun));
+    const runAnswers = updateTable(
+      answers[runId] ?? {},
+      saved.filter(isOfRun),
+      removed.filter(isOfRun)
+    );
     nextAnswers = { ...nextAnswers, [runId]: runAnswers };
   }
   return nextAnswers;
 }
 
-export function listRunAnswers(state: Pick<WorkspaceState, "answers">, runId: string): LocalAnswer[] {
+export function listRunAnswers(
+  state: Pick<WorkspaceState, "answers">,
+  runId: string
+): LocalAnswer[] {
   return Object.values(state.answers[runId] ?? {});
 }
 
-export function listOwnerPhotos(state: Pick<WorkspaceState, "photos">, ownerId: string): LocalPhoto[] {
+export function listOwnerPhotos(
+  state: Pick<WorkspaceState, "photos">,
+  ownerId: string
+): LocalPhoto[] {
   return Object.values(state.photos).filter((photo) => photo.ownerId === ownerId);
 }

@@ -19,7 +19,8 @@ export class SyncLoop {
   private failureCount = 0;
 
   constructor(private readonly workspace: Workspace) {
-    workspace.onLocalChange = (kind) => (kind === "urgent" ? void this.requestSync() : this.noteEdit());
+    workspace.onLocalChange = (kind) =>
+      kind === "urgent" ? void this.requestSync() : this.noteEdit();
   }
 
   /**
@@ -27,7 +28,8 @@ export class SyncLoop {
    * server's Retry-After delay lasts, it sends nothing. It never rejects.
    */
   requestSync(): Promise<boolean> {
-    if (this.abortController.signal.aborted || this.isWaitingForRetryAfter) return Promise.resolve(false);
+    if (this.abortController.signal.aborted || this.isWaitingForRetryAfter)
+      return Promise.resolve(false);
     this.isRerunRequested = true;
     return (this.runningCycles ??= this.runCycles());
   }
@@ -52,13 +54,20 @@ export class SyncLoop {
 
   private async runCycles(): Promise<boolean> {
     clearTimeout(this.timer);
-    this.setStatus({ isRunning: true, failure: this.workspace.store.getState().syncStatus.failure });
+    this.setStatus({
+      isRunning: true,
+      failure: this.workspace.store.getState().syncStatus.failure,
+    });
     let result: CycleResult;
     do {
       this.isRerunRequested = false;
       this.hasUnsentEdit = false;
       result = await attemptCycle(this.workspace, this.abortController.signal);
-    } while (this.isRerunRequested && result.retryAfterMs === 0 && !this.abortController.signal.aborted);
+    } while (
+      this.isRerunRequested &&
+      result.retryAfterMs === 0 &&
+      !this.abortController.signal.aborted
+    );
     this.runningCycles = undefined;
     this.scheduleNextCycle(result);
     return result.failure === undefined;
@@ -74,7 +83,11 @@ export class SyncLoop {
     this.failureCount += 1;
     this.isWaitingForRetryAfter = retryAfterMs > 0;
     const delayMs = retryAfterMs || calculateRetryDelayMs(this.failureCount, Math.random());
-    this.setStatus({ isRunning: false, failure, nextAttemptAtMs: this.workspace.getDeviceTimeMs() + delayMs });
+    this.setStatus({
+      isRunning: false,
+      failure,
+      nextAttemptAtMs: this.workspace.getDeviceTimeMs() + delayMs,
+    });
     this.scheduleSync(delayMs);
   }
 
@@ -102,6 +115,9 @@ async function attemptCycle(workspace: Workspace, signal: AbortSignal): Promise<
     const isComplete = await runSyncCycle(workspace, signal);
     return { failure: isComplete ? undefined : "server", retryAfterMs: 0 };
   } catch (error) {
-    return { failure: isConnectionError(error) ? "connection" : "server", retryAfterMs: getRetryAfterMs(error) };
+    return {
+      failure: isConnectionError(error) ? "connection" : "server",
+      retryAfterMs: getRetryAfterMs(error),
+    };
   }
 }

@@ -1,25 +1,42 @@
-import { buildMultipartOptions, getProblem, isConnectionError, isRefusal, uploadMedia } from "@/api";
+import {
+  buildMultipartOptions,
+  getProblem,
+  isConnectionError,
+  isRefusal,
+  uploadMedia,
+} from "@/api";
 
 import { getPhotoPath } from "./photoFiles";
 import { isUploadNeeded } from "./queue";
 import type { LocalPhoto } from "./records";
-import { writeRecords, type Workspace } from "./workspace";
+import { type Workspace, writeRecords } from "./workspace";
 
 const PHOTO_UPLOAD_TIMEOUT_MS = 2 * 60_000;
 
 type UploadResult = Pick<LocalPhoto, "uploadState" | "rejectionCode">;
 
 /** Returns a photo whose record the server has. Failed ones come last, so they block no other. */
-export function findNextUpload(workspace: Workspace, deferredIds: ReadonlySet<string>): LocalPhoto | undefined {
+export function findNextUpload(
+  workspace: Workspace,
+  deferredIds: ReadonlySet<string>
+): LocalPhoto | undefined {
   const state = workspace.store.getState();
   const photos = Object.values(state.photos).filter(
-    (photo) => !photo.pending && !photo.rejectionCode && !deferredIds.has(photo.id) && isUploadNeeded(state, photo)
+    (photo) =>
+      !photo.pending &&
+      !photo.rejectionCode &&
+      !deferredIds.has(photo.id) &&
+      isUploadNeeded(state, photo)
   );
   return photos.find((photo) => photo.uploadState === "pending") ?? photos[0];
 }
 
 /** Uploads `photo`. A failure that may affect only this photo adds it to `deferredIds`. */
-export async function uploadPhoto(workspace: Workspace, photo: LocalPhoto, deferredIds: Set<string>): Promise<void> {
+export async function uploadPhoto(
+  workspace: Workspace,
+  photo: LocalPhoto,
+  deferredIds: Set<string>
+): Promise<void> {
   try {
     await saveResult(workspace, photo.id, await sendPhoto(workspace, photo));
   } catch (error) {
@@ -32,7 +49,10 @@ export async function uploadPhoto(workspace: Workspace, photo: LocalPhoto, defer
   }
 }
 
-async function sendPhoto({ files, connection, memberId }: Workspace, { input }: LocalPhoto): Promise<UploadResult> {
+async function sendPhoto(
+  { files, connection, memberId }: Workspace,
+  { input }: LocalPhoto
+): Promise<UploadResult> {
   const uri = await files.findUri(getPhotoPath(memberId, input));
   if (!uri) return { uploadState: "failed", rejectionCode: "photo_file_missing" };
   const mimeType = input.source === "signature" ? "image/png" : "image/jpeg";
@@ -40,7 +60,11 @@ async function sendPhoto({ files, connection, memberId }: Workspace, { input }: 
     ...buildMultipartOptions(),
     client: connection.client,
     timeout: PHOTO_UPLOAD_TIMEOUT_MS,
-    body: { id: input.id, purpose: "photo", file: await files.createUploadPart({ uri, name: input.id, mimeType }) },
+    body: {
+      id: input.id,
+      purpose: "photo",
+      file: await files.createUploadPart({ uri, name: input.id, mimeType }),
+    },
   });
   return { uploadState: "uploaded" };
 }

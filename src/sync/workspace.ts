@@ -8,7 +8,12 @@ import { createTaskQueue, type TaskQueue } from "@/utils/taskQueue";
 import { createDocumentStorage, type DocumentStorage } from "./documentStorage";
 import type { RecordChanges, TableName } from "./records";
 import { openRecordStorage, type RecordStorage } from "./recordStorage";
-import { applyChanges, createEmptyWorkingSet, workingSetSchema, type WorkspaceState } from "./state";
+import {
+  applyChanges,
+  createEmptyWorkingSet,
+  workingSetSchema,
+  type WorkspaceState,
+} from "./state";
 
 export interface WorkspaceOptions {
   profile: Profile;
@@ -54,7 +59,9 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
     getDeviceTimeMs,
     isClosed: false,
     enqueueTask: (task) =>
-      enqueueTask(() => (workspace.isClosed ? Promise.reject(new Error("workspace is closed")) : task())),
+      enqueueTask(() =>
+        workspace.isClosed ? Promise.reject(new Error("workspace is closed")) : task()
+      ),
     cachedRevisions: new Map(),
     store: createStore<WorkspaceState>(() => ({
       workingSet: workingSet ?? createEmptyWorkingSet(profile),
@@ -67,7 +74,9 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
       syncStatus: { isRunning: false },
     })),
   };
-  await Promise.all((["runs", "photos", "actions"] as const).map((table) => loadRecords(workspace, table)));
+  await Promise.all(
+    (["runs", "photos", "actions"] as const).map((table) => loadRecords(workspace, table))
+  );
   return workspace;
 }
 
@@ -106,7 +115,11 @@ export function writeRecords(
   });
 }
 
-async function loadRecords(workspace: Workspace, table: TableName, idPrefix?: string): Promise<void> {
+async function loadRecords(
+  workspace: Workspace,
+  table: TableName,
+  idPrefix?: string
+): Promise<void> {
   const { records, unreadableKeys } = await workspace.records.readRecords(table, idPrefix);
   workspace.store.setState((state) => ({
     ...applyChanges(state, { save: { [table]: records } }),

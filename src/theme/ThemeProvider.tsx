@@ -1,14 +1,20 @@
-import { createContext, useContext, type ReactNode } from "react";
+import { createContext, type ReactNode, useContext } from "react";
 import { TamaguiProvider } from "tamagui";
 
-import { darkColors, lightColors, type Colors } from "./colors";
+import { type Colors, darkColors, lightColors } from "./colors";
 import { tamaguiConfig } from "./config";
 
 export type ThemeName = "light" | "dark";
 
 const ThemeNameContext = createContext<ThemeName>("light");
 
-export function ThemeProvider({ name, children }: { name: ThemeName; children: ReactNode }): ReactNode {
+export function ThemeProvider({
+  name,
+  children,
+}: {
+  name: ThemeName;
+  children: ReactNode;
+}): ReactNode {
   return (
     <ThemeNameContext value={name}>
       <TamaguiProvider config={tamaguiConfig} defaultTheme={name}>

@@ -10,9 +10,27 @@ export const SIZE = {
   column: 680,
 } as const;
 
-export const FONT_SIZE = { caption: 12, small: 14, body: 16, title: 18, heading: 24, display: 30 } as const;
-export const LINE_HEIGHT = { caption: 16, small: 20, body: 24, title: 24, heading: 32, display: 36 } as const;
-export const FONT_FAMILY = { regular: "Inter_400Regular", semibold: "Inter_600SemiBold", bold: "Inter_700Bold" } as const;
+export const FONT_SIZE = {
+  caption: 12,
+  small: 14,
+  body: 16,
+  title: 18,
+  heading: 24,
+  display: 30,
+} as const;
+export const LINE_HEIGHT = {
+  caption: 16,
+  small: 20,
+  body: 24,
+  title: 24,
+  heading: 32,
+  display: 36,
+} as const;
+export const FONT_FAMILY = {
+  regular: "Inter_400Regular",
+  semibold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+} as const;
 
 export const MOTION_DURATION_MS = 200;
 

@@ -55,7 +55,9 @@ export function formatAge(instant: Instant, nowMs: number): string {
 
 /** Returns the calendar date of `instant` in `timeZone`, or in the phone's zone. */
 export function getLocalDate(instant: Instant, timeZone?: string): string {
-  return timeZone ? formatInTimeZone(new Date(instant), timeZone, ISO_DATE_PATTERN) : format(instant, ISO_DATE_PATTERN);
+  return timeZone
+    ? formatInTimeZone(new Date(instant), timeZone, ISO_DATE_PATTERN)
+    : format(instant, ISO_DATE_PATTERN);
 }
 
 export function shiftDate(isoDate: string, dayCount: number): string {

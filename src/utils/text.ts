@@ -1,4 +1,8 @@
 /** Returns `text` trimmed, in lower case and without accents. */
 export function normaliseSearchText(text: string): string {
-  return text.normalize("NFD").replace(/[\u0300-\u036f]/g, "").toLowerCase().trim();
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase()
+    .trim();
 }

@@ -23,7 +23,12 @@ interface ConfirmSheetProps {
 export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
   const footer = (
     <>
-      <Button label={props.cancelLabel ?? "Cancel"} variant="secondary" flex={1} onPress={props.onClose} />
+      <Button
+        label={props.cancelLabel ?? "Cancel"}
+        variant="secondary"
+        flex={1}
+        onPress={props.onClose}
+      />
       <Button
         label={props.confirmLabel}
         variant={props.isDestructive ? "danger" : "primary"}

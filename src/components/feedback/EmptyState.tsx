@@ -34,8 +34,19 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
-  const action: ButtonProps = { label: "Retry", icon: "refresh", variant: "secondary", onPress: onRetry };
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => unknown;
+}): ReactNode {
+  const action: ButtonProps = {
+    label: "Retry",
+    icon: "refresh",
+    variant: "secondary",
+    onPress: onRetry,
+  };
   if (isConnectionError(error)) {
     return (
       <EmptyState

@@ -16,7 +16,13 @@ export interface QueryState<Data> {
 }
 
 /** Shows a query's loading or error state, or its data, which stays on screen if a refresh fails. */
-export function QueryView<Data>({ query, children }: { query: QueryState<Data>; children: (data: Data) => ReactNode }): ReactNode {
+export function QueryView<Data>({
+  query,
+  children,
+}: {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}): ReactNode {
   if (query.data === undefined) return <QueryPlaceholder query={query} />;
   return (
     <>
@@ -27,7 +33,11 @@ export function QueryView<Data>({ query, children }: { query: QueryState<Data>; 
 }
 
 /** What a query without data shows. */
-export function QueryPlaceholder({ query }: { query: Pick<QueryState<unknown>, "error" | "refetch"> }): ReactNode {
+export function QueryPlaceholder({
+  query,
+}: {
+  query: Pick<QueryState<unknown>, "error" | "refetch">;
+}): ReactNode {
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />;
 }
 

@@ -17,7 +17,12 @@ const PULSE = {
 export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={[{ gap: SPACE.md }, !isMotionReduced && PULSE]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[{ gap: SPACE.md }, !isMotionReduced && PULSE]}
+    >
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} flexDirection="row" alignItems="center">
           <View width={40} height={40} borderRadius="full" backgroundColor="nested" />

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { XStack } from "tamagui";
@@ -39,7 +39,10 @@ export function ToastHost(): ReactNode {
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(hideToast, toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    const timer = setTimeout(
+      hideToast,
+      toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS
+    );
     return () => clearTimeout(timer);
   }, [toast]);
   if (!toast) return null;
@@ -49,7 +52,12 @@ export function ToastHost(): ReactNode {
     <View
       style={[
         COLUMN_STYLE,
-        { position: "absolute", bottom, paddingHorizontal: SPACE.gutter, pointerEvents: action ? "auto" : "none" },
+        {
+          position: "absolute",
+          bottom,
+          paddingHorizontal: SPACE.gutter,
+          pointerEvents: action ? "auto" : "none",
+        },
       ]}
     >
       <XStack
@@ -68,7 +76,11 @@ export function ToastHost(): ReactNode {
         </Text>
         {action && (
           <Touchable
-            style={{ minHeight: SIZE.touchTarget, minWidth: SIZE.touchTarget, justifyContent: "center" }}
+            style={{
+              minHeight: SIZE.touchTarget,
+              minWidth: SIZE.touchTarget,
+              justifyContent: "center",
+            }}
             onPress={() => {
               hideToast();
               action.onPress();

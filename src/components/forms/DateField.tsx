@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "tamagui";
 
 import { useServices } from "@/services";
@@ -29,7 +29,8 @@ interface DateValueProps {
 export function DatePickerDialog(props: DateValueProps & { onClose: () => void }): ReactNode {
   const { label, mode, value, minimumDate, maximumDate, onChange, onClose } = props;
   const { DatePicker } = useServices();
-  const initialText = mode === "time" ? `${TIME_PICKER_DATE}T${value ?? "09:00"}` : (value ?? minimumDate);
+  const initialText =
+    mode === "time" ? `${TIME_PICKER_DATE}T${value ?? "09:00"}` : (value ?? minimumDate);
   return (
     <DatePicker
       mode={mode}
@@ -43,7 +44,12 @@ export function DatePickerDialog(props: DateValueProps & { onClose: () => void }
         onChange(format(date, mode === "time" ? "HH:mm" : "yyyy-MM-dd"));
       }}
       renderSheet={(picker, confirmValue) => (
-        <Sheet isOpen title={label} onClose={onClose} footer={<Button label="Done" flex={1} onPress={confirmValue} />}>
+        <Sheet
+          isOpen
+          title={label}
+          onClose={onClose}
+          footer={<Button label="Done" flex={1} onPress={confirmValue} />}
+        >
           <View alignItems="center">{picker}</View>
         </Sheet>
       )}
@@ -51,7 +57,9 @@ export function DatePickerDialog(props: DateValueProps & { onClose: () => void }
   );
 }
 
-export function DateField(props: DateValueProps & FieldProps & { placeholder?: string; onClear?: () => void }): ReactNode {
+export function DateField(
+  props: DateValueProps & FieldProps & { placeholder?: string; onClear?: () => void }
+): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const isDate = props.mode === "date";
   return (

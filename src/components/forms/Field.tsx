@@ -12,7 +12,12 @@ export interface FieldProps {
 }
 
 /** Puts a label above a control, and its hint or error below. */
-export function Field({ label, hint, errorMessage, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  errorMessage,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
   return (
     <YStack gap={6}>
       <Text variant="label">{label}</Text>

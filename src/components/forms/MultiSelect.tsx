@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { XStack } from "tamagui";
 
 import { Sheet } from "../layout/Sheet";
@@ -6,7 +6,7 @@ import { Button } from "../ui/Button";
 import { Pill } from "../ui/Pill";
 import { Text } from "../ui/Text";
 import type { FieldProps } from "./Field";
-import { isLongList, OptionList, type Option } from "./OptionList";
+import { isLongList, type Option, OptionList } from "./OptionList";
 import { PickerField } from "./PickerField";
 
 interface MultiSelectProps<Value extends string> {
@@ -25,23 +25,36 @@ export function MultiSelectSheet<Value extends string>(
 
   function setSelected(changedValues: Value[], isSelected: boolean): void {
     const nextSelection = new Set(values);
-    changedValues.forEach((value) => (isSelected ? nextSelection.add(value) : nextSelection.delete(value)));
+    changedValues.forEach((value) =>
+      isSelected ? nextSelection.add(value) : nextSelection.delete(value)
+    );
     onChange([...nextSelection]);
   }
 
   function renderToolbar(matches: readonly Option<Value>[]): ReactNode {
     const matchedValues = matches.map((option) => option.value);
-    const isAllSelected = matchedValues.length > 0 && matchedValues.every((value) => selection.has(value));
+    const isAllSelected =
+      matchedValues.length > 0 && matchedValues.every((value) => selection.has(value));
     return (
       <XStack alignItems="center" justifyContent="space-between">
         <Text variant="small" color="secondary">{`${values.length} selected`}</Text>
-        <Button variant="link" label={isAllSelected ? "Clear all" : "Select all"} onPress={() => setSelected(matchedValues, !isAllSelected)} />
+        <Button
+          variant="link"
+          label={isAllSelected ? "Clear all" : "Select all"}
+          onPress={() => setSelected(matchedValues, !isAllSelected)}
+        />
       </XStack>
     );
   }
 
   return (
-    <Sheet isOpen={isOpen} title={label} onClose={onClose} isFullHeight={isLongList(options)} footer={<Button label="Done" flex={1} onPress={onClose} />}>
+    <Sheet
+      isOpen={isOpen}
+      title={label}
+      onClose={onClose}
+      isFullHeight={isLongList(options)}
+      footer={<Button label="Done" flex={1} onPress={onClose} />}
+    >
       <OptionList
         role="checkbox"
         options={options}
@@ -91,13 +104,22 @@ export function FilterPill<Value extends string>(props: MultiSelectProps<Value>)
         trailingIcon="chevron-down"
         onPress={() => setDraftValues([...props.values])}
       />
-      <MultiSelectSheet {...props} isOpen={draftValues !== undefined} values={draftValues ?? []} onChange={setDraftValues} onClose={applyDraft} />
+      <MultiSelectSheet
+        {...props}
+        isOpen={draftValues !== undefined}
+        values={draftValues ?? []}
+        onChange={setDraftValues}
+        onClose={applyDraft}
+      />
     </>
   );
 }
 
 /** Returns "Harbour Street + 2 more", or undefined when nothing is selected. */
-function describeSelection(options: readonly Option[], values: readonly string[]): string | undefined {
+function describeSelection(
+  options: readonly Option[],
+  values: readonly string[]
+): string | undefined {
   if (values.length === 0) return undefined;
   const firstLabel = options.find((option) => option.value === values[0])?.label;
   if (!firstLabel) return `${values.length} selected`;

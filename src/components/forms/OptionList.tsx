@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { XStack, YStack } from "tamagui";
 
 import { SIZE } from "@/theme";
@@ -51,7 +51,11 @@ export function OptionList<Value extends string>(props: OptionListProps<Value>):
     return (
       <Touchable key={value} role={role} aria-checked={isChecked} onPress={() => onPress(value)}>
         <XStack alignItems="center" gap="md" minHeight={SIZE.touchTarget} paddingVertical="sm">
-          <Icon name={CHECK_ICONS[role][isChecked ? "on" : "off"]} size={24} color={isChecked ? "primary" : "input-border"} />
+          <Icon
+            name={CHECK_ICONS[role][isChecked ? "on" : "off"]}
+            size={24}
+            color={isChecked ? "primary" : "input-border"}
+          />
           <YStack flex={1}>
             <Text weight={isChecked ? "semibold" : "regular"}>{label}</Text>
             {description ? (
@@ -65,7 +69,8 @@ export function OptionList<Value extends string>(props: OptionListProps<Value>):
     );
   }
 
-  if (options.length === 0) return empty ?? <Text color="secondary">There is nothing to choose from yet.</Text>;
+  if (options.length === 0)
+    return empty ?? <Text color="secondary">There is nothing to choose from yet.</Text>;
   if (!isLongList(options)) {
     return (
       <YStack>
@@ -85,13 +90,23 @@ export function OptionList<Value extends string>(props: OptionListProps<Value>):
         getKey={(option) => option.value}
         renderItem={renderOption}
         rowGap={0}
-        empty={<EmptyState icon="search" tone="neutral" title="No matches" message="Try a different search." />}
+        empty={
+          <EmptyState
+            icon="search"
+            tone="neutral"
+            title="No matches"
+            message="Try a different search."
+          />
+        }
       />
     </>
   );
 }
 
-function filterOptions<Value extends string>(options: readonly Option<Value>[], searchText: string): readonly Option<Value>[] {
+function filterOptions<Value extends string>(
+  options: readonly Option<Value>[],
+  searchText: string
+): readonly Option<Value>[] {
   const query = normaliseSearchText(searchText);
   if (query === "") return options;
   return options.filter(({ label, description, keywords }) =>

@@ -20,17 +20,36 @@ interface PickerFieldProps extends FieldProps {
 
 /** A field that shows its value and opens a picker. */
 export function PickerField(props: PickerFieldProps): ReactNode {
-  const { valueText, placeholder = "Choose", icon = "chevron-down", onPress, onClear, ...fieldProps } = props;
+  const {
+    valueText,
+    placeholder = "Choose",
+    icon = "chevron-down",
+    onPress,
+    onClear,
+    ...fieldProps
+  } = props;
   return (
     <Field {...fieldProps}>
-      <XStack borderRadius="input" borderWidth={1} borderColor={props.errorMessage ? "danger" : "input-border"} backgroundColor="card">
+      <XStack
+        borderRadius="input"
+        borderWidth={1}
+        borderColor={props.errorMessage ? "danger" : "input-border"}
+        backgroundColor="card"
+      >
         <Touchable
           aria-label={`${props.label}: ${valueText ?? placeholder}`}
           onPress={() => {
             Keyboard.dismiss();
             onPress();
           }}
-          style={{ flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.sm, minHeight: SIZE.touchTarget, paddingHorizontal: SPACE.md }}
+          style={{
+            flex: 1,
+            flexDirection: "row",
+            alignItems: "center",
+            gap: SPACE.sm,
+            minHeight: SIZE.touchTarget,
+            paddingHorizontal: SPACE.md,
+          }}
         >
           <Text color={valueText ? "text" : "secondary"} flex={1} numberOfLines={2}>
             {valueText ?? placeholder}
@@ -38,7 +57,12 @@ export function PickerField(props: PickerFieldProps): ReactNode {
           <Icon name={icon} size={18} color="secondary" />
         </Touchable>
         {onClear && valueText !== undefined && (
-          <IconButton icon="close-circle" label={`Clear ${props.label}`} color="secondary" onPress={onClear} />
+          <IconButton
+            icon="close-circle"
+            label={`Clear ${props.label}`}
+            color="secondary"
+            onPress={onClear}
+          />
         )}
       </XStack>
     </Field>

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { Sheet } from "../layout/Sheet";
 import type { FieldProps } from "./Field";
-import { isLongList, OptionList, type Option } from "./OptionList";
+import { isLongList, type Option, OptionList } from "./OptionList";
 import { PickerField } from "./PickerField";
 
 interface SelectProps<Value extends string> {
@@ -13,7 +13,9 @@ interface SelectProps<Value extends string> {
   empty?: ReactNode;
 }
 
-export function SelectSheet<Value extends string>(props: SelectProps<Value> & { isOpen: boolean; onClose: () => void }): ReactNode {
+export function SelectSheet<Value extends string>(
+  props: SelectProps<Value> & { isOpen: boolean; onClose: () => void }
+): ReactNode {
   const { label, options, isOpen, onClose } = props;
   return (
     <Sheet isOpen={isOpen} title={label} onClose={onClose} isFullHeight={isLongList(options)}>
@@ -31,7 +33,9 @@ export function SelectSheet<Value extends string>(props: SelectProps<Value> & { 
   );
 }
 
-export function SelectField<Value extends string>(props: SelectProps<Value> & FieldProps & { placeholder?: string }): ReactNode {
+export function SelectField<Value extends string>(
+  props: SelectProps<Value> & FieldProps & { placeholder?: string }
+): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -17,10 +17,27 @@ interface SwitchRowProps {
 }
 
 /** A setting that is on or off. The whole row is the touch target. */
-export function SwitchRow({ label, description, icon, value, onChange }: SwitchRowProps): ReactNode {
+export function SwitchRow({
+  label,
+  description,
+  icon,
+  value,
+  onChange,
+}: SwitchRowProps): ReactNode {
   return (
-    <Touchable role="switch" aria-label={label} accessibilityHint={description} aria-checked={value} onPress={() => onChange(!value)}>
-      <XStack alignItems="center" gap="md" minHeight={SIZE.touchTarget} paddingVertical={icon ? "md" : "xs"}>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+    >
+      <XStack
+        alignItems="center"
+        gap="md"
+        minHeight={SIZE.touchTarget}
+        paddingVertical={icon ? "md" : "xs"}
+      >
         {icon && <IconCircle icon={icon} />}
         <YStack flex={1}>
           <Text variant={icon ? "strong" : "label"}>{label}</Text>

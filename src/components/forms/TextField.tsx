@@ -1,5 +1,5 @@
-import { useState, type ReactNode, type Ref } from "react";
-import { useController, type FieldValues, type UseControllerProps } from "react-hook-form";
+import { type ReactNode, type Ref, useState } from "react";
+import { type FieldValues, useController, type UseControllerProps } from "react-hook-form";
 import { TextInput, type TextInputProps } from "react-native";
 import { XStack } from "tamagui";
 
@@ -19,7 +19,15 @@ interface InputProps extends TextInputProps {
 }
 
 /** A text box without a visible label. Give it an `aria-label`. */
-export function Input({ hasError, leading, trailing, style, onFocus, onBlur, ...props }: InputProps): ReactNode {
+export function Input({
+  hasError,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? "primary" : "input-border";
@@ -120,7 +128,14 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       returnKeyType="search"
       leading={<Icon name="search" size={18} color="secondary" />}
       trailing={
-        value !== "" && <IconButton icon="close-circle" label="Clear search" color="secondary" onPress={() => onChangeText("")} />
+        value !== "" && (
+          <IconButton
+            icon="close-circle"
+            label="Clear search"
+            color="secondary"
+            onPress={() => onChangeText("")}
+          />
+        )
       }
     />
   );

@@ -1,6 +1,6 @@
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 
-import { describeError, getProblem, type ErrorMessages } from "@/api";
+import { describeError, type ErrorMessages, getProblem } from "@/api";
 
 /**
  * Shows a failed save in `form`: at the fields that the server names, or otherwise as
@@ -11,9 +11,15 @@ export function showServerError<Values extends FieldValues>(
   error: unknown,
   messages: ErrorMessages = {}
 ): void {
-  const fieldErrors = (getProblem(error)?.errors ?? []).filter(({ path }) => path in form.getValues());
+  const fieldErrors = (getProblem(error)?.errors ?? []).filter(
+    ({ path }) => path in form.getValues()
+  );
   for (const { path, code } of fieldErrors) {
-    form.setError(path as Path<Values>, { message: messages[code] ?? "Check this value" }, { shouldFocus: true });
+    form.setError(
+      path as Path<Values>,
+      { message: messages[code] ?? "Check this value" },
+      { shouldFocus: true }
+    );
   }
   if (fieldErrors.length === 0) form.setError("root", { message: describeError(error, messages) });
 }

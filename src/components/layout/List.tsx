@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useContext, type ReactNode } from "react";
+import { type ReactNode, useContext } from "react";
 import { RefreshControl } from "react-native";
 import { View, YStack } from "tamagui";
 
@@ -8,7 +8,10 @@ import { SPACE } from "@/theme";
 import { ScreenInsetsContext } from "./Screen";
 import { useRefreshControl } from "./useRefreshControl";
 
-export interface ListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "onEndReached" | "initialScrollIndex"> {
+export interface ListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  "getItemType" | "onEndReached" | "initialScrollIndex"
+> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** Rows are recycled, so they must not keep state of their own. */
@@ -22,7 +25,17 @@ export interface ListProps<Item> extends Pick<FlashListProps<Item>, "getItemType
 
 /** A screen's virtualised list. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
-  const { items, getKey, renderItem, header, footer, empty, rowGap = SPACE.md, onRefresh, ...listProps } = props;
+  const {
+    items,
+    getKey,
+    renderItem,
+    header,
+    footer,
+    empty,
+    rowGap = SPACE.md,
+    onRefresh,
+    ...listProps
+  } = props;
   const { paddingBottom } = useContext(ScreenInsetsContext);
   const refreshProps = useRefreshControl(onRefresh);
   return (
@@ -32,7 +45,13 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => <View paddingBottom={rowGap}>{renderItem(item)}</View>}
-      ListHeaderComponent={header ? <YStack gap="md" paddingBottom="md">{header}</YStack> : null}
+      ListHeaderComponent={
+        header ? (
+          <YStack gap="md" paddingBottom="md">
+            {header}
+          </YStack>
+        ) : null
+      }
       ListEmptyComponent={<View>{empty}</View>}
       ListFooterComponent={<YStack gap="md">{footer}</YStack>}
       refreshControl={refreshProps && <RefreshControl {...refreshProps} />}

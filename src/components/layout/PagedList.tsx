@@ -1,17 +1,25 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
-import { useMemo, type ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 
 import { QueryPlaceholder, StaleDataBanner } from "../feedback/QueryView";
 import { Skeleton } from "../feedback/Skeleton";
 import { Button } from "../ui/Button";
 import { List, type ListProps } from "./List";
 
-interface PagedListProps<Item> extends Omit<ListProps<Item>, "items" | "footer" | "onEndReached" | "onRefresh"> {
+interface PagedListProps<Item> extends Omit<
+  ListProps<Item>,
+  "items" | "footer" | "onEndReached" | "onRefresh"
+> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
 }
 
 /** A list of a paged query, with its loading, error, empty and stale states. */
-export function PagedList<Item>({ query, header, empty, ...listProps }: PagedListProps<Item>): ReactNode {
+export function PagedList<Item>({
+  query,
+  header,
+  empty,
+  ...listProps
+}: PagedListProps<Item>): ReactNode {
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   return (

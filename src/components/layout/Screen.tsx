@@ -1,4 +1,4 @@
-import { createContext, useState, type ReactNode } from "react";
+import { createContext, type ReactNode, useState } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { XStack, YStack } from "tamagui";
@@ -15,7 +15,10 @@ interface ScreenInsets {
   paddingBottom: number;
 }
 
-export const ScreenInsetsContext = createContext<ScreenInsets>({ footerHeight: 0, paddingBottom: SPACE.gutter });
+export const ScreenInsetsContext = createContext<ScreenInsets>({
+  footerHeight: 0,
+  paddingBottom: SPACE.gutter,
+});
 
 export interface ScreenProps extends HeaderProps {
   /** A `ScrollBody` or a `List`. */
@@ -28,7 +31,13 @@ export interface ScreenProps extends HeaderProps {
   needsConnection?: boolean;
 }
 
-export function Screen({ children, footer, isTab, needsConnection, ...headerProps }: ScreenProps): ReactNode {
+export function Screen({
+  children,
+  footer,
+  isTab,
+  needsConnection,
+  ...headerProps
+}: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
@@ -39,7 +48,11 @@ export function Screen({ children, footer, isTab, needsConnection, ...headerProp
     <YStack flex={1} backgroundColor="page">
       <Header {...headerProps} />
       <YStack role="main" flex={1}>
-        <OfflineBanner message={needsConnection ? "This needs a connection." : "Your work will sync when you reconnect."} />
+        <OfflineBanner
+          message={
+            needsConnection ? "This needs a connection." : "Your work will sync when you reconnect."
+          }
+        />
         <YStack flex={1} style={COLUMN_STYLE}>
           <ScreenInsetsContext value={screenInsets}>{children}</ScreenInsetsContext>
         </YStack>
@@ -49,8 +62,19 @@ export function Screen({ children, footer, isTab, needsConnection, ...headerProp
             enabled={!isTab}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
           >
-            <YStack paddingBottom={bottomInset} backgroundColor="card" borderTopWidth={1} borderColor="border">
-              <XStack style={COLUMN_STYLE} flexWrap="wrap" gap="md" paddingHorizontal="gutter" paddingVertical="md">
+            <YStack
+              paddingBottom={bottomInset}
+              backgroundColor="card"
+              borderTopWidth={1}
+              borderColor="border"
+            >
+              <XStack
+                style={COLUMN_STYLE}
+                flexWrap="wrap"
+                gap="md"
+                paddingHorizontal="gutter"
+                paddingVertical="md"
+              >
                 {footer}
               </XStack>
             </YStack>

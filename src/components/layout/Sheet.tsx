@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { Animated, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
@@ -42,21 +42,39 @@ export function Sheet({ isOpen, onDismiss, ...panelProps }: SheetProps): ReactNo
   );
 }
 
-function SheetPanel({ title, onClose, children, footer, isFullHeight }: Omit<SheetProps, "isOpen">): ReactNode {
+function SheetPanel({
+  title,
+  onClose,
+  children,
+  footer,
+  isFullHeight,
+}: Omit<SheetProps, "isOpen">): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const translateY = useSlideIn();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + SPACE.lg, backgroundColor: colors.scrim }]}
+      style={[
+        styles.container,
+        { paddingTop: insets.top + SPACE.lg, backgroundColor: colors.scrim },
+      ]}
     >
-      <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={onClose}
+      />
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[
           styles.panel,
-          { backgroundColor: colors.card, paddingBottom: insets.bottom, transform: [{ translateY }] },
+          {
+            backgroundColor: colors.card,
+            paddingBottom: insets.bottom,
+            transform: [{ translateY }],
+          },
           isFullHeight && { flex: 1 },
         ]}
       >
@@ -69,12 +87,23 @@ function SheetPanel({ title, onClose, children, footer, isFullHeight }: Omit<She
         {isFullHeight ? (
           children
         ) : (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         )}
         {footer ? (
-          <XStack flexWrap="wrap" gap="md" paddingHorizontal="gutter" paddingVertical="md" borderTopWidth={1} borderColor="border">
+          <XStack
+            flexWrap="wrap"
+            gap="md"
+            paddingHorizontal="gutter"
+            paddingVertical="md"
+            borderTopWidth={1}
+            borderColor="border"
+          >
             {footer}
           </XStack>
         ) : null}
@@ -87,7 +116,11 @@ function useSlideIn(): Animated.Value {
   const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
   useEffect(() => {
-    const animation = Animated.timing(translateY, { toValue: 0, duration: MOTION_DURATION_MS, useNativeDriver: true });
+    const animation = Animated.timing(translateY, {
+      toValue: 0,
+      duration: MOTION_DURATION_MS,
+      useNativeDriver: true,
+    });
     animation.start();
     return () => animation.stop();
   }, [translateY]);
@@ -96,6 +129,16 @@ function useSlideIn(): Animated.Value {
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: "flex-end" },
-  panel: { ...COLUMN_STYLE, flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs, paddingBottom: SPACE.gutter },
+  panel: {
+    ...COLUMN_STYLE,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  content: {
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.gutter,
+  },
 });

@@ -4,7 +4,9 @@ import type { RefreshControlProps } from "react-native";
 import { useColors } from "@/theme";
 
 /** Returns the props of a pull-to-refresh control, which spins only for the user's own refresh. */
-export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined): RefreshControlProps | undefined {
+export function useRefreshControl(
+  onRefresh: (() => Promise<unknown>) | undefined
+): RefreshControlProps | undefined {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;

@@ -28,15 +28,39 @@ export function Header(props: HeaderProps): ReactNode {
   const { title, subtitle, headerRight, headerSideWidth = SIZE.touchTarget } = props;
   const { headerLeft = <IconButton icon="arrow-back" label="Go back" onPress={goBack} /> } = props;
   return (
-    <YStack role="banner" paddingTop={useSafeAreaInsets().top} backgroundColor="card" borderBottomWidth={1} borderColor="border">
-      <XStack style={COLUMN_STYLE} minHeight={SIZE.header} alignItems="center" paddingHorizontal="xs">
+    <YStack
+      role="banner"
+      paddingTop={useSafeAreaInsets().top}
+      backgroundColor="card"
+      borderBottomWidth={1}
+      borderColor="border"
+    >
+      <XStack
+        style={COLUMN_STYLE}
+        minHeight={SIZE.header}
+        alignItems="center"
+        paddingHorizontal="xs"
+      >
         <XStack minWidth={headerSideWidth}>{headerLeft}</XStack>
         <YStack flex={1} paddingVertical="xs">
-          <Text role="heading" aria-level={1} variant="title" textAlign="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="title"
+            textAlign="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="secondary" textAlign="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="caption"
+              color="secondary"
+              textAlign="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {subtitle}
             </Text>
           ) : null}

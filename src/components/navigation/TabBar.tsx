@@ -24,17 +24,36 @@ interface TabBarProps {
 
 export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode {
   return (
-    <View role="navigation" paddingBottom={useSafeAreaInsets().bottom} backgroundColor="card" borderTopWidth={1} borderColor="border">
+    <View
+      role="navigation"
+      paddingBottom={useSafeAreaInsets().bottom}
+      backgroundColor="card"
+      borderTopWidth={1}
+      borderColor="border"
+    >
       <XStack role="tablist" style={COLUMN_STYLE}>
         {tabs.map((tab) => (
-          <TabButton key={tab.name} tab={tab} isSelected={tab.name === selectedName} onPress={() => onSelect(tab.name)} />
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={tab.name === selectedName}
+            onPress={() => onSelect(tab.name)}
+          />
         ))}
       </XStack>
     </View>
   );
 }
 
-function TabButton({ tab, isSelected, onPress }: { tab: Tab; isSelected: boolean; onPress: () => void }): ReactNode {
+function TabButton({
+  tab,
+  isSelected,
+  onPress,
+}: {
+  tab: Tab;
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactNode {
   const color = isSelected ? "primary" : "secondary";
   return (
     <Touchable
@@ -55,10 +74,25 @@ function TabButton({ tab, isSelected, onPress }: { tab: Tab; isSelected: boolean
       >
         <Icon name={isSelected ? tab.selectedIcon : tab.icon} color={color} />
         {tab.unreadCount ? (
-          <View position="absolute" top={2} right={10} width={10} height={10} borderRadius="full" backgroundColor="danger-fill" />
+          <View
+            position="absolute"
+            top={2}
+            right={10}
+            width={10}
+            height={10}
+            borderRadius="full"
+            backgroundColor="danger-fill"
+          />
         ) : null}
       </View>
-      <Text variant="caption" weight="semibold" color={color} letterSpacing={-0.2} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={color}
+        letterSpacing={-0.2}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
         {tab.label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
-import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
-import { useEffect, useState, type ReactNode } from "react";
+import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import { type ReactNode, useEffect, useState } from "react";
 
 import { ConfirmSheet } from "../feedback/ConfirmSheet";
 import { goBack } from "./Header";
@@ -12,7 +12,10 @@ interface UnsavedChangesGuardProps {
 }
 
 /** Asks before a form with unsaved changes is left, by any button or gesture. */
-export function UnsavedChangesGuard({ isDirty, isSaved = false }: UnsavedChangesGuardProps): ReactNode {
+export function UnsavedChangesGuard({
+  isDirty,
+  isSaved = false,
+}: UnsavedChangesGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { RADIUS, SIZE, SPACE, useColors, type ColorName } from "@/theme";
+import { type ColorName, RADIUS, SIZE, SPACE, useColors } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -10,7 +10,10 @@ import { usePendingPress } from "./usePendingPress";
 
 type ButtonVariant = "primary" | "secondary" | "danger" | "link" | "onNavy";
 
-const VARIANT_COLORS: Record<ButtonVariant, { label: ColorName; fill?: ColorName; border?: ColorName }> = {
+const VARIANT_COLORS: Record<
+  ButtonVariant,
+  { label: ColorName; fill?: ColorName; border?: ColorName }
+> = {
   primary: { label: "on-fill", fill: "primary-fill" },
   secondary: { label: "text", fill: "card", border: "border" },
   danger: { label: "on-fill", fill: "danger-solid" },

@@ -24,7 +24,14 @@ export function Chip({ label, tone = "neutral", icon }: ChipProps): ReactNode {
       backgroundColor={`${tone}-tint`}
     >
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <Text variant="caption" weight="semibold" color={tone} numberOfLines={1} flexShrink={1} maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={tone}
+        numberOfLines={1}
+        flexShrink={1}
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </Text>
     </XStack>

@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
 
-import { useColors, type ColorName } from "@/theme";
+import { type ColorName, useColors } from "@/theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { SIZE, type ColorName } from "@/theme";
+import { type ColorName, SIZE } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -13,7 +13,13 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, isDisabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isDisabled,
+}: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}

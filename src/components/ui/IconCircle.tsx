@@ -6,7 +6,11 @@ import type { Tone } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
-const Circle = styled(View, { alignItems: "center", justifyContent: "center", borderRadius: "full" });
+const Circle = styled(View, {
+  alignItems: "center",
+  justifyContent: "center",
+  borderRadius: "full",
+});
 
 interface IconCircleProps {
   icon: IconName;

@@ -64,7 +64,9 @@ function RowContent(props: ListRowProps & { hasChevron: boolean }): ReactNode {
           </YStack>
           {trailing}
         </XStack>
-        {hasChevron && trailing === undefined && <Icon name="chevron-forward" size={18} color="secondary" />}
+        {hasChevron && trailing === undefined && (
+          <Icon name="chevron-forward" size={18} color="secondary" />
+        )}
       </XStack>
       {children}
     </YStack>

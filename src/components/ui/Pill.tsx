@@ -17,7 +17,13 @@ interface PillProps {
   trailingIcon?: IconName;
 }
 
-export function Pill({ label, isSelected, onPress, role = "radio", trailingIcon }: PillProps): ReactNode {
+export function Pill({
+  label,
+  isSelected,
+  onPress,
+  role = "radio",
+  trailingIcon,
+}: PillProps): ReactNode {
   const color = isSelected ? "on-fill" : "secondary";
   return (
     <Touchable
@@ -52,11 +58,18 @@ interface PillGroupProps<Value> {
 }
 
 /** A single choice among a few short options. */
-export function PillGroup<Value extends string | number | boolean>(props: PillGroupProps<Value>): ReactNode {
+export function PillGroup<Value extends string | number | boolean>(
+  props: PillGroupProps<Value>
+): ReactNode {
   return (
     <XStack role="radiogroup" aria-label={props.label} flexWrap="wrap" columnGap="sm">
       {props.options.map(({ value, label }) => (
-        <Pill key={String(value)} label={label} isSelected={value === props.value} onPress={() => props.onChange(value)} />
+        <Pill
+          key={String(value)}
+          label={label}
+          isSelected={value === props.value}
+          onPress={() => props.onChange(value)}
+        />
       ))}
     </XStack>
   );

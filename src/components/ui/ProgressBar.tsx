@@ -12,11 +12,24 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, total, segments }: ProgressBarProps): ReactNode {
   return (
-    <XStack accessible role="img" aria-label={label} height={8} gap={2} borderRadius="full" overflow="hidden" backgroundColor="border">
+    <XStack
+      accessible
+      role="img"
+      aria-label={label}
+      height={8}
+      gap={2}
+      borderRadius="full"
+      overflow="hidden"
+      backgroundColor="border"
+    >
       {segments
         .filter(({ value }) => value > 0)
         .map(({ value, tone }) => (
-          <View key={tone} style={{ width: `${(100 * value) / total}%` }} backgroundColor={`${tone}-fill`} />
+          <View
+            key={tone}
+            style={{ width: `${(100 * value) / total}%` }}
+            backgroundColor={`${tone}-fill`}
+          />
         ))}
     </XStack>
   );

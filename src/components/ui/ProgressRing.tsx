@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import Svg, { Circle } from "react-native-svg";
 import { View } from "tamagui";
 
-import { useColors, type ColorName, type Tone } from "@/theme";
+import { type ColorName, type Tone, useColors } from "@/theme";
 
 interface ProgressRingProps {
   /** From 0 to 1. */
@@ -14,14 +14,26 @@ interface ProgressRingProps {
   children?: ReactNode;
 }
 
-export function ProgressRing({ fraction, size, tone = "primary", trackColor = "border", children }: ProgressRingProps): ReactNode {
+export function ProgressRing({
+  fraction,
+  size,
+  tone = "primary",
+  trackColor = "border",
+  children,
+}: ProgressRingProps): ReactNode {
   const colors = useColors();
   const strokeWidth = size / 10;
   const centre = size / 2;
   const circle = { cx: centre, cy: centre, r: centre - strokeWidth / 2, strokeWidth, fill: "none" };
   const circumference = 2 * Math.PI * circle.r;
   return (
-    <View width={size} height={size} position="relative" alignItems="center" justifyContent="center">
+    <View
+      width={size}
+      height={size}
+      position="relative"
+      alignItems="center"
+      justifyContent="center"
+    >
       <View position="absolute" aria-hidden>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors[trackColor]} />

@@ -22,7 +22,13 @@ interface TextProps extends TamaguiTextProps {
   isFigure?: boolean;
 }
 
-export function Text({ variant = "body", weight, color = "text", isFigure, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = "body",
+  weight,
+  color = "text",
+  isFigure,
+  ...props
+}: TextProps): ReactNode {
   const { size } = VARIANTS[variant];
   const fontWeight = weight ?? VARIANTS[variant].weight;
   return (
@@ -31,6 +37,7 @@ export function Text({ variant = "body", weight, color = "text", isFigure, ...pr
       fontSize={size}
       lineHeight={size}
       color={color}
+      textAlign="left"
       maxFontSizeMultiplier={2}
       style={isFigure ? { fontVariant: ["tabular-nums"] } : undefined}
       {...props}

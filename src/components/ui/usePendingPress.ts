@@ -1,7 +1,10 @@
 import { useRef, useState } from "react";
 
 /** Wraps `onPress` so that it is not called again while the promise that it returned is pending. */
-export function usePendingPress(onPress: () => unknown): { isPending: boolean; handlePress: () => void } {
+export function usePendingPress(onPress: () => unknown): {
+  isPending: boolean;
+  handlePress: () => void;
+} {
   const [isPending, setIsPending] = useState(false);
   // A second tap can arrive before the state change has rendered.
   const isPendingRef = useRef(false);

@@ -1,1 +1,6 @@
-export { createPreferencesStore, PreferencesContext, usePreferences, type Preferences } from "./preferences";
+export {
+  createPreferencesStore,
+  PreferencesContext,
+  usePreferences,
+  type Preferences,
+} from "./preferences";

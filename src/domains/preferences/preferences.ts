@@ -1,6 +1,6 @@
 import { createContext } from "react";
 import { z } from "zod";
-import { createStore, useStore, type StoreApi } from "zustand";
+import { createStore, type StoreApi, useStore } from "zustand";
 
 import type { KeyValueStorage } from "@/services/storage";
 import { parseJson } from "@/utils/json";
@@ -30,7 +30,9 @@ export function createPreferencesStore(storage: KeyValueStorage): StoreApi<Prefe
       return storage.setItem(STORAGE_KEY, JSON.stringify(preferencesSchema.parse(get())));
     },
   }));
-  void storage.getItem(STORAGE_KEY).then((text) => store.setState(parseJson(text ?? "", preferencesSchema) ?? {}));
+  void storage
+    .getItem(STORAGE_KEY)
+    .then((text) => store.setState(parseJson(text ?? "", preferencesSchema) ?? {}));
   return store;
 }
 

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager, QueryClientProvider } from "@tanstack/react-query";
-import { createContext, useEffect, useMemo, type ReactNode } from "react";
+import { createContext, type ReactNode, useEffect, useMemo } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
 
@@ -17,7 +17,13 @@ export interface SessionContextValue extends SessionState {
 
 export const SessionContext = createContext<SessionContextValue | undefined>(undefined);
 
-export function SessionProvider({ sessionManager, children }: { sessionManager: SessionManager; children: ReactNode }): ReactNode {
+export function SessionProvider({
+  sessionManager,
+  children,
+}: {
+  sessionManager: SessionManager;
+  children: ReactNode;
+}): ReactNode {
   const { storage } = useServices();
   const state = useStore(sessionManager.store);
   const value = useMemo(() => ({ ...state, sessionManager }), [state, sessionManager]);

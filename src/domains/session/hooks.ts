@@ -3,7 +3,13 @@ import { useStore } from "zustand";
 
 import type { Client, Profile, Role } from "@/api";
 import type { Option } from "@/components";
-import { getServerTimeMs, type SessionState, type SyncLoop, type Workspace, type WorkspaceState } from "@/sync";
+import {
+  getServerTimeMs,
+  type SessionState,
+  type SyncLoop,
+  type Workspace,
+  type WorkspaceState,
+} from "@/sync";
 import { useRequiredContext } from "@/utils/useRequiredContext";
 
 import { SessionContext, type SessionContextValue } from "./SessionProvider";
@@ -19,7 +25,8 @@ export function useApiClient(): Client {
 
 function useMember(): NonNullable<SessionState["member"]> {
   const { member } = useSession();
-  if (!member) throw new Error("session has no membership; render this component inside a RoleGuard");
+  if (!member)
+    throw new Error("session has no membership; render this component inside a RoleGuard");
   return member;
 }
 
@@ -75,5 +82,7 @@ export function useNowMs(intervalMs = 15_000): number {
 }
 
 export function useUnreadNotificationCount(): number {
-  return useWorkspaceState(({ workingSet }) => workingSet.notifications.filter(({ readAt }) => !readAt).length);
+  return useWorkspaceState(
+    ({ workingSet }) => workingSet.notifications.filter(({ readAt }) => !readAt).length
+  );
 }

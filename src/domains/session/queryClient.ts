@@ -20,13 +20,18 @@ export interface SessionQueries {
 }
 
 /** Returns a cache for one session. A member's results are persisted under their own prefix. */
-export function createSessionQueries(storage: KeyValueStorage, member: SessionState["member"]): SessionQueries {
+export function createSessionQueries(
+  storage: KeyValueStorage,
+  member: SessionState["member"]
+): SessionQueries {
   const prefix = `${member?.workspace.memberId}/queries`;
   const { getItem, setItem, removeItem } = storage;
 
   async function listEntries(): Promise<[string, string][]> {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-    return keys.length === 0 ? [] : (await storage.multiGet(keys)).map(([key, value]) => [key, value ?? ""]);
+    return keys.length === 0
+      ? []
+      : (await storage.multiGet(keys)).map(([key, value]) => [key, value ?? ""]);
   }
 
   const persister = experimental_createQueryPersister({
@@ -39,7 +44,12 @@ export function createSessionQueries(storage: KeyValueStorage, member: SessionSt
   const queryClient: QueryClient = new QueryClient({
     // Requests are sent whatever the device says about its connection, and fail visibly.
     defaultOptions: {
-      queries: { networkMode: "always", retry: false, refetchOnReconnect: true, persister: persister.persisterFn },
+      queries: {
+        networkMode: "always",
+        retry: false,
+        refetchOnReconnect: true,
+        persister: persister.persisterFn,
+      },
       mutations: { networkMode: "always" },
     },
     mutationCache: new MutationCache({

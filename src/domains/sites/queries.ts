@@ -1,6 +1,19 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 
-import { createSite, deactivateSite, listSites, reactivateSite, updateSite, type Site, type SiteInput } from "@/api";
+import {
+  createSite,
+  deactivateSite,
+  listSites,
+  reactivateSite,
+  type Site,
+  type SiteInput,
+  updateSite,
+} from "@/api";
 import { useApiClient } from "@/domains/session";
 
 export function useSites(): UseQueryResult<Site[]> {
@@ -9,16 +22,20 @@ export function useSites(): UseQueryResult<Site[]> {
 }
 
 /** Updates the site with `siteId`, or creates one when it is undefined. */
-export function useSaveSite(siteId: string | undefined): UseMutationResult<unknown, Error, SiteInput> {
+export function useSaveSite(
+  siteId: string | undefined
+): UseMutationResult<unknown, Error, SiteInput> {
   const client = useApiClient();
   return useMutation({
-    mutationFn: (body) => (siteId ? updateSite({ client, path: { id: siteId }, body }) : createSite({ client, body })),
+    mutationFn: (body) =>
+      siteId ? updateSite({ client, path: { id: siteId }, body }) : createSite({ client, body }),
   });
 }
 
 export function useSetSiteActive(siteId: string): UseMutationResult<unknown, Error, boolean> {
   const client = useApiClient();
   return useMutation({
-    mutationFn: (isActive) => (isActive ? reactivateSite : deactivateSite)({ client, path: { id: siteId } }),
+    mutationFn: (isActive) =>
+      (isActive ? reactivateSite : deactivateSite)({ client, path: { id: siteId } }),
   });
 }

@@ -20,6 +20,9 @@ export function listTimeZoneOptions(currentZone: string): Option[] {
     }))
     .sort((left, right) => (left.label < right.label ? -1 : 1));
   if (currentZone === "") return options;
-  const currentOption = options.find(({ value }) => value === currentZone) ?? { value: currentZone, label: getZoneCity(currentZone) };
+  const currentOption = options.find(({ value }) => value === currentZone) ?? {
+    value: currentZone,
+    label: getZoneCity(currentZone),
+  };
   return [currentOption, ...options.filter((option) => option !== currentOption)];
 }

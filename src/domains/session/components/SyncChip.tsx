@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useShallow } from "zustand/react/shallow";
 
-import { Chip, Touchable, type ChipProps } from "@/components";
+import { Chip, type ChipProps, Touchable } from "@/components";
 import { listQueueEntries, type WorkspaceState } from "@/sync";
 import { SIZE, SPACE } from "@/theme";
 
@@ -24,14 +24,18 @@ export function SyncChip(): ReactNode {
 
 export function describeSyncState(state: WorkspaceState): Required<ChipProps> {
   const entries = listQueueEntries(state);
-  const rejectedCount = entries.filter((entry) => entry.rejectionCode).length + state.unreadableKeys.length;
+  const rejectedCount =
+    entries.filter((entry) => entry.rejectionCode).length + state.unreadableKeys.length;
   const { isRunning, failure } = state.syncStatus;
-  const isUnchecked = state.workingSet.cursor === "" || Object.keys(state.runs).some((id) => !state.answers[id]);
-  if (rejectedCount > 0) return { label: `${rejectedCount} not sent`, tone: "danger", icon: "alert-circle" };
+  const isUnchecked =
+    state.workingSet.cursor === "" || Object.keys(state.runs).some((id) => !state.answers[id]);
+  if (rejectedCount > 0)
+    return { label: `${rejectedCount} not sent`, tone: "danger", icon: "alert-circle" };
   if (!failure && (entries.length > 0 || (isRunning && isUnchecked))) {
     return { label: "Syncing", tone: "primary", icon: "sync" };
   }
-  if (entries.length > 0) return { label: `${entries.length} waiting`, tone: "warning", icon: "cloud-upload" };
+  if (entries.length > 0)
+    return { label: `${entries.length} waiting`, tone: "warning", icon: "cloud-upload" };
   if (failure === "connection") return { label: "Offline", tone: "warning", icon: "cloud-offline" };
   if (failure) return { label: "Retrying", tone: "warning", icon: "time" };
   return { label: "Synced", tone: "success", icon: "cloud-done" };

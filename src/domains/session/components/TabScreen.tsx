@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { Avatar, Screen, Touchable, type ScreenProps } from "@/components";
+import { Avatar, Screen, type ScreenProps, Touchable } from "@/components";
 import { SPACE } from "@/theme";
 
 import { useProfile } from "../hooks";
@@ -13,9 +13,21 @@ const HEADER_SIDE_WIDTH = 94;
 export function TabScreen(props: ScreenProps): ReactNode {
   const { name } = useProfile();
   const avatarButton = (
-    <Touchable aria-label="Your account" onPress={() => router.navigate("/more")} style={{ padding: SPACE.xs, paddingLeft: SPACE.md }}>
+    <Touchable
+      aria-label="Your account"
+      onPress={() => router.navigate("/more")}
+      style={{ padding: SPACE.xs, paddingLeft: SPACE.md }}
+    >
       <Avatar name={name} />
     </Touchable>
   );
-  return <Screen isTab headerLeft={avatarButton} headerRight={<SyncChip />} headerSideWidth={HEADER_SIDE_WIDTH} {...props} />;
+  return (
+    <Screen
+      isTab
+      headerLeft={avatarButton}
+      headerRight={<SyncChip />}
+      headerSideWidth={HEADER_SIDE_WIDTH}
+      {...props}
+    />
+  );
 }

@@ -9,7 +9,8 @@ import { MENU_GROUPS, NOTIFICATIONS_PATH } from "../menu";
 export function MoreScreen(): ReactNode {
   const { name, role, organisationName } = useProfile();
   const unreadCount = useUnreadNotificationCount();
-  const unreadChip = unreadCount > 0 ? <Chip tone="danger" label={`${unreadCount} unread`} /> : undefined;
+  const unreadChip =
+    unreadCount > 0 ? <Chip tone="danger" label={`${unreadCount} unread`} /> : undefined;
   return (
     <TabScreen title="More">
       <ScrollBody>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { describeError, type Site } from "@/api";
 import { ConfirmSheet, ListCard } from "@/components";

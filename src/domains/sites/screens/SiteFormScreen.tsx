@@ -1,9 +1,20 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMemo, type ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { Controller, useForm } from "react-hook-form";
 
-import { zSiteInput, type Site, type SiteInput } from "@/api";
-import { Banner, Button, Card, FormTextField, Screen, ScrollBody, SelectField, showServerError, showToast, UnsavedChangesGuard } from "@/components";
+import { type Site, type SiteInput, zSiteInput } from "@/api";
+import {
+  Banner,
+  Button,
+  Card,
+  FormTextField,
+  Screen,
+  ScrollBody,
+  SelectField,
+  showServerError,
+  showToast,
+  UnsavedChangesGuard,
+} from "@/components";
 
 import { SiteActivation } from "../components/SiteActivation";
 import { useSaveSite } from "../queries";
@@ -35,7 +46,11 @@ export function SiteFormScreen({ site }: { site?: Site }): ReactNode {
   });
 
   return (
-    <Screen title={site ? "Edit site" : "Add site"} needsConnection footer={<Button label="Save site" flex={1} onPress={submitForm} />}>
+    <Screen
+      title={site ? "Edit site" : "Add site"}
+      needsConnection
+      footer={<Button label="Save site" flex={1} onPress={submitForm} />}
+    >
       <ScrollBody>
         <Banner tone="danger" message={form.formState.errors.root?.message} />
         <Card gap="gutter">

@@ -15,7 +15,12 @@ export function SiteScreen(): ReactNode {
     <Screen title="Edit site" needsConnection>
       <ScrollBody>
         {query.data ? (
-          <EmptyState icon="storefront-outline" tone="neutral" title="Site not found" message="Go back and choose a site from the list." />
+          <EmptyState
+            icon="storefront-outline"
+            tone="neutral"
+            title="Site not found"
+            message="Go back and choose a site from the list."
+          />
         ) : (
           <QueryPlaceholder query={query} />
         )}

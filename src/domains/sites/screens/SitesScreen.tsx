@@ -1,8 +1,18 @@
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import type { Site } from "@/api";
-import { Button, Chip, EmptyState, List, ListCard, QueryPlaceholder, Screen, SearchField, StaleDataBanner } from "@/components";
+import {
+  Button,
+  Chip,
+  EmptyState,
+  List,
+  ListCard,
+  QueryPlaceholder,
+  Screen,
+  SearchField,
+  StaleDataBanner,
+} from "@/components";
 import { getZoneCity } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
 import { normaliseSearchText } from "@/utils/text";
@@ -16,30 +26,55 @@ export function SitesScreen(): ReactNode {
   const searchTerm = normaliseSearchText(searchText);
   const emptyState =
     sites.length === 0 ? (
-      <EmptyState icon="storefront-outline" title="Add your first site" message="A site is a store, depot or factory where checklists are run." />
+      <EmptyState
+        icon="storefront-outline"
+        title="Add your first site"
+        message="A site is a store, depot or factory where checklists are run."
+      />
     ) : (
-      <EmptyState icon="search" tone="neutral" title="No matching sites" message="Try a different name or code." />
+      <EmptyState
+        icon="search"
+        tone="neutral"
+        title="No matching sites"
+        message="Try a different name or code."
+      />
     );
 
   return (
     <Screen
       title="Sites"
-      subtitle={query.data && formatCount(sites.filter((site) => site.active).length, "active site")}
+      subtitle={
+        query.data && formatCount(sites.filter((site) => site.active).length, "active site")
+      }
       needsConnection
       footer={
         <>
-          <Button label="Import" variant="secondary" icon="document-attach-outline" onPress={() => router.navigate("/admin/sites/import")} />
-          <Button label="Add site" icon="add" flex={1} onPress={() => router.navigate("/admin/sites/new")} />
+          <Button
+            label="Import"
+            variant="secondary"
+            icon="document-attach-outline"
+            onPress={() => router.navigate("/admin/sites/import")}
+          />
+          <Button
+            label="Add site"
+            icon="add"
+            flex={1}
+            onPress={() => router.navigate("/admin/sites/new")}
+          />
         </>
       }
     >
       <List
-        items={sites.filter(({ name, code }) => normaliseSearchText(`${name} ${code}`).includes(searchTerm))}
+        items={sites.filter(({ name, code }) =>
+          normaliseSearchText(`${name} ${code}`).includes(searchTerm)
+        )}
         getKey={(site) => site.id}
         renderItem={(site) => <SiteCard site={site} />}
         header={
           <>
-            {sites.length > 0 && <SearchField label="Search sites" value={searchText} onChangeText={setSearchText} />}
+            {sites.length > 0 && (
+              <SearchField label="Search sites" value={searchText} onChangeText={setSearchText} />
+            )}
             <StaleDataBanner query={query} />
           </>
         }

@@ -1,0 +1,53 @@
+// Calls to the dev server's /dev routes.
+import axios from "axios";
+
+interface Email {
+  to: string;
+  subject: string;
+  body: string;
+}
+
+interface Push {
+  token: string;
+  kind: string;
+  title: string;
+  body: string;
+  targetId: string;
+}
+
+export interface Fault {
+  kind: "server_error" | "timeout" | "lost_response" | "captive_portal";
+  pathPrefix: string;
+  count: number;
+}
+
+export async function findLastEmail(
+  serverUrl: string,
+  address: string
+): Promise<Email | undefined> {
+  const { data } = await axios.get<Email[]>(`${serverUrl}/dev/mailbox`);
+  return data.findLast((email) => email.to === address);
+}
+
+/** Returns the code in the last email to `address`, or an empty string if there is none. */
+export async function findSignInCode(serverUrl: string, address: string): Promise<string> {
+  const email = await findLastEmail(serverUrl, address);
+  return email?.subject.match(/\d{6}/)?.[0] ?? "";
+}
+
+export async function listPushes(serverUrl: string): Promise<Push[]> {
+  return (await axios.get<Push[]>(`${serverUrl}/dev/pushes`)).data;
+}
+
+export async function setServerTime(serverUrl: string, time: Date): Promise<void> {
+  await axios.post(`${serverUrl}/dev/clock`, { time });
+}
+
+/** Runs every background job once. */
+export async function runJobs(serverUrl: string): Promise<void> {
+  await axios.post(`${serverUrl}/dev/jobs`);
+}
+
+export async function addFault(serverUrl: string, fault: Fault): Promise<void> {
+  await axios.post(`${serverUrl}/dev/faults`, fault);
+}

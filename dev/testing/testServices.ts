@@ -1,0 +1,20 @@
+import type { Services } from "@/services";
+
+import { createBlobFiles } from "../fakes/blobFiles";
+import { createMemoryStorage } from "../fakes/memoryStorage";
+
+/** Returns in-memory services for Jest. Reusing them in a new app simulates a restart. */
+export function createTestServices(apiUrl: string, overrides: Partial<Services> = {}): Services {
+  return {
+    apiUrl,
+    backgroundTask: { registerTask: () => Promise.resolve() },
+    DatePicker: () => null,
+    documentPicker: { pickDocument: () => Promise.resolve(undefined) },
+    files: createBlobFiles(new Map()),
+    network: { isOnline: () => true, isOnWifi: () => true, subscribe: () => () => undefined },
+    secureStorage: createMemoryStorage(),
+    share: { shareFile: () => Promise.resolve() },
+    storage: createMemoryStorage(),
+    ...overrides,
+  };
+}
