@@ -13,6 +13,12 @@ import (
 	"roundmark/server/internal/paging"
 )
 
+// The range of offsets from UTC that zones use.
+const (
+	minZoneOffset = -12 * time.Hour
+	maxZoneOffset = 14 * time.Hour
+)
+
 // upcomingKey is the sort key of the list of upcoming assignments.
 type upcomingKey struct {
 	DueAt time.Time
@@ -53,12 +59,9 @@ func (h Handler) ListUpcomingAssignments(
 	if err := checkScheduleFilter(ctx, queries, member, filter.ScheduleID); err != nil {
 		return nil, err
 	}
-	after, err := paging.DecodeCursor(filter.Cursor, upcomingKey{})
+	after, err := getPageStart(filter, now)
 	if err != nil {
 		return nil, err
-	}
-	if after.DueAt.Before(now) {
-		after = upcomingKey{DueAt: now}
 	}
 
 	pageSize := paging.GetPageSize(filter.Limit)
@@ -90,10 +93,23 @@ func (h Handler) ListUpcomingAssignments(
 	return api.ListUpcomingAssignments200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
 
+// getPageStart returns the cursor's key, or the earliest due time that can match if that is later.
+func getPageStart(filter api.ListUpcomingAssignmentsParams, now time.Time) (upcomingKey, error) {
+	earliest := upcomingKey{DueAt: now}
+	if filter.From != nil && filter.From.Add(-maxZoneOffset).After(now) {
+		earliest.DueAt = filter.From.Add(-maxZoneOffset)
+	}
+	key, err := paging.DecodeCursor(filter.Cursor, earliest)
+	if key.DueAt.Before(earliest.DueAt) {
+		return earliest, err
+	}
+	return key, err
+}
+
 // GetEarliestLocalDate returns the date at instant in the zone furthest behind UTC. No assignment
 // due from instant onwards has an earlier due date, which lets a query skip history by index.
 func GetEarliestLocalDate(instant time.Time) time.Time {
-	return instant.UTC().Add(-12 * time.Hour).Truncate(24 * time.Hour)
+	return instant.UTC().Add(minZoneOffset).Truncate(24 * time.Hour)
 }
 
 // CheckMemberFilter refuses a memberID that is unknown or of another organisation. It accepts nil.

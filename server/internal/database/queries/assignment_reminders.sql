@@ -1,22 +1,25 @@
 -- name: ListAssignmentRecipients :many
 -- Pairs each assignment with its assignee or, if it is shared, with everyone it is shared with.
+WITH selected AS MATERIALIZED (
+    SELECT id, schedule_id, template_version_id, site_id, assignee_id, due_at
+    FROM assignments WHERE id = ANY(@assignment_ids::uuid[])
+)
 SELECT
-    assignments.id AS assignment_id, assignments.due_at, assignable_members.member_id,
+    selected.id AS assignment_id, selected.due_at, assignable_members.member_id,
     versions.name AS template_name, sites.name AS site_name, sites.time_zone
-FROM assignments
-JOIN template_versions AS versions ON versions.id = assignments.template_version_id
-JOIN sites ON sites.id = assignments.site_id
-JOIN assignable_members ON assignable_members.site_id = assignments.site_id
-WHERE assignments.id = ANY(@assignment_ids::uuid[]) AND CASE
-    WHEN assignments.assignee_id IS NOT NULL THEN assignable_members.member_id = assignments.assignee_id
-    WHEN EXISTS (SELECT FROM schedule_assignees AS named WHERE named.schedule_id = assignments.schedule_id)
-        THEN EXISTS (
-            SELECT FROM schedule_assignees AS named
-            WHERE named.schedule_id = assignments.schedule_id AND named.member_id = assignable_members.member_id
-        )
-    ELSE assignable_members.is_site_member
-END
-ORDER BY assignments.due_at, assignments.id;
+FROM selected
+JOIN template_versions AS versions ON versions.id = selected.template_version_id
+JOIN sites ON sites.id = selected.site_id
+JOIN assignable_members ON assignable_members.site_id = selected.site_id
+    AND assignable_members.member_id = coalesce(selected.assignee_id, assignable_members.member_id)
+LEFT JOIN schedule_assignees AS named
+    ON named.schedule_id = selected.schedule_id AND named.member_id = assignable_members.member_id
+WHERE selected.assignee_id IS NOT NULL
+    OR named.member_id IS NOT NULL
+    OR assignable_members.is_site_member AND NOT EXISTS (
+        SELECT FROM schedule_assignees WHERE schedule_assignees.schedule_id = selected.schedule_id
+    )
+ORDER BY selected.due_at, selected.id;
 
 -- name: ListAssignmentsToRemind :many
 SELECT organisations.id AS org_id, due.assignment_ids
