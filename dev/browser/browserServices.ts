@@ -16,6 +16,7 @@ export function createBrowserServices(apiUrl: string): Services {
     DatePicker: BrowserDatePicker,
     documentPicker: deviceDocumentPicker,
     files: createBrowserFiles(),
+    haptics: { playWarning: () => Promise.resolve() },
     network: browserNetwork,
     secureStorage: browserSecureStorage,
     share: { shareFile: downloadFile },

@@ -11,6 +11,7 @@ export function createTestServices(apiUrl: string, overrides: Partial<Services> 
     DatePicker: () => null,
     documentPicker: { pickDocument: () => Promise.resolve(undefined) },
     files: createBlobFiles(new Map()),
+    haptics: { playWarning: () => Promise.resolve() },
     network: { isOnline: () => true, isOnWifi: () => true, subscribe: () => () => undefined },
     secureStorage: createMemoryStorage(),
     share: { shareFile: () => Promise.resolve() },

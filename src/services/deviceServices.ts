@@ -4,6 +4,7 @@ import { deviceBackgroundTask } from "./backgroundTask";
 import { DeviceDatePicker } from "./DeviceDatePicker";
 import { deviceDocumentPicker } from "./documentPicker";
 import { deviceFiles } from "./files";
+import { deviceHaptics } from "./haptics";
 import { createDeviceNetwork } from "./network";
 import { deviceSecureStorage } from "./secureStorage";
 import type { Services } from "./services";
@@ -16,6 +17,7 @@ export function createDeviceServices(apiUrl: string): Services {
     DatePicker: DeviceDatePicker,
     documentPicker: deviceDocumentPicker,
     files: deviceFiles,
+    haptics: deviceHaptics,
     network: createDeviceNetwork(apiUrl),
     secureStorage: deviceSecureStorage,
     share: deviceShare,

@@ -4,6 +4,7 @@ import type { BackgroundTaskService } from "./backgroundTask";
 import type { DatePickerProps } from "./DeviceDatePicker";
 import type { DocumentPickerService } from "./documentPicker";
 import type { FileService } from "./files";
+import type { HapticsService } from "./haptics";
 import type { NetworkService } from "./network";
 import type { SecureStorage } from "./secureStorage";
 import type { ShareService } from "./share";
@@ -17,6 +18,7 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   documentPicker: DocumentPickerService;
   files: FileService;
+  haptics: HapticsService;
   network: NetworkService;
   secureStorage: SecureStorage;
   share: ShareService;
