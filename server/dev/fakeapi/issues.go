@@ -37,7 +37,8 @@ func (s *store) applyStatusChange(member access.Member, input api.StatusChangeIn
 	if err != nil || s.isApplied[input.ID] {
 		return err
 	}
-	statuses, err := issues.PlanStatusChange(database.Issue{ID: issue.ID, Status: string(issue.Status)}, member, input, nil)
+	row := database.Issue{ID: issue.ID, Status: string(issue.Status)}
+	statuses, err := issues.PlanStatusChange(row, member, input, nil)
 	if err != nil {
 		return err
 	}

@@ -40,6 +40,20 @@ func TestOfflineWorkIsAcceptedAndFlagged(t *testing.T) {
 	}
 }
 
+func TestSharedAssignmentThatDoesNotNameMemberIsAcceptedAndFlagged(t *testing.T) {
+	t.Parallel()
+	f := newRunFixture(t)
+	schedule := testserver.BuildScheduleInput(f.version.TemplateID, f.Site.ID, f.other.ID)
+	schedule.Shared = true
+	f.CreateMember(t, api.RoleManager).CreateTestSchedule(t, schedule)
+	assignments := *f.other.PullSince(t, "").Assignments
+	f.runID = assignments[len(assignments)-1].ID
+
+	run := f.worker.SubmitRun(t, f.buildInput(f.editAnswer(0, "pass")))
+
+	require.Equal(t, []api.RunFlag{api.RunFlagAssignmentReassigned}, run.Summary.Flags)
+}
+
 func TestWorkDoneInsideWindowIsNotFlaggedWhenItArrivesLater(t *testing.T) {
 	t.Parallel()
 	f := newRunFixture(t)
