@@ -61,9 +61,10 @@ func (s Schema) detectMeanings(mapping Mapping) {
 			mapping.Meanings[index] = field.Meaning
 		}
 	}
+	namedFieldCount, _ := s.countNamedFields(mapping.Header.Cells)
 	for _, field := range s.Fields {
 		if field.ScoreValue == nil || mapping.GetColumnIndex(field.Meaning) >= 0 ||
-			mapping.HasHeader() && !field.IsRequired {
+			namedFieldCount > 0 && !field.AcceptsAnyHeader {
 			continue
 		}
 		if index := findColumnByValues(mapping, field); index >= 0 {

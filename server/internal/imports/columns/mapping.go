@@ -17,8 +17,9 @@ type Field struct {
 	// IsPlausible, if set, must hold for most values of a column that one of Headers names.
 	IsPlausible func(value string) bool
 	// ScoreValue, if set, finds the column that no header names: the one with the highest total.
-	// It applies to a required field, and to any field of a table without a header row.
+	// It applies only if the header names no field at all, or AcceptsAnyHeader is true.
 	ScoreValue func(value string) int
+	AcceptsAnyHeader bool
 }
 
 // Schema describes the columns of one kind of import.

@@ -19,7 +19,7 @@ var (
 )
 
 func parseCSV(text string) (Document, error) {
-	text = normaliseCharacters(text)
+	text = normaliseSource(text)
 	separator := detectSeparator(text)
 	if hint := separatorHintPattern.FindStringSubmatch(text); hint != nil {
 		text, separator = text[len(hint[0]):], rune(hint[1][0])

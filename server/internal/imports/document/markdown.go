@@ -32,7 +32,7 @@ type markdownReader struct {
 }
 
 func parseMarkdown(text string) (Document, error) {
-	text = normaliseCharacters(text)
+	text = normaliseSource(text)
 	if err := checkMarkdownSize(text); err != nil {
 		return Document{}, err
 	}

@@ -51,7 +51,7 @@ func ReadSpreadsheet(file File) (Document, error) {
 
 // ParseText reads plain text, Markdown or delimited cells, whichever text holds.
 func ParseText(text string) (Document, error) {
-	text = normaliseCharacters(text)
+	text = normaliseSource(text)
 	switch {
 	case isDelimited(text):
 		return parseCSV(text)

@@ -3,6 +3,7 @@ package document
 import (
 	"bytes"
 	"io"
+	"regexp"
 	"strings"
 	"unicode"
 	"unicode/utf16"
@@ -14,10 +15,16 @@ import (
 
 const maxExcerptLength = 200
 
+// chardet is certain of UTF-8 only after four multi-byte characters. Given one copy of English
+// text with a single "°", it answers ISO-8859-1.
+const detectorRepeatCount = 4
+
+var codeFencePattern = regexp.MustCompile("(?m)```\\w*$")
+
 var lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\u2028", "\n", "\u2029", "\n")
 
 func decodeText(content []byte) (string, error) {
-	detected, err := chardet.NewTextDetector().DetectBest(content)
+	detected, err := chardet.NewTextDetector().DetectBest(bytes.Repeat(content, detectorRepeatCount))
 	if err != nil {
 		return "", newEncodingError(err)
 	}
@@ -35,6 +42,11 @@ func decodeText(content []byte) (string, error) {
 // NormaliseText returns text trimmed, in NFC, with "\n" line ends and no invisible characters.
 func NormaliseText(text string) string {
 	return strings.TrimSpace(normaliseCharacters(text))
+}
+
+// normaliseSource prepares a whole text for parsing. Text copied from a chat can be in a code fence.
+func normaliseSource(text string) string {
+	return codeFencePattern.ReplaceAllString(normaliseCharacters(text), "")
 }
 
 func normaliseCharacters(text string) string {

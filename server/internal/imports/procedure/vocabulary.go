@@ -30,7 +30,7 @@ var schema = columns.Schema{
 	Fields: []columns.Field{
 		{
 			Meaning: api.ColumnMeaningPrompt, Headers: promptHeaders, IsRequired: true,
-			IsPlausible: isText, ScoreValue: scorePrompt,
+			IsPlausible: isText, ScoreValue: scorePrompt, AcceptsAnyHeader: true,
 		},
 		{Meaning: api.ColumnMeaningSection, Headers: columns.NewVocabulary(areaTerms), IsPlausible: isText},
 		{Meaning: api.ColumnMeaningSubsection, IsPlausible: isText, Headers: columns.NewVocabulary(`subsection,

@@ -61,7 +61,7 @@ func (s sheet) planRows(planRow func(document.Row) (api.ImportChange, *api.Impor
 		return result
 	}
 	for _, row := range s.mapping.Body {
-		if slices.Equal(row.Cells, s.mapping.Header.Cells) {
+		if !s.isDataRow(row) {
 			continue
 		}
 		if rowError := s.checkExtraCell(row); rowError != nil {
@@ -73,6 +73,14 @@ func (s sheet) planRows(planRow func(document.Row) (api.ImportChange, *api.Impor
 		}
 	}
 	return result
+}
+
+// isDataRow excludes a repeated header, and a row with text only in ignored columns.
+func (s sheet) isDataRow(row document.Row) bool {
+	hasValue := func(meaning api.ColumnMeaning) bool {
+		return meaning != api.ColumnMeaningIgnore && s.mapping.GetValue(row, meaning) != ""
+	}
+	return slices.ContainsFunc(s.mapping.Meanings, hasValue) && !slices.Equal(row.Cells, s.mapping.Header.Cells)
 }
 
 // checkExtraCell catches an unquoted comma in the last column, which would shorten a name or a

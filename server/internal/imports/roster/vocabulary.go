@@ -41,7 +41,7 @@ var siteSchema = columns.Schema{
 
 var memberSchema = columns.Schema{Fields: []columns.Field{
 	{
-		Meaning: api.ColumnMeaningEmail, IsRequired: true, ScoreValue: buildScorer(isEmail),
+		Meaning: api.ColumnMeaningEmail, IsRequired: true, ScoreValue: buildScorer(isEmail), AcceptsAnyHeader: true,
 		Headers: columns.NewVocabulary(`work email, email, email address, mail, e-mail-adresse, adresse e-mail, courriel,
 			correo, correo electrónico, indirizzo email, e-mailadres, adres e-mail`),
 	},
