@@ -10,7 +10,7 @@ paths:
         `import_format_outdated` (XLS, DOC), `import_format_unsupported`,
         `import_encoding_unsupported`, `body_too_large` (10 MB), `import_unzipped_too_large`
         (100 MB), `import_too_many_rows` (20,000), `import_too_many_columns` (200) or
-        `import_too_complex` (too much formatting).
+        `import_too_complex` (too much text or formatting).
       x-handler-validates-body: true
       x-max-body-bytes: 10551296
       x-timeout-seconds: 120

@@ -84,7 +84,7 @@ func TestMemberImportReplacesExpiredInvite(t *testing.T) {
 	server := testserver.New(t)
 	admin := server.CreateMember(t, api.RoleAdmin)
 	applyMembers(t, admin, membersCSV)
-	server.Clock.Advance(14 * 24 * time.Hour)
+	server.Clock.AdvanceTime(14 * 24 * time.Hour)
 
 	applyMembers(t, admin, membersCSV)
 

@@ -11,6 +11,7 @@ import (
 	"roundmark/server/dev/apiclient"
 	"roundmark/server/dev/testserver"
 	"roundmark/server/internal/api"
+	"roundmark/server/internal/ids"
 	"roundmark/server/internal/imports/document"
 )
 
@@ -37,13 +38,16 @@ func previewProcedure(
 	return response
 }
 
-func TestPreviewOfPastedTextCanBePublished(t *testing.T) {
+func TestPreviewOfPastedTextBecomesDraft(t *testing.T) {
 	t.Parallel()
 	manager := testserver.New(t).CreateMember(t, api.RoleManager)
 	text := "Area\tCheck\tRange\tGuidance\nBar\tFridge\t0-5 °C\tUse the probe.\nYard\tIs the gate locked?\t\t"
 	content := *previewProcedure(t, manager, nil, buildBody(`name="text"`, text)).JSON200.Content
 
-PUBLISH
+	response, err := manager.CreateTemplateWithResponse(t.Context(), api.TemplateInput{ID: ids.New(), Content: content})
+
+	require.NoError(t, err)
+	require.Equal(t, 2, response.JSON201.Summary.StepCount)
 }
 
 func TestPreviewAppliesChosenColumns(t *testing.T) {

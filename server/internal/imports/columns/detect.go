@@ -3,6 +3,7 @@ package columns
 import (
 	"math"
 	"slices"
+	"strings"
 
 	"roundmark/server/internal/api"
 	"roundmark/server/internal/imports/document"
@@ -12,14 +13,17 @@ import (
 const SampleRowCount = 50
 
 // findHeader returns the index of the row that names the most fields, or -1. A single name is
-// enough only if its field is required and no earlier row is as wide.
+// enough only if its field is required and no earlier row is wider.
 func (s Schema) findHeader(rows []document.Row) int {
 	rows = rows[:min(len(rows), SampleRowCount)]
 	bestIndex, bestScore, maxWidth := -1, 0, 0
 	for index, row := range rows {
 		cells := row.ListFilledCells()
 		fieldCount, requiredCount := s.countNamedFields(cells)
-		isCandidate := fieldCount > 1 || requiredCount == 1 && len(cells) > maxWidth
+		if isFormRow := requiredCount == 0 && strings.HasSuffix(cells[0], ":"); isFormRow {
+			continue
+		}
+		isCandidate := fieldCount > 1 || requiredCount == 1 && len(cells) >= maxWidth && (len(cells) > 1 || index <= 1)
 		if score := fieldCount + requiredCount*len(s.Fields); isCandidate && score > bestScore {
 			bestIndex, bestScore = index, score
 		}

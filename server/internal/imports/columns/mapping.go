@@ -18,7 +18,7 @@ type Field struct {
 	IsPlausible func(value string) bool
 	// ScoreValue, if set, finds the column that no header names: the one with the highest total.
 	// It applies only if the header names no field at all, or AcceptsAnyHeader is true.
-	ScoreValue func(value string) int
+	ScoreValue       func(value string) int
 	AcceptsAnyHeader bool
 }
 

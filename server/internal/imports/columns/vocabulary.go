@@ -7,7 +7,7 @@ import (
 )
 
 // Vocabulary is a set of terms in order of preference. Matching ignores case, accents, spaces,
-// punctuation and a trailing remark in brackets.
+// punctuation and a trailing remark in brackets or temperature unit.
 type Vocabulary map[string]int
 
 // NewVocabulary returns the vocabulary of the comma-separated terms.
@@ -39,7 +39,7 @@ func FindKey[Key comparable](vocabularies map[Key]Vocabulary, text string) (key 
 }
 
 func toTerm(text string) string {
-	if index := strings.IndexAny(text, "(["); index > 0 {
+	if index := strings.IndexAny(text, "([°"); index > 0 {
 		text = text[:index]
 	}
 	return document.ToKeyword(text)

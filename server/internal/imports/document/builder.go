@@ -9,6 +9,7 @@ const (
 	// MaxRowCount bounds the table rows and paragraphs that are not empty.
 	MaxRowCount    = 20_000
 	MaxColumnCount = 200
+	maxTextBytes   = 30 << 20
 )
 
 // builder collects blocks for every format, normalises their text and enforces the limits.
@@ -33,6 +34,9 @@ func (b *builder) addRow(table *Table, row Row) {
 	for index, cell := range row.Cells {
 		if b.countText(cell); b.err != nil {
 			return
+		}
+		if cell == "" {
+			continue
 		}
 		if row.Cells[index] = NormaliseText(cell); row.Cells[index] != "" {
 			columnCount = index + 1
@@ -74,8 +78,8 @@ func (b *builder) checkColumnCount(rowNumber, columnCount int) {
 
 // countText bounds the total text, since any number of XLSX cells can refer to one long string.
 func (b *builder) countText(text string) {
-	if b.textByteCount += len(text); b.textByteCount > MaxUnzippedBytes {
-		b.err = newLimitError("import_unzipped_too_large", "cell text exceeds maximum %d bytes", MaxUnzippedBytes)
+	if b.textByteCount += max(len(text), 1); b.textByteCount > maxTextBytes {
+		b.err = newLimitError("import_too_complex", "text exceeds maximum %d bytes", maxTextBytes)
 	}
 }
 

@@ -9,8 +9,13 @@ import (
 	"strings"
 )
 
-// sampleRowCount is the number of leading rows from which the separator is chosen.
-const sampleRowCount = 50
+const (
+	separators = "\t;|,"
+	// maxSeparatorCount allows for the empty cells that pad a row to a spreadsheet's full width.
+	maxSeparatorCount = 20_000
+	// sampleRowCount is the number of leading rows from which the separator is chosen.
+	sampleRowCount = 50
+)
 
 var (
 	separatorHintPattern = regexp.MustCompile(`(?i)^"?sep=([,;\t|])"?\n`)
@@ -20,6 +25,9 @@ var (
 
 func parseCSV(text string) (Document, error) {
 	text = normaliseSource(text)
+	if err := checkSeparatorCounts(text); err != nil {
+		return Document{}, err
+	}
 	separator := detectSeparator(text)
 	if hint := separatorHintPattern.FindStringSubmatch(text); hint != nil {
 		text, separator = text[len(hint[0]):], rune(hint[1][0])
@@ -52,6 +60,16 @@ func parseCSV(text string) (Document, error) {
 	return output.buildSpreadsheet()
 }
 
+// checkSeparatorCounts refuses an oversized line before encoding/csv allocates all of its cells.
+func checkSeparatorCounts(text string) error {
+	for line := range strings.Lines(text) {
+		if len(line) > maxSeparatorCount && countCharacters(line, separators) > maxSeparatorCount {
+			return newLimitError("import_too_many_columns", "line exceeds maximum %d separators", maxSeparatorCount)
+		}
+	}
+	return nil
+}
+
 // newCSVReader accepts a bare quotation mark, as in `3" gap`, and a space after the separator.
 func newCSVReader(text string, separator rune) *csv.Reader {
 	reader := csv.NewReader(strings.NewReader(text))
@@ -76,7 +94,7 @@ func hasValidQuotes(record string, separator rune) bool {
 // The comma loses a tie, since it also occurs within cells.
 func detectSeparator(text string) rune {
 	bestSeparator, bestRowCount := ',', 0
-	for _, separator := range "\t;|," {
+	for _, separator := range separators {
 		reader := newCSVReader(text, separator)
 		rowCountsByWidth := map[int]int{}
 		for range sampleRowCount {

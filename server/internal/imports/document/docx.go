@@ -76,6 +76,7 @@ func (r *wordReader) visitToken(token xml.Token) error {
 		r.endElement(token.Name.Local, paragraph, table)
 	case xml.CharData:
 		if r.isInText {
+			r.countText(string(token))
 			paragraph.text.Write(token)
 			paragraph.hasRegularText = paragraph.hasRegularText || !paragraph.isRunBold && hasLetterOrDigit(string(token))
 		}

@@ -41,6 +41,9 @@ func (f *paragraphFormat) applyStyleName(name string) {
 	if level, found := strings.CutPrefix(name, "heading "); found {
 		f.isHeading, f.headingLevel = true, parseCount(level)
 	}
+	if words := strings.Fields(name); len(words) == 3 && words[0] == "list" {
+		f.listLevel = max(parseCount(words[2])-1, 0) // As in "List Bullet 2".
+	}
 	f.isHeading = f.isHeading || name == "title"
 	f.isContents = strings.HasPrefix(name, "toc ")
 }

@@ -14,11 +14,12 @@ import (
 	"github.com/yuin/goldmark/util"
 )
 
-// The parser's time is quadratic in the markup of one line, and its memory grows with the total.
+// The parser's cost is quadratic in the markup of one line. One line of table columns or nested
+// lists also adds to the cost of each later line.
 const (
-	markupCharacters      = "*_[]<>`|+-.)"
-	maxMarkupCountPerLine = 2_000
-	maxMarkupCountPerFile = 200_000
+	markupCharacters   = "*_[]<>`|+-.)"
+	maxLineMarkupCount = 2_000
+	maxMarkupCost      = 1_000_000
 )
 
 // markdownPattern matches a heading, a table's delimiter row or bold text.
@@ -32,37 +33,38 @@ type markdownReader struct {
 }
 
 func parseMarkdown(text string) (Document, error) {
-	text = normaliseSource(text)
-	if err := checkMarkdownSize(text); err != nil {
+	source, err := prepareMarkdown(normaliseSource(text))
+	if err != nil {
 		return Document{}, err
 	}
-	reader := markdownReader{source: []byte(text)}
-	reader.addChildren(markdownParser.Parse(goldmarktext.NewReader(reader.source)), 0)
+	reader := markdownReader{source: source}
+	reader.addChildren(markdownParser.Parse(goldmarktext.NewReader(source)), 0)
 	return reader.buildDocument()
 }
 
-// checkMarkdownSize applies the limits before parsing, since the parser cannot stop early.
-func checkMarkdownSize(text string) error {
+// prepareMarkdown drops repeated blank lines and applies the limits, since the parser cannot stop early.
+func prepareMarkdown(text string) ([]byte, error) {
+	var source []byte
 	var counter builder
-	fileMarkupCount := 0
+	markupCount := 0
 	for line := range strings.Lines(text) {
 		if strings.TrimSpace(line) == "" {
+			if !bytes.HasSuffix(source, []byte("\n\n")) {
+				source = append(source, '\n')
+			}
 			continue
 		}
 		if counter.countRow(); counter.err != nil {
-			return counter.err
+			return nil, counter.err
 		}
-		lineMarkupCount := 0
-		for _, character := range markupCharacters {
-			lineMarkupCount += strings.Count(line, string(character))
+		markupCount = max(markupCount, countCharacters(line, markupCharacters))
+		if markupCount > maxLineMarkupCount || markupCount*counter.rowCount > maxMarkupCost {
+			return nil, newLimitError("import_too_complex", "markup count %d of one line exceeds the maximum for %d lines",
+				markupCount, counter.rowCount)
 		}
-		fileMarkupCount += lineMarkupCount
-		if lineMarkupCount > maxMarkupCountPerLine || fileMarkupCount > maxMarkupCountPerFile {
-			return newLimitError("import_too_complex", "markup exceeds maximum %d characters per line or %d per file",
-				maxMarkupCountPerLine, maxMarkupCountPerFile)
-		}
+		source = append(source, line...)
 	}
-	return nil
+	return source, nil
 }
 
 func (r *markdownReader) addChildren(parent ast.Node, listDepth int) {

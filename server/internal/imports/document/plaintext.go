@@ -10,7 +10,7 @@ import (
 const tabWidth = 4
 
 var listMarkerPattern = regexp.MustCompile(`^(?:` + strings.Join([]string{
-	`[•◦▪▫■□●○‣·☐☑☒✓✔❑➢➤►\x{F000}-\x{F0FF}]`, // Word's bullets are in the private use area.
+	`[•◦▪▫■□●○‣·・☐☑☒✓✔❑➢➤►\x{F000}-\x{F0FF}]`, // Word's bullets are in the private use area.
 	`[-*+–—]\s+(?:\[[ xX]?\])?`,
 	`\[[ xX]?\]`,
 	`o\t`,

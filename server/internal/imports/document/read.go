@@ -82,13 +82,12 @@ func readFile(file File, parseText func(string) (Document, error)) (Document, er
 		return Document{}, newCorruptError("ZIP signature is missing")
 	case !slices.Contains(textExtensions, extension) && !isPlainText(file.Content):
 		return Document{}, newUnsupportedError("file is not text, Markdown, CSV, XLSX or DOCX")
+	case isBinary(file.Content):
+		return Document{}, newCorruptError("text file holds binary data")
 	}
 	text, err := decodeText(file.Content)
 	if err != nil {
 		return Document{}, err
-	}
-	if countControlCharacters(text)*100 > len(file.Content)*maxControlPercentage {
-		return Document{}, newCorruptError("text file holds binary data")
 	}
 	return parseText(text)
 }
@@ -97,12 +96,13 @@ func isPlainText(content []byte) bool {
 	return strings.HasPrefix(http.DetectContentType(content), "text/plain") && !bytes.HasPrefix(content, rtfSignature)
 }
 
-func countControlCharacters(text string) int {
-	count := 0
-	for _, character := range text {
-		if unicode.IsControl(character) && !unicode.IsSpace(character) {
-			count++
+// isBinary tolerates the stray NUL characters that some exports leave in text.
+func isBinary(content []byte) bool {
+	controlCount := 0
+	for _, character := range content {
+		if character < ' ' && !unicode.IsSpace(rune(character)) {
+			controlCount++
 		}
 	}
-	return count
+	return !isPlainText(content) && controlCount*100 > len(content)*maxControlPercentage
 }

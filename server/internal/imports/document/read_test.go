@@ -83,6 +83,7 @@ func TestReadFileNamesCauseOfUnusableFile(t *testing.T) {
 		"import_too_many_columns": {"wide.csv": bytes.Repeat([]byte("1,"), document.MaxColumnCount+1)},
 		"import_too_complex": {
 			"nested.docx": testfiles.BuildWordDocument(t, strings.Repeat("<w:p>", 1_000)),
+			"table.md":    []byte(strings.Repeat("|a", 500) + "\n" + strings.Repeat("|-", 500) + strings.Repeat("\nx", 5_000)),
 			"nested.md":   []byte(strings.Repeat(">", 10_000) + " Sweep"),
 		},
 	}

@@ -96,6 +96,15 @@ func ToKeyword(text string) string {
 	}, norm.NFKD.String(TruncateText(text, maxExcerptLength)))
 }
 
+// countCharacters returns the number of occurrences in text of any of characters.
+func countCharacters(text, characters string) int {
+	count := 0
+	for _, character := range characters {
+		count += strings.Count(text, string(character))
+	}
+	return count
+}
+
 func hasLetterOrDigit(text string) bool {
 	return strings.ContainsFunc(text, isLetterOrDigit)
 }

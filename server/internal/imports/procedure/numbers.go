@@ -12,7 +12,7 @@ import (
 )
 
 const (
-	numberExpression = `([-+]? ?(?:\d+(?:[.,]\d+)*|[.,]\d+)(?:[eE][-+]?\d+)?)`
+	numberExpression = `([-+]? ?(?:\d+(?: \d{3})*(?:[.,]\d+)*|[.,]\d+)(?:[eE][-+]?\d+)?)`
 	unitExpression   = ` ?([\pL°%℃℉][^\s\d-]{0,9})?`
 	// quantityExpression captures a number and its optional unit.
 	quantityExpression = numberExpression + unitExpression

@@ -120,7 +120,7 @@ func splitTitle(entries []entry) (title string, remaining []entry) {
 	hasSibling := slices.ContainsFunc(entries[1:], func(other entry) bool {
 		return other.step == nil && other.level <= first.level
 	})
-	if first.step != nil || hasSibling && hasContent(entries, 0) {
+	if first.step != nil || first.level >= columnLevel || hasSibling && hasContent(entries, 0) {
 		return "", entries
 	}
 	return first.heading, entries[1:]

@@ -5,6 +5,7 @@ package procedure
 import (
 	"cmp"
 	"path"
+	"regexp"
 	"strings"
 
 	"roundmark/server/internal/api"
@@ -12,6 +13,8 @@ import (
 	"roundmark/server/internal/imports/document"
 	"roundmark/server/internal/templates"
 )
+
+var defaultSheetNamePattern = regexp.MustCompile(`^(?:Sheet|Tabelle|Feuil|Hoja|Foglio|Planilha|Blad|Arkusz) ?\d*$`)
 
 // BuildPreview returns the template that source describes. fileName is empty for pasted text.
 func BuildPreview(source document.Document, fileName string, choices columns.Choices) (api.ProcedurePreview, error) {
@@ -26,7 +29,7 @@ func BuildPreview(source document.Document, fileName string, choices columns.Cho
 		for _, table := range tables {
 			procedure.addSelectedTable(table, selection)
 		}
-		if source.IsSpreadsheet && len(tables) > 1 {
+		if source.IsSpreadsheet && len(tables) > 1 && !defaultSheetNamePattern.MatchString(selection.primary.Table.Name) {
 			defaultName = selection.primary.Table.Name
 		}
 	} else {

@@ -94,12 +94,14 @@ func rankTable(mapping columns.Mapping) tableRank {
 		}
 	}
 	switch {
-	case mapping.GetColumnIndex(api.ColumnMeaningPrompt) < 0, 2*detailRowCount >= len(mapping.Body),
+	case mapping.GetColumnIndex(api.ColumnMeaningPrompt) < 0, detailRowCount == len(mapping.Body),
 		slices.ContainsFunc(mapping.Header.Cells, revisionHeaders.Contains):
 		return rankDetails
 	case promptHeaders.Contains(getPromptHeader(mapping)),
 		slices.ContainsFunc(mapping.Header.Cells, answerHeaders.Contains):
 		return rankChecklist
+	case 2*detailRowCount >= len(mapping.Body):
+		return rankDetails
 	default:
 		return rankUnlabelled
 	}

@@ -26,8 +26,8 @@ const (
 var (
 	// blankPattern matches what people type in a cell that does not apply.
 	blankPattern = regexp.MustCompile(`(?i)^(?:[-–—_☐]*|n[/.]?a\.?)$`)
-	// headerUnitPattern captures the unit of "Max (°C)".
-	headerUnitPattern = regexp.MustCompile(`[(\[]([^\s)\]]{1,5})[)\]]$`)
+	// headerUnitPattern captures the unit of "Max (bar)" or "Max °C".
+	headerUnitPattern = regexp.MustCompile(`[(\[]([^\s)\]]{1,5})[)\]]$|(°[CF])$`)
 )
 
 // stepColumns are applied to a step in this order.
@@ -141,7 +141,7 @@ func findHeaderUnit(mapping columns.Mapping) string {
 	for _, meaning := range []api.ColumnMeaning{api.ColumnMeaningRange, api.ColumnMeaningMin, api.ColumnMeaningMax} {
 		header := document.GetExcerpt(mapping.GetValue(mapping.Header, meaning))
 		if match := headerUnitPattern.FindStringSubmatch(header); match != nil {
-			return match[1]
+			return match[1] + match[2]
 		}
 	}
 	return ""

@@ -15,9 +15,10 @@ type tableReader struct {
 	columns.Mapping
 	promptIndex int
 	// stepMergedWidth is the MergedWidth of a typical step, since some forms merge every step's cell.
-	stepMergedWidth     int
-	section, subsection string
-	hasStep             bool
+	stepMergedWidth       int
+	section, subsection   string
+	hasStep               bool
+	hasHeadingAboveHeader bool
 }
 
 // addTable reads a table. If isHeaderSection, its header is like "Kitchen | Yes | No".
@@ -44,14 +45,17 @@ func (o *outline) addTable(mapping columns.Mapping, isHeaderSection bool) {
 	o.rowNumber = 0
 }
 
-// addPreamble takes the first lone text above the header as a heading.
+// addPreamble takes as headings the first lone text, and one directly above a header that repeats.
 func (r *tableReader) addPreamble() {
 	hasHeading := false
 	for _, row := range r.Preamble {
 		r.rowNumber = row.Number
-		if cells := row.ListFilledCells(); !hasHeading && len(cells) == 1 && isText(cells[0]) && !isDetailRow(row) {
+		cells := row.ListFilledCells()
+		isLoneText := len(cells) == 1 && isText(cells[0]) && !isDetailRow(row)
+		isAboveHeader := row.Number == r.Header.Number-1 && canBeHeading(cells[0])
+		if isLoneText && (!hasHeading || isAboveHeader && slices.ContainsFunc(r.Body, r.isRepeatedHeader)) {
 			r.addHeading(cells[0], inferredLevel)
-			hasHeading = true
+			hasHeading, r.hasHeadingAboveHeader = true, isAboveHeader
 		} else {
 			r.skipText(api.SkipReasonDetails, row.JoinCells())
 		}
@@ -88,11 +92,11 @@ func (r *tableReader) addSectionRow(text string) {
 // addColumnHeadings starts a section where a section column changes. An empty cell continues one.
 func (r *tableReader) addColumnHeadings(row document.Row) (hasSectionValue bool) {
 	section, subsection := r.GetLine(row, api.ColumnMeaningSection), r.GetLine(row, api.ColumnMeaningSubsection)
-	if section != "" && !strings.EqualFold(section, r.section) {
+	if section != "" && document.ToKeyword(section) != document.ToKeyword(r.section) {
 		r.addHeading(section, columnLevel)
 		r.section, r.subsection = section, ""
 	}
-	if subsection != "" && !strings.EqualFold(subsection, r.subsection) {
+	if subsection != "" && document.ToKeyword(subsection) != document.ToKeyword(r.subsection) {
 		r.addHeading(subsection, columnLevel+1)
 		r.subsection = subsection
 	}
@@ -146,7 +150,13 @@ func (r *tableReader) isSectionRow(row, nextRow document.Row) bool {
 	}
 	isTitle := row.Number == r.Table.Rows[0].Number && len(nextRow.Cells) > len(row.Cells)
 	return isMarkedHeading(text, nextRow.GetCell(r.promptIndex)) ||
-		canBeHeading(text) && (isTitle || r.hasParentReference(row, nextRow))
+		canBeHeading(text) && (isTitle || r.startsRepeatedTable(row, nextRow) || r.hasParentReference(row, nextRow))
+}
+
+// startsRepeatedTable reports whether row is directly above a repeated header, as a heading is
+// above the first header.
+func (r *tableReader) startsRepeatedTable(row, nextRow document.Row) bool {
+	return r.hasHeadingAboveHeader && nextRow.Number == row.Number+1 && slices.Equal(nextRow.Cells, r.Header.Cells)
 }
 
 // hasParentReference reports whether nextRow is numbered like "2.1" and row "2" or not at all.

@@ -90,6 +90,7 @@ var detailLabels = columns.NewVocabulary(`date, time, date/time, name, site, sit
 	branch, location, department, shift, week commencing, inspector, inspected by, inspection date,
 	date of inspection, auditor, audit date, checked by, completed by, prepared by, approved by, reviewed by,
 	signed, signature, version, revision, document no, document number, review date, effective date,
+	manager signature, supervisor signature, inspector signature, comments, exported, printed,
 	total, totals, subtotal, total score, datum, uhrzeit, standort, filiale, prüfer, unterschrift, summe, gesamt,
 	heure, nom, lieu, fecha, hora, nombre, lugar, firma, data, nome, totale, assinatura, naam, handtekening, podpis`)
 

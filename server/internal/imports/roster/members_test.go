@@ -38,17 +38,17 @@ func planMembers(t *testing.T, lines ...string) roster.MemberPlan {
 func TestMemberPlanReportsRowError(t *testing.T) {
 	t.Parallel()
 	for row, expected := range map[string]api.ImportRowError{
-		",Ben,,":                      {Code: "value_missing", Column: "email"},
-		"ben.example.com,Ben,,":       {Code: "email_invalid", Column: "email", Value: "ben.example.com"},
-		"ANN@example.com,Ann,,":       {Code: "duplicate", Column: "email", Value: "ANN@example.com", FirstRowNumber: new(2)},
-		"left@example.com,Lee,,":      {Code: "member_deactivated", Column: "email", Value: "left@example.com"},
-		"ben@example.com,,,":          {Code: "value_missing", Column: "name"},
-		"ben@example.com,Ben,Chef,":   {Code: "role_unknown", Column: "role", Value: "Chef"},
-		"admin@example.com,,worker,":  {Code: "own_role", Column: "role", Value: "worker"},
-		"ben@example.com,Ben,,YK;Rye": {Code: "site_unknown", Column: "sites", Value: "Rye"},
-		"ben@example.com,Ben,,All":    {Code: "site_unknown", Column: "sites", Value: "All"},
+		",Ben,,":                       {Code: "value_missing", Column: "email"},
+		"ben.example.com,Ben,,":        {Code: "email_invalid", Column: "email", Value: "ben.example.com"},
+		"ANN@example.com,Ann,,":        {Code: "duplicate", Column: "email", Value: "ANN@example.com", FirstRowNumber: new(2)},
+		"left@example.com,Lee,,":       {Code: "member_deactivated", Column: "email", Value: "left@example.com"},
+		"ben@example.com,,,":           {Code: "value_missing", Column: "name"},
+		"ben@example.com,Ben,Chef,":    {Code: "role_unknown", Column: "role", Value: "Chef"},
+		"admin@example.com,,worker,":   {Code: "own_role", Column: "role", Value: "worker"},
+		"ben@example.com,Ben,,YK;Rye":  {Code: "site_unknown", Column: "sites", Value: "Rye"},
+		"ben@example.com,Ben,,All":     {Code: "site_unknown", Column: "sites", Value: "All"},
 		"ben@example.com,Ben,,Newport": {Code: "site_ambiguous", Column: "sites", Value: "Newport"},
-		"ben@example.com,Ben,,YK,N1":  {Code: "extra_cell", Column: "sites", Value: "N1"},
+		"ben@example.com,Ben,,YK,N1":   {Code: "extra_cell", Column: "sites", Value: "N1"},
 	} {
 		t.Run(row, func(t *testing.T) {
 			expected.RowNumber = 3

@@ -11,8 +11,9 @@ import (
 
 var (
 	// zoneNamePattern captures the name in "(GMT+01:00) Europe/Paris" and "America/New York (EST)".
-	zoneNamePattern = regexp.MustCompile(`(?i)(etc/gmt[-+]\d+|[a-z]+(?:/[a-z]+(?:[-_ ][a-z]+)*)+)`)
-	wordPattern     = regexp.MustCompile(`[A-Za-z]+`)
+	zoneNamePattern       = regexp.MustCompile(`(?i)(etc/gmt[-+]\d+|[a-z]+(?:/[a-z]+(?:[-_ ][a-z]+)*)+)`)
+	trailingOffsetPattern = regexp.MustCompile(`(?i) (?:gmt|utc)\b[^/]*$`)
+	wordPattern           = regexp.MustCompile(`[A-Za-z]+`)
 )
 
 // irregularWords are the words of IANA names that are not simply capitalised.
@@ -26,7 +27,8 @@ func parseTimeZone(text string) (name string, found bool) {
 	if strings.EqualFold(text, "UTC") {
 		return "UTC", true
 	}
-	name = strings.ReplaceAll(zoneNamePattern.FindString(document.GetExcerpt(text)), " ", "_")
+	text = trailingOffsetPattern.ReplaceAllString(document.GetExcerpt(text), "")
+	name = strings.ReplaceAll(zoneNamePattern.FindString(text), " ", "_")
 	name = wordPattern.ReplaceAllStringFunc(name, restoreWordCase)
 	_, err := timezone.LoadLocation(name)
 	return name, err == nil
