@@ -24,6 +24,9 @@ var (
 // EscapeText returns users' text in a form that no spreadsheet evaluates. A negative number is left
 // as it is.
 func EscapeText(text string) string {
+	if text == "" {
+		return text
+	}
 	if strings.ContainsAny(text, ";\t\r\n") {
 		text = embeddedFormulaPattern.ReplaceAllString(text, "$1 $2")
 	}
@@ -71,7 +74,10 @@ func formatTime(instant *time.Time, location *time.Location) string {
 	if instant == nil || instant.IsZero() {
 		return ""
 	}
-	return instant.In(location).Format(time.DateTime)
+	// Equals Format(time.DateTime), but RFC 3339 is the only layout with a fast path.
+	text := instant.In(location).AppendFormat(make([]byte, 0, len(time.RFC3339)), time.RFC3339)
+	text[len(time.DateOnly)] = ' '
+	return string(text[:len(time.DateTime)])
 }
 
 // formatPhotoPaths lists the archive paths of the uploaded photos that isIncluded accepts.

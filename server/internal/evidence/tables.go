@@ -23,21 +23,21 @@ const byteOrderMark = "\uFEFF"
 type Table[Record any] struct {
 	FileName  string
 	columns   []string
-	buildRows func(site Site, location *time.Location, record Record) [][]string
+	writeRows func(writer *csv.Writer, site Site, location *time.Location, record Record) error
 }
 
 // The CSV tables.
 var (
-	RunsTable = Table[*Run]{FileName: "runs.csv", buildRows: buildRunRows, columns: []string{
+	RunsTable = Table[*Run]{FileName: "runs.csv", writeRows: writeRunRows, columns: []string{
 		"Site", "Site code", "Checklist", "Version", "Category", "Completed by", "Due", "Started", "Completed",
 		"Received", "Time zone", "Timing", "Score", "Result", "Non-conformities", "Corrections", "Corrected score",
 		"Flags", "Run ID", "Digest",
 	}}
-	AnswersTable = Table[*Run]{FileName: "answers.csv", buildRows: buildAnswerRows, columns: []string{
+	AnswersTable = Table[*Run]{FileName: "answers.csv", writeRows: writeAnswerRows, columns: []string{
 		"Site", "Site code", "Checklist", "Completed", "Section", "Step", "Answer", "Unit", "Result", "Note",
 		"Answered by", "Answered", "Time zone", "Corrected answer", "Correction reason", "Photos", "Run ID",
 	}}
-	IssuesTable = Table[*Issue]{FileName: "issues.csv", buildRows: buildIssueRows, columns: []string{
+	IssuesTable = Table[*Issue]{FileName: "issues.csv", writeRows: writeIssueRows, columns: []string{
 		"Site", "Site code", "Title", "Description", "Severity", "Status", "Checklist", "Reported by", "Reported",
 		"Owner", "Due date", "Updated", "Time zone", "Last comment", "Photos", "Issue ID", "Run ID",
 	}}
@@ -68,19 +68,20 @@ func (t Table[Record]) AppendRows(buffer *bytes.Buffer, site Site, records []Rec
 	writer := csv.NewWriter(buffer)
 	writer.UseCRLF = true
 	for _, record := range records {
-		if err := writer.WriteAll(t.buildRows(site, location, record)); err != nil {
+		if err := t.writeRows(writer, site, location, record); err != nil {
 			return fmt.Errorf("encode rows of %s: %w", t.FileName, err)
 		}
 	}
-	return nil
+	writer.Flush()
+	return writer.Error()
 }
 
-func buildRunRows(site Site, location *time.Location, run *Run) [][]string {
+func writeRunRows(writer *csv.Writer, site Site, location *time.Location, run *Run) error {
 	correctedScore := ""
 	if len(run.Corrections) > 0 {
 		correctedScore = formatScore(run.Evaluate(run.Corrections).ScoreTenths)
 	}
-	return [][]string{{
+	return writer.Write([]string{
 		site.Name, site.Code, EscapeText(run.Version.Content.Name), strconv.Itoa(run.Version.Version),
 		categoryLabels[run.Version.Content.Category], EscapeText(run.PerformerName),
 		formatTime(run.DueAt, location), formatTime(&run.StartedAt, location),
@@ -89,11 +90,11 @@ func buildRunRows(site Site, location *time.Location, run *Run) [][]string {
 		formatScore(run.ScoreTenths), formatLabel(getText(run.Verdict)), strconv.Itoa(run.NonConformityCount),
 		strconv.Itoa(len(run.Corrections)), correctedScore,
 		strings.Join(database.MapRows(run.Flags, formatLabel), ", "), run.ID.String(), run.Digest,
-	}}
+	})
 }
 
-// buildAnswerRows returns one row per visible step, answered or not, in template order.
-func buildAnswerRows(site Site, location *time.Location, run *Run) [][]string {
+// writeAnswerRows writes one row per visible step, answered or not, in template order.
+func writeAnswerRows(writer *csv.Writer, site Site, location *time.Location, run *Run) error {
 	answersByStepID := make(map[uuid.UUID]*Answer, len(run.Answers))
 	for index := range run.Answers {
 		answersByStepID[run.Answers[index].StepID] = &run.Answers[index]
@@ -106,7 +107,6 @@ func buildAnswerRows(site Site, location *time.Location, run *Run) [][]string {
 	templateName, runID := EscapeText(run.Version.Content.Name), run.ID.String()
 	completedAt := formatTime(run.CompletedAt, location)
 
-	rows := make([][]string, 0, len(outcomes))
 	for _, section := range run.Version.Content.Sections {
 		sectionTitle := EscapeText(section.Title)
 		for _, step := range section.Steps {
@@ -121,19 +121,22 @@ func buildAnswerRows(site Site, location *time.Location, run *Run) [][]string {
 			photoPaths := formatPhotoPaths(run.Photos, func(photo Photo) bool {
 				return photo.StepID != nil && *photo.StepID == step.ID && !photo.AfterCompletion
 			})
-			rows = append(rows, []string{
+			err := writer.Write([]string{
 				site.Name, site.Code, templateName, completedAt, sectionTitle, EscapeText(step.Prompt),
 				formatAnswer(step, answer.Response), EscapeText(step.Unit), outcomeLabels[outcome],
 				EscapeText(answer.Note), EscapeText(answer.AuthorName), formatTime(&answer.AnsweredAt, location),
 				site.TimeZone, formatAnswer(step, correction.Response), EscapeText(correction.Reason),
 				photoPaths, runID,
 			})
+			if err != nil {
+				return err
+			}
 		}
 	}
-	return rows
+	return nil
 }
 
-func buildIssueRows(site Site, location *time.Location, issue *Issue) [][]string {
+func writeIssueRows(writer *csv.Writer, site Site, location *time.Location, issue *Issue) error {
 	var dueDate, lastComment, runID string
 	if issue.DueDate != nil {
 		dueDate = issue.DueDate.Format(time.DateOnly)
@@ -144,12 +147,12 @@ func buildIssueRows(site Site, location *time.Location, issue *Issue) [][]string
 	if issue.SourceRunID != nil {
 		runID = issue.SourceRunID.String()
 	}
-	return [][]string{{
+	return writer.Write([]string{
 		site.Name, site.Code, EscapeText(issue.Title), EscapeText(issue.Description),
 		formatLabel(issue.Severity), formatLabel(issue.Status), EscapeText(getText(issue.TemplateName)),
 		EscapeText(issue.ReporterName), formatTime(&issue.CreatedAt, location),
 		EscapeText(getText(issue.OwnerName)), dueDate, formatTime(&issue.UpdatedAt, location), site.TimeZone,
 		EscapeText(lastComment), formatPhotoPaths(issue.Photos, func(Photo) bool { return true }),
 		issue.ID.String(), runID,
-	}}
+	})
 }

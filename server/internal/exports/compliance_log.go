@@ -1,8 +1,10 @@
 package exports
 
 import (
+	"bytes"
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -39,6 +41,10 @@ func (h Handler) authorisePage(ctx context.Context, params api.ListComplianceChe
 		return pageRequest{}, err
 	}
 	after, err := paging.DecodeCursor(params.Cursor, sortKey{})
+	// Without the sites already paged through, a late page scans no more than the first.
+	filter.siteIDs = slices.DeleteFunc(filter.siteIDs, func(siteID uuid.UUID) bool {
+		return bytes.Compare(siteID[:], after.SiteID[:]) < 0
+	})
 	return pageRequest{filter: filter, after: after, size: paging.GetPageSize(params.Limit)}, err
 }
 

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"context"
 	"io"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -66,7 +65,13 @@ func listSiteBatches(sites []api.Site, selected batchesBySite) []siteBatch {
 	return batches
 }
 
-// writeTable loads and encodes parallelBatchCount batches at a time, and writes them in order.
+// batchSlot holds one batch from the start of its loading until it is written.
+type batchSlot struct {
+	encoding errgroup.Group
+	rows     bytes.Buffer
+}
+
+// writeTable writes the batches in order, while those that follow are loaded and encoded.
 func writeTable[Record any](
 	ctx context.Context, pool *pgxpool.Pool, w io.Writer,
 	table evidence.Table[Record], loadRecords loadFunc[Record], batches []siteBatch,
@@ -74,25 +79,30 @@ func writeTable[Record any](
 	if _, err := w.Write(table.EncodeHeader()); err != nil {
 		return err
 	}
-	var buffers [parallelBatchCount]bytes.Buffer
-	for parallelBatches := range slices.Chunk(batches, parallelBatchCount) {
-		var group errgroup.Group
-		for index, batch := range parallelBatches {
-			group.Go(func() error {
-				records, err := loadBatch(ctx, pool, loadRecords, batch.recordIDs)
-				if err != nil {
-					return err
-				}
-				return table.AppendRows(&buffers[index], batch.site, records)
-			})
-		}
-		if err := group.Wait(); err != nil {
-			return err
-		}
-		for index := range parallelBatches {
-			if _, err := buffers[index].WriteTo(w); err != nil {
+	var slots [parallelBatchCount]batchSlot
+	startBatch := func(index int) {
+		slot, batch := &slots[index%parallelBatchCount], batches[index]
+		slot.encoding.Go(func() error {
+			records, err := loadBatch(ctx, pool, loadRecords, batch.recordIDs)
+			if err != nil {
 				return err
 			}
+			return table.AppendRows(&slot.rows, batch.site, records)
+		})
+	}
+	for index := range min(parallelBatchCount, len(batches)) {
+		startBatch(index)
+	}
+	for index := range batches {
+		slot := &slots[index%parallelBatchCount]
+		if err := slot.encoding.Wait(); err != nil {
+			return err
+		}
+		if _, err := slot.rows.WriteTo(w); err != nil {
+			return err
+		}
+		if nextIndex := index + parallelBatchCount; nextIndex < len(batches) {
+			startBatch(nextIndex)
 		}
 	}
 	return nil

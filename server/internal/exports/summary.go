@@ -20,7 +20,7 @@ const (
 // Typical sizes, for the estimates that the app shows.
 const (
 	runRowBytes    = 290
-	answerRowBytes = 220
+	answerRowBytes = 210
 	issueRowBytes  = 330
 	// An archive holds each record twice, as CSV and as JSON, compressed.
 	archivedRecordBytes = 170
