@@ -16,12 +16,12 @@ type editor struct {
 	*testserver.Member
 }
 
-func createEditor(t *testing.T, server *testserver.Server) editor {
+func createEditor(t testing.TB, server *testserver.Server) editor {
 	t.Helper()
 	return editor{server.CreateMember(t, api.RoleManager)}
 }
 
-func (e editor) createDraft(t *testing.T, content api.TemplateContent) api.TemplateSummary {
+func (e editor) createDraft(t testing.TB, content api.TemplateContent) api.TemplateSummary {
 	t.Helper()
 	response, err := e.CreateTemplateWithResponse(t.Context(), api.TemplateInput{ID: ids.New(), Content: content})
 	require.NoError(t, err)
@@ -29,7 +29,7 @@ func (e editor) createDraft(t *testing.T, content api.TemplateContent) api.Templ
 	return response.JSON201.Summary
 }
 
-func (e editor) saveDraft(t *testing.T, base api.TemplateSummary, content api.TemplateContent) api.TemplateSummary {
+func (e editor) saveDraft(t testing.TB, base api.TemplateSummary, content api.TemplateContent) api.TemplateSummary {
 	t.Helper()
 	response, err := e.SaveTemplateDraftWithResponse(t.Context(), base.ID,
 		api.TemplateDraftInput{Revision: base.Revision, Content: content})
@@ -38,7 +38,7 @@ func (e editor) saveDraft(t *testing.T, base api.TemplateSummary, content api.Te
 	return *response.JSON200
 }
 
-func (e editor) publishDraft(t *testing.T, draft api.TemplateSummary) api.TemplateDetail {
+func (e editor) publishDraft(t testing.TB, draft api.TemplateSummary) api.TemplateDetail {
 	t.Helper()
 	response, err := e.PublishTemplateWithResponse(t.Context(), draft.ID,
 		api.TemplatePublishInput{Revision: draft.Revision})
@@ -47,19 +47,19 @@ func (e editor) publishDraft(t *testing.T, draft api.TemplateSummary) api.Templa
 	return *response.JSON200
 }
 
-func (e editor) publishContent(t *testing.T, content api.TemplateContent) api.TemplateDetail {
+func (e editor) publishContent(t testing.TB, content api.TemplateContent) api.TemplateDetail {
 	t.Helper()
 	return e.publishDraft(t, e.createDraft(t, content))
 }
 
 func (e editor) publishNextVersion(
-	t *testing.T, template api.TemplateDetail, content api.TemplateContent,
+	t testing.TB, template api.TemplateDetail, content api.TemplateContent,
 ) api.TemplateDetail {
 	t.Helper()
 	return e.publishDraft(t, e.saveDraft(t, template.Summary, content))
 }
 
-func (e editor) getDetail(t *testing.T, templateID uuid.UUID) api.TemplateDetail {
+func (e editor) getDetail(t testing.TB, templateID uuid.UUID) api.TemplateDetail {
 	t.Helper()
 	response, err := e.GetTemplateWithResponse(t.Context(), templateID)
 	require.NoError(t, err)
@@ -67,7 +67,7 @@ func (e editor) getDetail(t *testing.T, templateID uuid.UUID) api.TemplateDetail
 	return *response.JSON200
 }
 
-func (e editor) archiveTemplate(t *testing.T, templateID uuid.UUID) {
+func (e editor) archiveTemplate(t testing.TB, templateID uuid.UUID) {
 	t.Helper()
 	response, err := e.ArchiveTemplateWithResponse(t.Context(), templateID)
 	require.NoError(t, err)
