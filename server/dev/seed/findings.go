@@ -46,7 +46,7 @@ var findings = []finding{
 		prompt: "Floors are clean, dry and free of trip hazards", value: "fail", rate: 0.012,
 		note:        "Water on the floor by the produce chiller. Sign put out.",
 		renderPhoto: renderSpill,
-		remedy:      buildRepair("The drip tray is overflowing. Engineer booked.", "Drain cleared and the floor has stayed dry since."),
+		remedy:      buildRepair("The drip tray is overflowing. Engineer booked.", "Drain cleared. The floor is dry."),
 	},
 	{
 		prompt: "All shop floor and stockroom lights work", value: "fail", rate: 0.014,
@@ -71,7 +71,7 @@ var findings = []finding{
 	{
 		prompt: "Difference between the counted cash and the till report", value: "-20", rate: 0.008,
 		note:   "Till 2 is 20.00 short after a recount.",
-		remedy: buildRepair("Going through the till journal.", "A cashback payment was not keyed in. The card report confirms it."),
+		remedy: buildRepair("Going through the till journal.", "A cashback payment had not been keyed in."),
 	},
 	{
 		prompt: "Rubbish is in locked bins away from the building", value: "fail", rate: 0.012,
