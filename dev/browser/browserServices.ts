@@ -1,11 +1,16 @@
 import type { Services } from "@/services";
+import { deviceCamera } from "@/services/camera";
+import { DeviceVideoPlayer } from "@/services/DeviceVideoPlayer";
 import { deviceDocumentPicker } from "@/services/documentPicker";
 import type { FileReference } from "@/services/files";
+import { deviceGallery } from "@/services/gallery";
+import { deviceImages } from "@/services/images";
 import type { NetworkService } from "@/services/network";
 import type { SecureStorage } from "@/services/secureStorage";
 
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { createBrowserFiles } from "./browserFiles";
+import { BrowserSignaturePad } from "./BrowserSignaturePad";
 import { browserStorage } from "./browserStorage";
 
 /** Stand-ins for the device capabilities that a browser lacks. */
@@ -13,14 +18,22 @@ export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
     backgroundTask: { registerTask: () => Promise.resolve() },
+    camera: {
+      ...deviceCamera,
+      openSettings: async () => alert("Allow the camera in this browser's site settings."),
+    },
     DatePicker: BrowserDatePicker,
     documentPicker: deviceDocumentPicker,
     files: createBrowserFiles(),
     haptics: { playWarning: () => Promise.resolve() },
+    gallery: deviceGallery,
+    images: deviceImages,
     network: browserNetwork,
     secureStorage: browserSecureStorage,
     share: { shareFile: downloadFile },
+    SignaturePad: BrowserSignaturePad,
     storage: browserStorage,
+    VideoPlayer: DeviceVideoPlayer,
   };
 }
 

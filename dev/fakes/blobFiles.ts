@@ -40,6 +40,7 @@ export function createBlobFiles(store: FileStore): FileService {
         .filter(([path]) => path.startsWith(`${directoryPath}/`))
         .map(([path, file]) => ({
           name: path.slice(directoryPath.length + 1),
+          byteSize: file.size,
           modifiedAtMs: file.lastModified,
         })),
     deleteFile: async (path) => {

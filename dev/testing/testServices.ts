@@ -8,14 +8,23 @@ export function createTestServices(apiUrl: string, overrides: Partial<Services> 
   return {
     apiUrl,
     backgroundTask: { registerTask: () => Promise.resolve() },
+    camera: {
+      hasPermission: () => Promise.resolve(true),
+      requestPermission: () => Promise.resolve(true),
+      openSettings: () => Promise.resolve(),
+    },
     DatePicker: () => null,
     documentPicker: { pickDocument: () => Promise.resolve(undefined) },
     files: createBlobFiles(new Map()),
     haptics: { playWarning: () => Promise.resolve() },
+    gallery: { pickImages: () => Promise.resolve([]), pickVideo: () => Promise.resolve(undefined) },
+    images: { resizeImage: (uri) => Promise.resolve({ uri, width: 1600, height: 1200 }) },
     network: { isOnline: () => true, isOnWifi: () => true, subscribe: () => () => undefined },
     secureStorage: createMemoryStorage(),
     share: { shareFile: () => Promise.resolve() },
+    SignaturePad: () => null,
     storage: createMemoryStorage(),
+    VideoPlayer: () => null,
     ...overrides,
   };
 }

@@ -1,10 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { deviceBackgroundTask } from "./backgroundTask";
+import { deviceCamera } from "./camera";
 import { DeviceDatePicker } from "./DeviceDatePicker";
+import { DeviceSignaturePad } from "./DeviceSignaturePad";
+import { DeviceVideoPlayer } from "./DeviceVideoPlayer";
 import { deviceDocumentPicker } from "./documentPicker";
 import { deviceFiles } from "./files";
 import { deviceHaptics } from "./haptics";
+import { deviceGallery } from "./gallery";
+import { deviceImages } from "./images";
 import { createDeviceNetwork } from "./network";
 import { deviceSecureStorage } from "./secureStorage";
 import type { Services } from "./services";
@@ -14,13 +19,18 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     backgroundTask: deviceBackgroundTask,
+    camera: deviceCamera,
     DatePicker: DeviceDatePicker,
     documentPicker: deviceDocumentPicker,
     files: deviceFiles,
     haptics: deviceHaptics,
+    gallery: deviceGallery,
+    images: deviceImages,
     network: createDeviceNetwork(apiUrl),
     secureStorage: deviceSecureStorage,
     share: deviceShare,
+    SignaturePad: DeviceSignaturePad,
     storage: AsyncStorage,
+    VideoPlayer: DeviceVideoPlayer,
   };
 }

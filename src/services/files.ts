@@ -23,6 +23,12 @@ export interface FileReference {
   mimeType: string;
 }
 
+export interface StoredFile {
+  name: string;
+  byteSize: number;
+  modifiedAtMs: number;
+}
+
 /**
  * Files that the app keeps. Each `path` is relative to the documents directory, whose absolute
  * location changes when iOS updates the app. A file appears at its path only when it is complete.
@@ -36,7 +42,7 @@ export interface FileService {
   readText: (path: string) => Promise<string | undefined>;
   /** Returns undefined when there is no file at `path`. */
   findUri: (path: string) => Promise<string | undefined>;
-  listFiles: (directoryPath: string) => Promise<{ name: string; modifiedAtMs: number }[]>;
+  listFiles: (directoryPath: string) => Promise<StoredFile[]>;
   deleteFile: (path: string) => Promise<void>;
   /** Returns the value to append to a FormData. */
   createUploadPart: (source: FileReference) => Promise<Blob>;
@@ -80,7 +86,11 @@ export const deviceFiles: FileService = {
     const directory = new Directory(Paths.document, directoryPath);
     return (directory.exists ? directory.list() : [])
       .filter((entry) => entry instanceof File)
-      .map((file) => ({ name: file.name, modifiedAtMs: file.lastModified ?? 0 }));
+      .map((file) => ({
+        name: file.name,
+        byteSize: file.size,
+        modifiedAtMs: file.lastModified ?? 0,
+      }));
   },
   deleteFile: async (path) => findFile(path)?.delete(),
   // React Native's FormData reads this shape from disk natively; the DOM types know only Blob.

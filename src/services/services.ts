@@ -1,10 +1,15 @@
 import type { ComponentType } from "react";
 
 import type { BackgroundTaskService } from "./backgroundTask";
+import type { CameraService } from "./camera";
 import type { DatePickerProps } from "./DeviceDatePicker";
+import type { SignaturePadProps } from "./DeviceSignaturePad";
+import type { VideoPlayerProps } from "./DeviceVideoPlayer";
 import type { DocumentPickerService } from "./documentPicker";
 import type { FileService } from "./files";
 import type { HapticsService } from "./haptics";
+import type { GalleryService } from "./gallery";
+import type { ImageService } from "./images";
 import type { NetworkService } from "./network";
 import type { SecureStorage } from "./secureStorage";
 import type { ShareService } from "./share";
@@ -15,12 +20,17 @@ export interface Services {
   /** The server's address. Empty when the build has none. */
   apiUrl: string;
   backgroundTask: BackgroundTaskService;
+  camera: CameraService;
   DatePicker: ComponentType<DatePickerProps>;
   documentPicker: DocumentPickerService;
   files: FileService;
   haptics: HapticsService;
+  gallery: GalleryService;
+  images: ImageService;
   network: NetworkService;
   secureStorage: SecureStorage;
   share: ShareService;
+  SignaturePad: ComponentType<SignaturePadProps>;
   storage: KeyValueStorage;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
 }

@@ -1,0 +1,73 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { Modal } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View, XStack, YStack } from "tamagui";
+
+import { IconButton, Text } from "@/components";
+import { SIZE } from "@/theme";
+
+interface FullScreenModalProps {
+  title: string;
+  subtitle?: string;
+  headerRight?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The dark frame of the camera and the viewer. It is shown for as long as it is mounted. */
+export function FullScreenModal(props: FullScreenModalProps): ReactNode {
+  const { title, subtitle, headerRight, onClose, children } = props;
+  const insets = useSafeAreaInsets();
+  const headerTextProps = {
+    textAlign: "center",
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.3,
+  } as const;
+  return (
+    <Modal
+      aria-label={title}
+      animationType={useReducedMotion() ? "none" : "fade"}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      {/* On Android a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+        <YStack
+          flex={1}
+          paddingTop={insets.top}
+          paddingBottom={insets.bottom}
+          backgroundColor="navy-bottom"
+        >
+          <XStack minHeight={SIZE.header} alignItems="center" paddingHorizontal="xs">
+            <IconButton icon="close" label="Close" color="on-fill" onPress={onClose} />
+            <YStack flex={1}>
+              <Text
+                role="heading"
+                aria-level={1}
+                variant="title"
+                color="on-fill"
+                {...headerTextProps}
+              >
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="caption" color="navy-secondary" {...headerTextProps}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </YStack>
+            <View width={SIZE.touchTarget}>{headerRight}</View>
+          </XStack>
+          {children}
+        </YStack>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

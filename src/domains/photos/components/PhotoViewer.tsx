@@ -1,0 +1,172 @@
+import { type ReactNode, useState } from "react";
+import { ActivityIndicator } from "react-native";
+import { View, XStack } from "tamagui";
+
+import type { PhotoSource } from "@/api";
+import { Button, Chip, ConfirmSheet, IconButton } from "@/components";
+import { useNowMs } from "@/domains/session";
+import type { PhotoView } from "@/sync";
+import { COLUMN_STYLE, SIZE, useColors } from "@/theme";
+import { formatAge } from "@/utils/dates";
+
+import { usePhotoUri } from "../hooks/usePhotoUri";
+import { UPLOAD_STATE_CHIPS } from "../uploadStates";
+import { FullScreenMessage } from "./FullScreenMessage";
+import { FullScreenModal } from "./FullScreenModal";
+import { ZoomableImage } from "./ZoomableImage";
+
+const SOURCE_VERBS: Record<PhotoSource, string> = {
+  camera: "Taken",
+  gallery: "Added from the gallery",
+  signature: "Signed",
+};
+
+export interface PhotoViewerOptions {
+  photos: readonly PhotoView[];
+  /** The photos belong to a form that has not been sent, so they have no upload state. */
+  isDraft?: boolean;
+  /** Called once the user has confirmed. A rejection is shown to the user. */
+  onDelete?: (photo: PhotoView) => unknown;
+  /** By default, the photos taken on this phone can be deleted. */
+  canDelete?: (photo: PhotoView) => boolean;
+}
+
+interface PhotoViewerProps extends PhotoViewerOptions {
+  initialPhotoId: string;
+  onClose: () => void;
+}
+
+export function PhotoViewer(props: PhotoViewerProps): ReactNode {
+  const { photos, initialPhotoId, isDraft, onDelete, canDelete = isLocalPhoto, onClose } = props;
+  const nowMs = useNowMs();
+  const [requestedIndex, setRequestedIndex] = useState(() =>
+    photos.findIndex(({ id }) => id === initialPhotoId)
+  );
+  const [deletion, setDeletion] = useState<{ photo: PhotoView; errorMessage?: string }>();
+  const index = Math.max(0, Math.min(requestedIndex, photos.length - 1));
+  const photo = photos[index];
+  if (!photo) return null;
+
+  async function confirmDeletion(): Promise<void> {
+    if (!deletion) return;
+    try {
+      await onDelete?.(deletion.photo);
+      setDeletion(undefined);
+      if (photos.length === 1) onClose();
+    } catch {
+      setDeletion({ ...deletion, errorMessage: "The photo couldn't be deleted. Try again." });
+    }
+  }
+
+  const title =
+    photo.source === "signature" ? "Signature" : `Photo ${index + 1} of ${photos.length}`;
+  const hasSeveral = photos.length > 1;
+  return (
+    <FullScreenModal
+      title={title}
+      subtitle={`${SOURCE_VERBS[photo.source]} ${formatAge(photo.takenAt, nowMs)}`}
+      headerRight={
+        onDelete &&
+        canDelete(photo) && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete photo"
+            color="on-fill"
+            onPress={() => setDeletion({ photo })}
+          />
+        )
+      }
+      onClose={onClose}
+    >
+      <ViewerImage
+        key={photo.id}
+        photo={photo}
+        label={title}
+        onSwipe={(offset) => setRequestedIndex(index + offset)}
+      />
+      <XStack
+        style={COLUMN_STYLE}
+        minHeight={SIZE.answerButton}
+        alignItems="center"
+        paddingHorizontal="sm"
+      >
+        {hasSeveral && (
+          <IconButton
+            icon="chevron-back"
+            label="Previous photo"
+            color="on-fill"
+            isDisabled={index === 0}
+            onPress={() => setRequestedIndex(index - 1)}
+          />
+        )}
+        <View flex={1} alignItems="center">
+          {!isDraft && <Chip {...UPLOAD_STATE_CHIPS[photo.uploadState]} />}
+        </View>
+        {hasSeveral && (
+          <IconButton
+            icon="chevron-forward"
+            label="Next photo"
+            color="on-fill"
+            isDisabled={index === photos.length - 1}
+            onPress={() => setRequestedIndex(index + 1)}
+          />
+        )}
+      </XStack>
+      <ConfirmSheet
+        isOpen={deletion !== undefined}
+        title="Delete this photo?"
+        message="This can't be undone."
+        cancelLabel="Keep"
+        confirmLabel="Delete"
+        isDestructive
+        errorMessage={deletion?.errorMessage}
+        onConfirm={confirmDeletion}
+        onClose={() => setDeletion(undefined)}
+      />
+    </FullScreenModal>
+  );
+}
+
+function isLocalPhoto(photo: PhotoView): boolean {
+  return photo.localPath !== undefined;
+}
+
+interface ViewerImageProps {
+  photo: PhotoView;
+  label: string;
+  onSwipe: (indexOffset: number) => void;
+}
+
+function ViewerImage({ photo, ...imageProps }: ViewerImageProps): ReactNode {
+  const colors = useColors();
+  const { data: uri, isPending, isError, refetch } = usePhotoUri(photo);
+  if (uri) return <ZoomableImage uri={uri} {...imageProps} />;
+  if (isPending) {
+    return (
+      <ActivityIndicator
+        aria-label="Loading"
+        size="large"
+        color={colors["on-fill"]}
+        style={{ flex: 1 }}
+      />
+    );
+  }
+  if (isError) {
+    return (
+      <FullScreenMessage
+        icon="cloud-offline-outline"
+        title="Couldn't load this photo"
+        message="It isn't on your phone yet. Check your connection and try again."
+      >
+        <Button label="Retry" variant="onNavy" icon="refresh" onPress={refetch} />
+      </FullScreenMessage>
+    );
+  }
+  return (
+    <FullScreenMessage
+      icon="cloud-upload-outline"
+      title="Not uploaded yet"
+      message="It will appear once the phone that took it has synced."
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { type ReactNode, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { CameraModal } from "../components/CameraModal";
+import type { CaptureOptions } from "./useCaptureSession";
+
+interface PhotoCapture {
+  open: () => void;
+  /** The camera. Render it inside the sheet, if any, that calls `open`. */
+  element: ReactNode;
+}
+
+export function usePhotoCapture(options: CaptureOptions): PhotoCapture {
+  const [isOpen, setIsOpen] = useState(false);
+  return {
+    open: () => {
+      Keyboard.dismiss();
+      setIsOpen(true);
+    },
+    element: isOpen && <CameraModal {...options} onClose={() => setIsOpen(false)} />,
+  };
+}

@@ -1,0 +1,30 @@
+import type { PhotoInput } from "@/api";
+import { getPhotoPath, type PhotoView, type Workspace } from "@/sync";
+
+import { downloadToCache, type MediaCache } from "./mediaCache";
+
+/** Holds about 500 photos. */
+const PHOTO_CACHE: MediaCache = { directoryName: "photoCache", maxByteSize: 200 * 1024 * 1024 };
+
+/**
+ * Returns the URI of the photo's file on this phone, downloading it if needed. Returns undefined
+ * while its author has not uploaded it, and rejects if the download fails.
+ */
+export async function resolvePhotoUri(
+  workspace: Workspace,
+  { id, source, localPath, remoteUrl }: PhotoView
+): Promise<string | undefined> {
+  const localUri = localPath && (await workspace.files.findUri(localPath));
+  if (localUri) return localUri;
+  if (!remoteUrl) return undefined;
+  const fileName = `${id}.${source === "signature" ? "png" : "jpg"}`;
+  return downloadToCache(workspace, PHOTO_CACHE, { remoteUrl, fileName });
+}
+
+/** Deletes the file of a photo that no saved record refers to, such as one removed from a draft. */
+export function deletePhotoFile(
+  workspace: Workspace,
+  photo: Pick<PhotoInput, "id" | "source">
+): Promise<void> {
+  return workspace.files.deleteFile(getPhotoPath(workspace.memberId, photo));
+}
