@@ -33,8 +33,9 @@ var (
 	intervalPattern = regexp.MustCompile(`(?i)^(?:between |from |von |de |entre )?` + quantityExpression +
 		`(?: ?(?:-|~|\.{2,3}|…) ?| (?:to|and|bis|à|a|et|y|tot|do) )` + quantityExpression + `$`)
 	tolerancePattern = regexp.MustCompile(`^` + quantityExpression + ` ?± ?` + quantityExpression + `$`)
-	maximumPattern   = compileBoundPattern(`<=?|max\.?|maximum|below|under|up to|at most`, `or below|or less|or colder|max`)
-	minimumPattern   = compileBoundPattern(`>=?|min\.?|minimum|above|over|at least`, `or above|or more|or hotter`)
+
+	maximumPattern = compileBoundPattern(`<=?|max\.?|maximum|below|under|up to|at most`, `or below|or less|or colder|max`)
+	minimumPattern = compileBoundPattern(`>=?|min\.?|minimum|above|over|at least`, `or above|or more|or hotter`)
 )
 
 func compileBoundPattern(prefixes, suffixes string) *regexp.Regexp {

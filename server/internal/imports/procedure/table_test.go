@@ -18,11 +18,15 @@ var tableCases = map[string]struct{ text, expected string }{
 	"details above and below": {
 		"Close\nSite:,,Date:,\nArea:,,Type:,\nTask,Done\nWipe taps,\nTotal,1\nSignature:,", "Close [Close] Wipe taps",
 	},
-	"no header":                    {"1,Wipe taps\n2,Lock cellar", "File [File] Wipe taps; Lock cellar"},
-	"no header, one column":        {"Wipe taps\nLock cellar", "File [File] Wipe taps; Lock cellar"},
-	"no header, with title":        {"Close\nSite:,Leeds\n1,Wipe taps\n2,Lock cellar", "Close [Close] Wipe taps; Lock cellar"},
+	"no header":             {"1,Wipe taps\n2,Lock cellar", "File [File] Wipe taps; Lock cellar"},
+	"no header, one column": {"Wipe taps\nLock cellar", "File [File] Wipe taps; Lock cellar"},
+	"no header, with title": {
+		"Close\nSite:,Leeds\n1,Wipe taps\n2,Lock cellar", "Close [Close] Wipe taps; Lock cellar",
+	},
 	"no header, answers to circle": {"Wipe taps,Yes,No\nLock cellar,Yes,No", "File [File] Wipe taps; Lock cellar"},
-	"references under Item":        {"Item,Description\nA-1,Wipe taps\nA-2,Lock cellar", "File [File] Wipe taps; Lock cellar"},
+	"references under Item": {
+		"Item,Description\nA-1,Wipe taps\nA-2,Lock cellar", "File [File] Wipe taps; Lock cellar",
+	},
 	"numbered section rows": {
 		"No.,Check\n1,Bar\n1.1,Wipe taps\n1.2,Lock cellar\n2,Yard\n2.1,Sweep", "File [Bar] Wipe taps; Lock cellar [Yard] Sweep",
 	},

@@ -86,9 +86,11 @@ var textCases = map[string]struct{ text, expected string }{
 		"## Bar\n| Check | OK |\n|---|---|\n| Taps are clean | |\n\n## Yard\n| Check | OK |\n|---|---|\n| Gate locks | |",
 		"File [Bar] Taps are clean [Yard] Gate locks",
 	},
-	"code fence":        {"```markdown\n# Close\n- Lock gate\n```", "Close [Close] Lock gate"},
-	"spreadsheet cells": {"Area\tCheck\nBar\tWipe taps\n\tLock cellar\nYard\tSweep", "File [Bar] Wipe taps; Lock cellar [Yard] Sweep"},
-	"Japanese":          {"厨房：\n1、床は清潔ですか？\n倉庫：\n・扉を閉める", "File [厨房] 床は清潔ですか？ [倉庫] 扉を閉める"},
+	"code fence": {"```markdown\n# Close\n- Lock gate\n```", "Close [Close] Lock gate"},
+	"spreadsheet cells": {
+		"Area\tCheck\nBar\tWipe taps\n\tLock cellar\nYard\tSweep", "File [Bar] Wipe taps; Lock cellar [Yard] Sweep",
+	},
+	"Japanese": {"厨房：\n1、床は清潔ですか？\n倉庫：\n・扉を閉める", "File [厨房] 床は清潔ですか？ [倉庫] 扉を閉める"},
 }
 
 func TestTextBecomesSectionsAndSteps(t *testing.T) {

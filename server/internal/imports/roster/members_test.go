@@ -38,9 +38,11 @@ func planMembers(t *testing.T, lines ...string) roster.MemberPlan {
 func TestMemberPlanReportsRowError(t *testing.T) {
 	t.Parallel()
 	for row, expected := range map[string]api.ImportRowError{
-		",Ben,,":                       {Code: "value_missing", Column: "email"},
-		"ben.example.com,Ben,,":        {Code: "email_invalid", Column: "email", Value: "ben.example.com"},
-		"ANN@example.com,Ann,,":        {Code: "duplicate", Column: "email", Value: "ANN@example.com", FirstRowNumber: new(2)},
+		",Ben,,":                {Code: "value_missing", Column: "email"},
+		"ben.example.com,Ben,,": {Code: "email_invalid", Column: "email", Value: "ben.example.com"},
+		"ANN@example.com,Ann,,": {
+			Code: "duplicate", Column: "email", Value: "ANN@example.com", FirstRowNumber: new(2),
+		},
 		"left@example.com,Lee,,":       {Code: "member_deactivated", Column: "email", Value: "left@example.com"},
 		"ben@example.com,,,":           {Code: "value_missing", Column: "name"},
 		"ben@example.com,Ben,Chef,":    {Code: "role_unknown", Column: "role", Value: "Chef"},

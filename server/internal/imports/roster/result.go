@@ -59,7 +59,9 @@ func checkText(column api.ColumnMeaning, value string, maxLength int) *api.Impor
 type keyRegistry map[string]int
 
 // registerKey refuses a key that an earlier row has. value is the key as the user wrote it.
-func (r keyRegistry) registerKey(key string, rowNumber int, column api.ColumnMeaning, value string) *api.ImportRowError {
+func (r keyRegistry) registerKey(
+	key string, rowNumber int, column api.ColumnMeaning, value string,
+) *api.ImportRowError {
 	if firstRowNumber, isDuplicate := r[key]; isDuplicate {
 		rowError := newRowError(api.ImportRowErrorCodeDuplicate, column, value)
 		rowError.FirstRowNumber = &firstRowNumber
