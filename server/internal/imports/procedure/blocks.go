@@ -42,7 +42,7 @@ func (o *outline) addParagraph(block document.Block, following []document.Block,
 	introducesSteps := isListItem(next) || next.Kind == document.KindTable
 	isTitle := len(o.entries) == 0 && (!areLinesSteps || isMarkedHeading(next.Text, getElement(following, 1).Text))
 	switch {
-	case isDetailLine(block.Text) && !(endsWithColon(block.Text) && introducesSteps):
+	case isDetailLine(block.Text) && (!endsWithColon(block.Text) || !introducesSteps):
 		o.skipText(api.SkipReasonDetails, block.Text)
 	case endsWithColon(block.Text) && !block.IsBold && o.isAfterStyledSection():
 		// "Check the following:" under a heading is not a second heading.

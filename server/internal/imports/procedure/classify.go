@@ -71,10 +71,10 @@ func endsWithAny(text, characters string) bool {
 	return strings.ContainsRune(characters, lastCharacter)
 }
 
-// isDetailLine matches "Date: ______" and "Version: 3".
+// isDetailLine matches "Date: ______", "Version: 3" and an export's "# Source: Stock system".
 func isDetailLine(text string) bool {
 	labelLength := strings.IndexAny(text, ":_")
-	return labelLength > 0 && detailLabels.Contains(text[:labelLength])
+	return labelLength > 0 && (detailLabels.Contains(text[:labelLength]) || strings.HasPrefix(text, "# "))
 }
 
 // isDetailRow matches a row that starts with the label of a form field.

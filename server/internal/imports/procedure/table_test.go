@@ -28,7 +28,8 @@ var tableCases = map[string]struct{ text, expected string }{
 		"Item,Description\nA-1,Wipe taps\nA-2,Lock cellar", "File [File] Wipe taps; Lock cellar",
 	},
 	"numbered section rows": {
-		"No.,Check\n1,Bar\n1.1,Wipe taps\n1.2,Lock cellar\n2,Yard\n2.1,Sweep", "File [Bar] Wipe taps; Lock cellar [Yard] Sweep",
+		"No.,Check\n1,Bar\n1.1,Wipe taps\n1.2,Lock cellar\n2,Yard\n2.1,Sweep",
+		"File [Bar] Wipe taps; Lock cellar [Yard] Sweep",
 	},
 	"two levels of section rows": {
 		"Ref,Check\nInside\nBar\n1,Wipe taps\nHall\n2,Mop\nOutside\nYard\n3,Sweep",
@@ -43,8 +44,10 @@ var tableCases = map[string]struct{ text, expected string }{
 	"header repeated under each section": {
 		"Close\nBar\nTask,Done\nWipe taps,\nYard\nTask,Done\nSweep,", "Close [Bar] Wipe taps [Yard] Sweep",
 	},
+	"export comments": {"# Source: Stock system\nTask,Done\nWipe taps,", "File [File] Wipe taps"},
 	"German": {
-		"Nr.;BEREICH;Prüfpunkt\n1;Küche;Boden ist sauber\n2;Hof;Tor schließt", "File [Küche] Boden ist sauber [Hof] Tor schließt",
+		"Nr.;BEREICH;Prüfpunkt\n1;Küche;Boden ist sauber\n2;Hof;Tor schließt",
+		"File [Küche] Boden ist sauber [Hof] Tor schließt",
 	},
 	"header in an unknown language": {
 		"Nro;Tarkastuskohde;Kunnossa\n1;Lattia on puhdas;\n2;Ovi on lukittu;", "File [File] Lattia on puhdas; Ovi on lukittu",
