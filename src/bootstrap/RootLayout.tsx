@@ -1,5 +1,11 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
-import type { ReactNode } from "react";
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider,
+  useNavigationContainerRef,
+} from "expo-router";
+import { type ReactNode, useEffect, useRef } from "react";
 
 import { useSession } from "@/domains/session";
 import { useColors, useThemeName } from "@/theme";
@@ -8,7 +14,9 @@ import { useColors, useThemeName } from "@/theme";
 const MEMBER_ROUTES = ["(tabs)", "runs", "issues", "account", "oversight", "manager", "admin"];
 
 export function RootLayout(): ReactNode {
-  const isMember = useSession().member !== undefined;
+  const memberId = useSession().member?.workspace.memberId;
+  const isMember = memberId !== undefined;
+  useResetOnMemberSwitch(memberId);
   const baseTheme = useThemeName() === "dark" ? DarkTheme : DefaultTheme;
   const background = useColors().page;
   return (
@@ -25,4 +33,15 @@ export function RootLayout(): ReactNode {
       </Stack>
     </ThemeProvider>
   );
+}
+
+/** Empties the back stack when one member replaces another. The guards do so at sign-out. */
+function useResetOnMemberSwitch(memberId: string | undefined): void {
+  const navigation = useNavigationContainerRef();
+  const previousMemberId = useRef(memberId);
+  useEffect(() => {
+    const isSwitch = memberId && previousMemberId.current && memberId !== previousMemberId.current;
+    previousMemberId.current = memberId;
+    if (isSwitch) navigation.reset({ routes: [{ name: "(tabs)" }] });
+  }, [memberId, navigation]);
 }

@@ -16,7 +16,7 @@ export function installValidationMessages(): void {
         if (issue.origin === "array") return `Choose at least ${issue.minimum}`;
         return `Enter ${issue.minimum} or more`;
       }
-      if (issue.code === "invalid_format" && issue.format === "email") {
+      if (issue.code === "invalid_format" && issue.path?.at(-1) === "email") {
         return "Enter an email address, such as name@company.com";
       }
       return "Check this value";

@@ -1,0 +1,1 @@
+export { NewOrganisationScreen as default } from "@/domains/auth";

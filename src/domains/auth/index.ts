@@ -1,0 +1,9 @@
+export { AuthLayout } from "./components/AuthLayout";
+export { SignOutSheet } from "./components/SignOutSheet";
+export { SwitchOrganisationSheet } from "./components/SwitchOrganisationSheet";
+export { useStartPath } from "./hooks/useStartPath";
+export { InviteScreen } from "./screens/InviteScreen";
+export { JoinScreen } from "./screens/JoinScreen";
+export { NewOrganisationScreen } from "./screens/NewOrganisationScreen";
+export { SignInScreen } from "./screens/SignInScreen";
+export { WelcomeScreen } from "./screens/WelcomeScreen";
