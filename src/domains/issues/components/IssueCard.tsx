@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { XStack } from "tamagui";
+
+import type { Issue } from "@/api";
+import { Chip, ListCard } from "@/components";
+import { useNowMs } from "@/domains/session";
+import { formatDay, getLocalDate } from "@/utils/dates";
+
+import { ISSUE_STATUS_CHIPS, SEVERITY_CHIPS } from "../labels";
+import { isPastDue, isUnresolved } from "../statusRules";
+
+const CLOCK_INTERVAL_MS = 60_000;
+
+interface IssueCardProps {
+  issue: Issue;
+  /** Further chips, shown after the issue's own. */
+  children?: ReactNode;
+}
+
+/** A list row that opens the issue. */
+export function IssueCard({ issue, children }: IssueCardProps): ReactNode {
+  const nowMs = useNowMs(CLOCK_INTERVAL_MS);
+  const today = getLocalDate(nowMs, issue.siteTimeZone);
+  const createdDay = formatDay(getLocalDate(issue.createdAt, issue.siteTimeZone), today);
+  return (
+    <ListCard
+      title={issue.title}
+      subtitle={`${issue.siteName} · ${createdDay} · ${issue.ownerName ?? "No owner"}`}
+      icon={issue.source ? "clipboard-outline" : "megaphone-outline"}
+      tone={isUnresolved(issue) ? SEVERITY_CHIPS[issue.severity].tone : "success"}
+      onPress={() => router.navigate(`/issues/${issue.id}`)}
+    >
+      <XStack flexWrap="wrap" gap="sm">
+        <Chip {...SEVERITY_CHIPS[issue.severity]} />
+        <Chip {...ISSUE_STATUS_CHIPS[issue.status]} />
+        {isPastDue(issue, nowMs) && <Chip label="Past due" tone="danger" icon="alarm" />}
+        {issue.dueDate && isUnresolved(issue) && !isPastDue(issue, nowMs) ? (
+          <Chip label={`Due: ${formatDay(issue.dueDate, today)}`} icon="calendar-outline" />
+        ) : null}
+        {issue.source?.answerChanged && <Chip label="Answer changed" icon="swap-horizontal" />}
+        {children}
+      </XStack>
+    </ListCard>
+  );
+}

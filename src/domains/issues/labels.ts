@@ -1,0 +1,26 @@
+import { type IssueStatus, type Severity, zIssueStatus, zSeverity } from "@/api";
+import type { ChipProps, Option } from "@/components";
+
+export const SEVERITY_CHIPS: Record<Severity, Required<ChipProps>> = {
+  low: { label: "Low", tone: "neutral", icon: "flag-outline" },
+  medium: { label: "Medium", tone: "warning", icon: "flag" },
+  high: { label: "High", tone: "danger", icon: "flag" },
+  critical: { label: "Critical", tone: "danger", icon: "flame" },
+};
+
+export const ISSUE_STATUS_CHIPS: Record<IssueStatus, Required<ChipProps>> = {
+  open: { label: "Open", tone: "neutral", icon: "ellipse-outline" },
+  in_progress: { label: "In progress", tone: "primary", icon: "play" },
+  resolved: { label: "Resolved", tone: "success", icon: "checkmark-done" },
+  verified: { label: "Verified", tone: "success", icon: "shield-checkmark" },
+};
+
+export const SEVERITY_OPTIONS: Option<Severity>[] = zSeverity.options.map((value) => ({
+  value,
+  label: SEVERITY_CHIPS[value].label,
+}));
+
+export const ISSUE_STATUS_OPTIONS: Option<IssueStatus>[] = zIssueStatus.options.map((value) => ({
+  value,
+  label: ISSUE_STATUS_CHIPS[value].label,
+}));
