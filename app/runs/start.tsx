@@ -1,0 +1,1 @@
+export { StartRunScreen as default } from "@/domains/runs";

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+
+import type { Step } from "@/api";
+import { MAX_STEP_PHOTO_COUNT, PhotoStrip, usePhotoCapture } from "@/domains/photos";
+
+import { buildAddPhotoEdit, buildDeletePhotoEdit } from "../photoEdits";
+import { listStepPhotos } from "../stepRules";
+import { useChecklist, useChecklistState } from "./useChecklist";
+
+interface StepPhotos {
+  hasPhotos: boolean;
+  openCamera: () => void;
+  strip: ReactNode;
+  /** Must stay mounted while the camera is open. */
+  camera: ReactNode;
+}
+
+export function useStepPhotos(step: Step): StepPhotos {
+  const { controller, run } = useChecklist();
+  const record = useChecklistState((state) => state.record);
+  const photos = listStepPhotos(record, step);
+  // The server counts a signature among its step's photos.
+  const maxCount = MAX_STEP_PHOTO_COUNT - (step.type === "signature" ? 1 : 0);
+  const capture = usePhotoCapture({
+    allowGallery: step.type !== "photo",
+    remainingCount: Math.max(maxCount - photos.length, 0),
+    onPhoto: (photo) => controller.savePhotoEdit(step, buildAddPhotoEdit(step, photo)),
+  });
+  const strip = (
+    <PhotoStrip
+      photos={photos}
+      maxCount={maxCount}
+      isDraft={!run}
+      onAdd={capture.open}
+      onDelete={({ id }) => controller.savePhotoEdit(step, buildDeletePhotoEdit(record, step, id))}
+    />
+  );
+  return { hasPhotos: photos.length > 0, openCamera: capture.open, strip, camera: capture.element };
+}
