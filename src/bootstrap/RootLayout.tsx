@@ -8,6 +8,7 @@ import {
 import { type ReactNode, useEffect, useRef } from "react";
 
 import { useSession } from "@/domains/session";
+import { TrainingPrefetcher } from "@/domains/training";
 import { useColors, useThemeName } from "@/theme";
 
 /** The route directories that need a membership. Each one's layout checks the role. */
@@ -31,6 +32,7 @@ export function RootLayout(): ReactNode {
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
       </Stack>
+      <TrainingPrefetcher />
     </ThemeProvider>
   );
 }

@@ -4,6 +4,7 @@ export { PhotoThumbnail } from "./components/PhotoThumbnail";
 export { SignatureImage } from "./components/SignatureImage";
 export { type Signature, SignatureSheet } from "./components/SignatureSheet";
 export { ZoomableImage } from "./components/ZoomableImage";
+export { useLocalFile } from "./hooks/useLocalFile";
 export { usePhotoCapture } from "./hooks/usePhotoCapture";
 export { MAX_ISSUE_PHOTO_COUNT, MAX_STEP_PHOTO_COUNT, PHOTO_RESIZE_OPTIONS } from "./limits";
 export { downloadToCache, getCachePath, listCachedFiles, type MediaCache } from "./mediaCache";

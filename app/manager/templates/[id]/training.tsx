@@ -1,0 +1,1 @@
+export { TrainingCoverageScreen as default } from "@/domains/training";

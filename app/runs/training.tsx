@@ -1,0 +1,1 @@
+export { StepTrainingScreen as default } from "@/domains/training";

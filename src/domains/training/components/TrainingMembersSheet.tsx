@@ -1,0 +1,107 @@
+import { type ReactNode, useState } from "react";
+import { YStack } from "tamagui";
+import { useDebounce } from "use-debounce";
+
+import type { TrainingItemCoverage } from "@/api";
+import {
+  Avatar,
+  EmptyState,
+  ListRow,
+  PagedList,
+  PillGroup,
+  SearchField,
+  Sheet,
+} from "@/components";
+import { ROLE_LABELS, useNowMs } from "@/domains/session";
+import { formatAge } from "@/utils/dates";
+
+import { type CoverageScope, useTrainingMembers } from "../queries";
+
+const SEARCH_DELAY_MS = 250;
+
+interface TrainingMembersSheetProps {
+  scope: CoverageScope;
+  item: TrainingItemCoverage;
+  memberCount: number;
+  onClose: () => void;
+}
+
+/** Lists who has and has not read one training item. */
+export function TrainingMembersSheet({
+  scope,
+  item,
+  memberCount,
+  onClose,
+}: TrainingMembersSheetProps): ReactNode {
+  const nowMs = useNowMs();
+  const unreadCount = memberCount - item.readCount;
+  const [hasRead, setHasRead] = useState(unreadCount === 0);
+  const [searchText, setSearchText] = useState("");
+  const [search] = useDebounce(searchText.trim() || undefined, SEARCH_DELAY_MS);
+  const query = useTrainingMembers(scope, item.trainingItemId, { hasRead, search });
+  return (
+    <Sheet isOpen isFullHeight title={item.stepPrompt} onClose={onClose}>
+      <YStack gap="xs" paddingHorizontal="gutter" paddingTop="xs">
+        <SearchField label="Search people" value={searchText} onChangeText={setSearchText} />
+        <PillGroup
+          label="Show"
+          options={[
+            { value: false, label: `Not read (${unreadCount})` },
+            { value: true, label: `Read (${item.readCount})` },
+          ]}
+          value={hasRead}
+          onChange={setHasRead}
+        />
+      </YStack>
+      <PagedList
+        query={query}
+        rowGap={0}
+        getKey={(member) => member.id}
+        renderItem={({ name, role, readAt }) => (
+          <ListRow
+            title={name}
+            subtitle={
+              readAt ? `${ROLE_LABELS[role]} · read ${formatAge(readAt, nowMs)}` : ROLE_LABELS[role]
+            }
+            leading={<Avatar name={name} />}
+          />
+        )}
+        empty={<NoMembers hasRead={hasRead} isSearching={search !== undefined} />}
+      />
+    </Sheet>
+  );
+}
+
+function NoMembers({
+  hasRead,
+  isSearching,
+}: {
+  hasRead: boolean;
+  isSearching: boolean;
+}): ReactNode {
+  if (isSearching) {
+    return (
+      <EmptyState
+        icon="search"
+        tone="neutral"
+        title="No matching people"
+        message="Try a different name."
+      />
+    );
+  }
+  return hasRead ? (
+    <EmptyState
+      icon="school-outline"
+      tone="neutral"
+      title="Nobody has read this yet"
+      message="People appear here once they tap Mark read and their phone syncs."
+    />
+  ) : (
+    <EmptyState
+      icon="checkmark-done"
+      tone="success"
+      title="Everyone has read this"
+      message="New members appear here until they read it."
+    />
+  );
+}

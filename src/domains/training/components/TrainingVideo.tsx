@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from "react";
+import { View, YStack } from "tamagui";
+
+import { Banner, Icon, Text, Touchable } from "@/components";
+import { useServices } from "@/services";
+import { SPACE } from "@/theme";
+
+import { useTrainingDownload } from "../hooks/useTrainingDownload";
+import { TransferProgress } from "./TransferProgress";
+
+export function TrainingVideo({
+  mediaUrl,
+  caption,
+}: {
+  mediaUrl: string;
+  caption: string | undefined;
+}): ReactNode {
+  const { VideoPlayer } = useServices();
+  const { isOnPhone, progress, hasFailed, loadFile } = useTrainingDownload(mediaUrl);
+  const [playback, setPlayback] = useState<{ uri?: string; hasFailed?: boolean }>({});
+  return (
+    <YStack gap="md">
+      <View
+        style={{ aspectRatio: 16 / 9 }}
+        overflow="hidden"
+        borderRadius="button"
+        backgroundColor="navy-bottom"
+      >
+        {playback.uri ? (
+          <VideoPlayer
+            uri={playback.uri}
+            label={caption || "Training video"}
+            onError={() => setPlayback({ hasFailed: true })}
+          />
+        ) : (
+          <Touchable
+            aria-label="Play video"
+            disabled={progress !== undefined}
+            onPress={() => loadFile(({ uri }) => setPlayback({ uri }))}
+            style={{ flex: 1, alignItems: "center", justifyContent: "center", gap: SPACE.sm }}
+          >
+            <View padding="gutter" borderRadius="full" backgroundColor="primary-fill">
+              <Icon name="play" size={28} color="on-fill" />
+            </View>
+            <Text variant="caption" color="navy-secondary" maxFontSizeMultiplier={1.3}>
+              {isOnPhone ? "Saved on this phone" : "Downloads, then plays offline too"}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {progress !== undefined && <TransferProgress label="Downloading video" fraction={progress} />}
+      {hasFailed && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          message="This video isn't on your phone yet. Check your connection and try again."
+        />
+      )}
+      {playback.hasFailed && <Banner tone="danger" message="This phone can't play this video." />}
+    </YStack>
+  );
+}
