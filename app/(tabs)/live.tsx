@@ -1,0 +1,1 @@
+export { LiveStatusScreen as default } from "@/domains/live";

@@ -1,0 +1,86 @@
+import { type ReactNode, useMemo, useState } from "react";
+
+import { Button, List, QueryPlaceholder, Skeleton } from "@/components";
+import { useNowMs } from "@/domains/session";
+import { getLocalDate } from "@/utils/dates";
+
+import { buildListItems, type LiveListItem } from "../listItems";
+import type { LiveStatusQuery } from "../queries";
+import { CardSegment } from "./CardSegment";
+import { SiteSummary } from "./SiteSummary";
+import { WorkRow } from "./WorkRow";
+
+interface LiveSiteListProps {
+  query: LiveStatusQuery;
+  header: ReactNode;
+  empty: ReactNode;
+  /** The server sends all of a site's rows only when it is the one site requested. */
+  onSelectSite: (siteId: string) => void;
+}
+
+export function LiveSiteList({ query, header, empty, onSelectSite }: LiveSiteListProps): ReactNode {
+  const [expansionBySiteId, setExpansionBySiteId] = useState<Record<string, boolean>>({});
+  const deviceDate = getLocalDate(useNowMs());
+  // Placeholder data holds the sites of the previous filter.
+  const pages = query.isPlaceholderData ? undefined : query.data?.pages;
+  const items = useMemo(
+    () => buildListItems(pages?.flatMap((page) => page.items) ?? [], expansionBySiteId),
+    [pages, expansionBySiteId]
+  );
+
+  function renderContent(item: LiveListItem): ReactNode {
+    const { site } = item;
+    switch (item.kind) {
+      case "site":
+        return (
+          <SiteSummary
+            site={site}
+            deviceDate={deviceDate}
+            isExpanded={item.isExpanded}
+            onToggle={() =>
+              setExpansionBySiteId({ ...expansionBySiteId, [site.id]: !item.isExpanded })
+            }
+          />
+        );
+      case "row":
+        return <WorkRow row={item.row} timeZone={site.timeZone} />;
+      case "omittedRows":
+        return (
+          <Button
+            variant="link"
+            label={`Show ${site.omittedRowCount} more`}
+            onPress={() => onSelectSite(site.id)}
+          />
+        );
+    }
+  }
+
+  return (
+    <List
+      items={items}
+      getKey={(item) => item.key}
+      getItemType={(item) => item.kind}
+      renderItem={(item) => (
+        <CardSegment isFirst={item.kind === "site"} isLast={item.isLastOfSite}>
+          {renderContent(item)}
+        </CardSegment>
+      )}
+      rowGap={0}
+      header={header}
+      empty={pages ? empty : <QueryPlaceholder query={query} />}
+      footer={
+        query.isFetchingNextPage ? (
+          <Skeleton rowCount={1} />
+        ) : (
+          query.hasNextPage && (
+            <Button label="Load more sites" variant="secondary" onPress={query.fetchNextPage} />
+          )
+        )
+      }
+      onRefresh={query.refetch}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+      }}
+    />
+  );
+}
