@@ -18,7 +18,10 @@ export class SyncLoop {
   private isWaitingForRetryAfter = false;
   private failureCount = 0;
 
-  constructor(private readonly workspace: Workspace) {
+  constructor(
+    private readonly workspace: Workspace,
+    private readonly runCycle = runSyncCycle
+  ) {
     workspace.onLocalChange = (kind) =>
       kind === "urgent" ? void this.requestSync() : this.noteEdit();
   }
@@ -62,7 +65,7 @@ export class SyncLoop {
     do {
       this.isRerunRequested = false;
       this.hasUnsentEdit = false;
-      result = await attemptCycle(this.workspace, this.abortController.signal);
+      result = await getCycleResult(this.runCycle(this.workspace, this.abortController.signal));
     } while (
       this.isRerunRequested &&
       result.retryAfterMs === 0 &&
@@ -110,9 +113,9 @@ interface CycleResult {
   retryAfterMs: number;
 }
 
-async function attemptCycle(workspace: Workspace, signal: AbortSignal): Promise<CycleResult> {
+async function getCycleResult(cycle: Promise<boolean>): Promise<CycleResult> {
   try {
-    const isComplete = await runSyncCycle(workspace, signal);
+    const isComplete = await cycle;
     return { failure: isComplete ? undefined : "server", retryAfterMs: 0 };
   } catch (error) {
     return {

@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { XStack } from "tamagui";
+
+import { Banner, Button, Chip, ListCard, showToast } from "@/components";
+import { useWorkspace } from "@/domains/session";
+import { reopenRejectedRun, retryQueueEntry, type QueueEntry } from "@/sync";
+
+import { describeQueueEntry, describeRejection } from "../describeQueueEntry";
+
+interface QueueEntryCardProps {
+  entry: QueueEntry;
+  onDelete: () => void;
+}
+
+export function QueueEntryCard({ entry, onDelete }: QueueEntryCardProps): ReactNode {
+  const workspace = useWorkspace();
+  const description = describeQueueEntry(entry);
+  if (!entry.rejectionCode) {
+    return (
+      <ListCard
+        {...description}
+        tone="warning"
+        trailing={<Chip label="Waiting" tone="warning" icon="time" />}
+      />
+    );
+  }
+
+  async function openRun(): Promise<void> {
+    await reopenRejectedRun(workspace, entry.id);
+    router.navigate(`/runs/${entry.id}`);
+  }
+
+  return (
+    <ListCard
+      {...description}
+      tone="danger"
+      trailing={<Chip label="Not sent" tone="danger" icon="alert-circle" />}
+    >
+      <Banner tone="danger" message={describeRejection(entry.rejectionCode)} />
+      <XStack gap="sm" flexWrap="wrap">
+        {entry.run?.rejectionCode && (
+          <Button
+            label="Open checklist"
+            variant="secondary"
+            isCompact
+            flex={1}
+            onPress={() => openRun().catch(showStorageError)}
+          />
+        )}
+        {entry.action?.rejectionCode && (
+          <Button label="Delete" variant="secondary" isCompact flex={1} onPress={onDelete} />
+        )}
+        <Button
+          label="Retry"
+          variant="secondary"
+          icon="refresh"
+          isCompact
+          flex={1}
+          onPress={() => retryQueueEntry(workspace, entry.id).catch(showStorageError)}
+        />
+      </XStack>
+    </ListCard>
+  );
+}
+
+export function showStorageError(): void {
+  showToast("Couldn't save on this phone. Free some storage and try again.", { isError: true });
+}
