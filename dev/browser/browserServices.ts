@@ -2,7 +2,6 @@ import type { Services } from "@/services";
 import { deviceCamera } from "@/services/camera";
 import { DeviceVideoPlayer } from "@/services/DeviceVideoPlayer";
 import { deviceDocumentPicker } from "@/services/documentPicker";
-import type { FileReference } from "@/services/files";
 import { deviceGallery } from "@/services/gallery";
 import { deviceImages } from "@/services/images";
 import type { NetworkService } from "@/services/network";
@@ -11,6 +10,7 @@ import type { SecureStorage } from "@/services/secureStorage";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { createBrowserFiles } from "./browserFiles";
 import { BrowserSignaturePad } from "./BrowserSignaturePad";
+import { browserPrint, browserShare } from "./browserPrint";
 import { browserStorage } from "./browserStorage";
 
 /** Stand-ins for the device capabilities that a browser lacks. */
@@ -29,8 +29,9 @@ export function createBrowserServices(apiUrl: string): Services {
     gallery: deviceGallery,
     images: deviceImages,
     network: browserNetwork,
+    print: browserPrint,
     secureStorage: browserSecureStorage,
-    share: { shareFile: downloadFile },
+    share: browserShare,
     SignaturePad: BrowserSignaturePad,
     storage: browserStorage,
     VideoPlayer: DeviceVideoPlayer,
@@ -53,7 +54,3 @@ const browserNetwork: NetworkService = {
     return () => controller.abort();
   },
 };
-
-async function downloadFile({ uri, name }: FileReference): Promise<void> {
-  Object.assign(document.createElement("a"), { href: uri, download: name }).click();
-}

@@ -20,6 +20,7 @@ export function createTestServices(apiUrl: string, overrides: Partial<Services> 
     gallery: { pickImages: () => Promise.resolve([]), pickVideo: () => Promise.resolve(undefined) },
     images: { resizeImage: (uri) => Promise.resolve({ uri, width: 1600, height: 1200 }) },
     network: { isOnline: () => true, isOnWifi: () => true, subscribe: () => () => undefined },
+    print: { printToPdf: async (html) => URL.createObjectURL(new Blob([html])) },
     secureStorage: createMemoryStorage(),
     share: { shareFile: () => Promise.resolve() },
     SignaturePad: () => null,

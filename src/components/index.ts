@@ -12,6 +12,7 @@ export type { Option } from "./forms/OptionList";
 export { PickerField } from "./forms/PickerField";
 export { SelectField, SelectSheet } from "./forms/Select";
 export { showServerError } from "./forms/showServerError";
+export { SignKey } from "./forms/SignKey";
 export { SwitchRow } from "./forms/SwitchRow";
 export { FormTextField, Input, SearchField, TextField } from "./forms/TextField";
 export { ActionSheet, type SheetAction } from "./layout/ActionSheet";

@@ -11,6 +11,7 @@ import { deviceHaptics } from "./haptics";
 import { deviceGallery } from "./gallery";
 import { deviceImages } from "./images";
 import { createDeviceNetwork } from "./network";
+import { devicePrint } from "./print";
 import { deviceSecureStorage } from "./secureStorage";
 import type { Services } from "./services";
 import { deviceShare } from "./share";
@@ -27,6 +28,7 @@ export function createDeviceServices(apiUrl: string): Services {
     gallery: deviceGallery,
     images: deviceImages,
     network: createDeviceNetwork(apiUrl),
+    print: devicePrint,
     secureStorage: deviceSecureStorage,
     share: deviceShare,
     SignaturePad: DeviceSignaturePad,

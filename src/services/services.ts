@@ -11,6 +11,7 @@ import type { HapticsService } from "./haptics";
 import type { GalleryService } from "./gallery";
 import type { ImageService } from "./images";
 import type { NetworkService } from "./network";
+import type { PrintService } from "./print";
 import type { SecureStorage } from "./secureStorage";
 import type { ShareService } from "./share";
 import type { KeyValueStorage } from "./storage";
@@ -28,6 +29,7 @@ export interface Services {
   gallery: GalleryService;
   images: ImageService;
   network: NetworkService;
+  print: PrintService;
   secureStorage: SecureStorage;
   share: ShareService;
   SignaturePad: ComponentType<SignaturePadProps>;

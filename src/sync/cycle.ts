@@ -1,3 +1,4 @@
+import { pruneExportFiles } from "./exportFiles";
 import { pruneCachedDocuments, pruneSyncedRecords } from "./prune";
 import { downloadMissingDocuments, pullChanges } from "./pull";
 import { pushPendingRecords } from "./push";
@@ -20,6 +21,7 @@ export async function runSyncCycle(workspace: Workspace, signal?: AbortSignal): 
     await uploadPhotos(workspace, deferredIds, signal);
   }
   await pruneCachedDocuments(workspace);
+  await pruneExportFiles(workspace);
   return deferredIds.size === 0;
 }
 

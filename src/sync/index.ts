@@ -1,5 +1,6 @@
 export { getItemIssueId, listActions, saveAction } from "./actions";
 export { getServerTimeMs } from "./clock";
+export { getExportDirectory, pruneExportFiles } from "./exportFiles";
 export { getPhotoPath, storePhotoFile, type CapturedImage } from "./photoFiles";
 export {
   deleteRejectedAction,

@@ -27,6 +27,12 @@ export function parseDecimal(text: string): DecimalResult {
   return { kind: "valid", value: `${prefix}${Number(whole)}${fraction && `.${fraction}`}` };
 }
 
+/** Adds a minus sign to a number as it was typed, or removes the one that it has. */
+export function toggleSign(text: string): string {
+  const number = text.trim().replace(MINUS_SIGNS, "-");
+  return number.startsWith("-") ? number.slice(1) : `-${number.replace("+", "")}`;
+}
+
 /** Formats a reading with a typographic minus sign and its unit: "−18.5 °C". */
 export function formatReading(value: string | number, unit?: string): string {
   const reading = String(value).replace("-", "−");

@@ -6,3 +6,8 @@ export function normaliseSearchText(text: string): string {
     .toLowerCase()
     .trim();
 }
+
+/** Returns "Harbour Street · Alex Morgan", leaving out the empty `details`. */
+export function joinDetails(details: (string | false | undefined)[]): string {
+  return details.filter(Boolean).join(" · ");
+}

@@ -1,0 +1,3 @@
+export { ExportButton } from "./components/ExportButton";
+export { saveExportFile, savePdf } from "./exportFiles";
+export type { ExportTask } from "./exportTask";
