@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+import { YStack } from "tamagui";
+
+import { ProgressRing, Text } from "@/components";
+import { getScoreTone } from "@/domains/assignments";
+import type { Tone } from "@/theme";
+import { formatScore } from "@/utils/numbers";
+
+import type { Report } from "../report";
+
+const MIN_WIDTH_FOR_LARGE_RING = 360;
+
+/** The score of a completed run, or the progress of one that is under way. */
+export function SummaryRing({ report }: { report: Report }): ReactNode {
+  const isLarge = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGE_RING;
+  const { value, label, fraction, tone } = getRingContent(report);
+  return (
+    <ProgressRing fraction={fraction} tone={tone} size={isLarge ? 120 : 96}>
+      <YStack
+        accessible
+        role="group"
+        aria-label={report.completedAt ? `${label}: ${value}` : `${value} ${label} answered`}
+        alignItems="center"
+      >
+        <Text variant={isLarge ? "display" : "heading"} maxFontSizeMultiplier={1}>
+          {value}
+        </Text>
+        <Text variant="caption" color="secondary" maxFontSizeMultiplier={1}>
+          {label}
+        </Text>
+      </YStack>
+    </ProgressRing>
+  );
+}
+
+function getRingContent(report: Report): {
+  value: string;
+  label: string;
+  fraction: number;
+  tone: Tone;
+} {
+  const { scoreTenths, verdict, steps, counts } = report;
+  if (report.completedAt) {
+    return {
+      value: formatScore(scoreTenths),
+      label: "Score",
+      fraction: (scoreTenths ?? 0) / 1000,
+      tone: getScoreTone(scoreTenths, verdict),
+    };
+  }
+  const answeredCount = steps.length - counts.unanswered;
+  return {
+    value: String(answeredCount),
+    label: `of ${steps.length}`,
+    fraction: answeredCount / steps.length,
+    tone: "primary",
+  };
+}

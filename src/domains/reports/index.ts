@@ -1,0 +1,2 @@
+export { RUN_FLAG_LABELS } from "./labels";
+export { ReportScreen } from "./screens/ReportScreen";
