@@ -5,5 +5,13 @@ import { createApp } from "@/bootstrap/createApp";
 import { createDeviceServices } from "@/services/deviceServices";
 
 const apiUrl: string = Constants.expoConfig?.extra?.apiUrl ?? "";
+const bugsnagApiKey: string = Constants.expoConfig?.extra?.bugsnagApiKey ?? "";
 
-registerRootComponent(createApp(createDeviceServices(apiUrl)));
+const services = createDeviceServices(apiUrl);
+if (bugsnagApiKey !== "") {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- a build without a key must run none of Bugsnag's code
+  const bugsnag: typeof import("@/services/bugsnag") = require("@/services/bugsnag");
+  services.crashReports = bugsnag.startBugsnag(bugsnagApiKey);
+}
+
+registerRootComponent(createApp(services));

@@ -1,1 +1,2 @@
+export { CrashScreen as ErrorBoundary } from "@/bootstrap/CrashScreen";
 export { RootLayout as default } from "@/bootstrap/RootLayout";

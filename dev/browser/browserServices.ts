@@ -7,6 +7,8 @@ import { deviceImages } from "@/services/images";
 import type { NetworkService } from "@/services/network";
 import type { SecureStorage } from "@/services/secureStorage";
 
+import { consoleCrashReports } from "../fakes/consoleCrashReports";
+import { fakeBilling } from "../fakes/fakeBilling";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { createBrowserFiles } from "./browserFiles";
 import { BrowserSignaturePad } from "./BrowserSignaturePad";
@@ -18,10 +20,12 @@ export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
     backgroundTask: { registerTask: () => Promise.resolve() },
+    billing: fakeBilling,
     camera: {
       ...deviceCamera,
       openSettings: async () => alert("Allow the camera in this browser's site settings."),
     },
+    crashReports: consoleCrashReports,
     DatePicker: BrowserDatePicker,
     documentPicker: deviceDocumentPicker,
     files: createBrowserFiles(),

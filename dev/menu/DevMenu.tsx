@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { Icon, Sheet, Touchable } from "@/components";
 import { RADIUS, useColors } from "@/theme";
 
+import { BillingControls } from "./BillingControls";
 import { TestLogins } from "./TestLogins";
 
 /** A tab on the screen's edge that opens the developer tools. */
@@ -30,6 +31,7 @@ export function DevMenu(): ReactNode {
       </Touchable>
       <Sheet isOpen={isOpen} title="Dev menu" onClose={closeMenu}>
         <TestLogins onSignedIn={closeMenu} />
+        <BillingControls />
       </Sheet>
     </>
   );

@@ -1,4 +1,6 @@
 import type { Services } from "@/services";
+import { storelessBilling } from "@/services/billing";
+import { disabledCrashReports } from "@/services/crashReports";
 
 import { createBlobFiles } from "../fakes/blobFiles";
 import { createMemoryStorage } from "../fakes/memoryStorage";
@@ -8,11 +10,13 @@ export function createTestServices(apiUrl: string, overrides: Partial<Services> 
   return {
     apiUrl,
     backgroundTask: { registerTask: () => Promise.resolve() },
+    billing: storelessBilling,
     camera: {
       hasPermission: () => Promise.resolve(true),
       requestPermission: () => Promise.resolve(true),
       openSettings: () => Promise.resolve(),
     },
+    crashReports: disabledCrashReports,
     DatePicker: () => null,
     documentPicker: { pickDocument: () => Promise.resolve(undefined) },
     files: createBlobFiles(new Map()),

@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { deviceBackgroundTask } from "./backgroundTask";
+import { storelessBilling } from "./billing";
 import { deviceCamera } from "./camera";
+import { disabledCrashReports } from "./crashReports";
 import { DeviceDatePicker } from "./DeviceDatePicker";
 import { DeviceSignaturePad } from "./DeviceSignaturePad";
 import { DeviceVideoPlayer } from "./DeviceVideoPlayer";
@@ -20,7 +22,9 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     backgroundTask: deviceBackgroundTask,
+    billing: storelessBilling,
     camera: deviceCamera,
+    crashReports: disabledCrashReports,
     DatePicker: DeviceDatePicker,
     documentPicker: deviceDocumentPicker,
     files: deviceFiles,

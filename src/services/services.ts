@@ -1,7 +1,9 @@
 import type { ComponentType } from "react";
 
 import type { BackgroundTaskService } from "./backgroundTask";
+import type { BillingService } from "./billing";
 import type { CameraService } from "./camera";
+import type { CrashReportService } from "./crashReports";
 import type { DatePickerProps } from "./DeviceDatePicker";
 import type { SignaturePadProps } from "./DeviceSignaturePad";
 import type { VideoPlayerProps } from "./DeviceVideoPlayer";
@@ -21,7 +23,9 @@ export interface Services {
   /** The server's address. Empty when the build has none. */
   apiUrl: string;
   backgroundTask: BackgroundTaskService;
+  billing: BillingService;
   camera: CameraService;
+  crashReports: CrashReportService;
   DatePicker: ComponentType<DatePickerProps>;
   documentPicker: DocumentPickerService;
   files: FileService;

@@ -6,10 +6,7 @@ import { Skeleton } from "../feedback/Skeleton";
 import { Button } from "../ui/Button";
 import { List, type ListProps } from "./List";
 
-interface PagedListProps<Item> extends Omit<
-  ListProps<Item>,
-  "items" | "footer" | "onEndReached" | "onRefresh"
-> {
+interface PagedListProps<Item> extends Omit<ListProps<Item>, "items" | "footer" | "onEndReached"> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
 }
 
@@ -42,7 +39,7 @@ export function PagedList<Item>({
           query.isFetchingNextPage && <Skeleton rowCount={1} />
         )
       }
-      onRefresh={query.refetch}
+      onRefresh={listProps.onRefresh ?? query.refetch}
       onEndReached={() => {
         if (hasNextPage && !isFetching) void fetchNextPage();
       }}

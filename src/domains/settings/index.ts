@@ -1,1 +1,2 @@
 export { MoreScreen } from "./screens/MoreScreen";
+export { SettingsScreen } from "./screens/SettingsScreen";

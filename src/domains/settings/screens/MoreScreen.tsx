@@ -4,6 +4,7 @@ import { Fragment, type ReactNode } from "react";
 import { Avatar, Chip, ListCard, ListRow, RowGroup, ScrollBody, SectionLabel } from "@/components";
 import { ROLE_LABELS, TabScreen, useProfile, useUnreadNotificationCount } from "@/domains/session";
 
+import { AccountSection } from "../components/AccountSection";
 import { MENU_GROUPS, NOTIFICATIONS_PATH } from "../menu";
 
 export function MoreScreen(): ReactNode {
@@ -36,6 +37,7 @@ export function MoreScreen(): ReactNode {
             </RowGroup>
           </Fragment>
         ))}
+        <AccountSection />
       </ScrollBody>
     </TabScreen>
   );

@@ -1,0 +1,1 @@
+export { PendingInviteScreen as default } from "@/domains/members";

@@ -1,0 +1,5 @@
+import type { CrashReportService } from "@/services/crashReports";
+
+export const consoleCrashReports: CrashReportService = {
+  reportError: (error) => console.warn(`Crash report: ${error.name}`),
+};

@@ -1,0 +1,2 @@
+export { OrganisationScreen } from "./screens/OrganisationScreen";
+export { PlanScreen } from "./screens/PlanScreen";
