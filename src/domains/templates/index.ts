@@ -1,0 +1,4 @@
+export { NewTemplateScreen } from "./screens/NewTemplateScreen";
+export { TemplateEditorScreen } from "./screens/TemplateEditorScreen";
+export { TemplateScreen } from "./screens/TemplateScreen";
+export { TemplatesScreen } from "./screens/TemplatesScreen";
