@@ -1,9 +1,19 @@
-import type { StepType, TemplateChange, TemplateField, TemplateStatus } from "@/api";
+import type { ErrorMessages, StepType, TemplateChange, TemplateField, TemplateStatus } from "@/api";
 import type { ChipProps, IconName } from "@/components";
 import { describeRange } from "@/scoring";
 
-import { type DraftStep, toStep } from "./draft/content";
-import type { SectionEntry } from "./draft/outline";
+import { type DraftStep, MAX_STEP_COUNT, toStep } from "./draft/content";
+import type { SectionEntry, StepEntry } from "./draft/outline";
+
+export const STORAGE_ERROR_MESSAGE = "Couldn't save on this phone. Free up some space.";
+
+export const SAVE_ERROR_MESSAGES: ErrorMessages = {
+  draft_conflict: "Someone else has changed this draft.",
+  template_archived: "This template has been archived.",
+  not_found: "This template has been deleted.",
+  step_limit_exceeded: `This template has more than ${MAX_STEP_COUNT} steps.`,
+  body_too_large: "This template is over 8 MB. Shorten its training text.",
+};
 
 export const STATUS_CHIPS: Record<TemplateStatus, ChipProps> = {
   draft: { label: "Draft", tone: "warning", icon: "create" },
@@ -58,6 +68,10 @@ export function getSectionTitle({ section, sectionIndex }: SectionEntry): string
 
 export function getStepTitle({ prompt }: DraftStep): string {
   return prompt.trim() || "Untitled step";
+}
+
+export function getNumberedStepTitle(entry: Pick<StepEntry, "step" | "stepIndex">): string {
+  return `${entry.stepIndex + 1}. ${getStepTitle(entry.step)}`;
 }
 
 /** Returns "Number · −18 °C or below · Critical". Default settings are left out. */

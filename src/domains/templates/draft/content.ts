@@ -3,6 +3,7 @@
 import { z } from "zod";
 
 import {
+  type ChoiceOption,
   type Step,
   type StepType,
   type TemplateContent,
@@ -49,6 +50,10 @@ export function getMaxLength(schema: z.ZodString): number | undefined {
 
 export function createStep(type: StepType = "passfail"): DraftStep {
   return toDraftStep({ id: createId(), prompt: "", type, required: true, weight: 1 });
+}
+
+export function createOption(outcome: ChoiceOption["outcome"]): ChoiceOption {
+  return { id: createId(), label: "", outcome };
 }
 
 export function createSection(): DraftSection {

@@ -14,7 +14,8 @@ import {
 import type { Workspace } from "@/sync";
 import { createTaskQueue } from "@/utils/taskQueue";
 
-import { type DraftContent, getNewestContent, isBlankContent, toTemplateContent } from "./content";
+import { mergeContent } from "./merge";
+import { createBlankContent, type DraftContent, getNewestContent, isBlankContent, toTemplateContent } from "./content";
 import {
   deleteStoredDraft,
   INITIAL_REVISION,
@@ -24,8 +25,6 @@ import {
 import { hasInvalidNumber } from "./validation";
 
 export interface DraftState extends StoredDraft {
-  /** The content that the server is known to hold. */
-  savedContent?: DraftContent;
   /** Why the last save to the server failed. */
   saveError?: unknown;
   /** The template as another editor left it, when that is why the save failed. */
@@ -35,6 +34,8 @@ export interface DraftState extends StoredDraft {
   isDiscarded?: boolean;
 }
 
+/** Lets a keystroke render before the draft is serialised. */
+const WRITE_DELAY_MS = 100;
 const NO_FAILURE = { saveError: undefined, conflict: undefined };
 
 /** Returns the state of a draft that equals the server's. */
@@ -60,13 +61,13 @@ export function hasLocalChanges(state: DraftState): boolean {
   return hasUnsentChanges(state) || (!state.isDiscarded && hasInvalidNumber(state.content));
 }
 
-/** One template's draft while it is edited: stored on the phone at once, and sent on request. */
+/** One template's draft while it is edited: stored on the phone after each edit, and sent on request. */
 export class DraftSession {
   readonly store: StoreApi<DraftState>;
   private readonly requestOptions: { client: Client; path: { id: string } };
   private readonly enqueueRequest = createTaskQueue();
   private readonly enqueueWrite = createTaskQueue();
-  private storedState: DraftState | undefined;
+  private writeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly workspace: Workspace,
@@ -82,7 +83,7 @@ export class DraftSession {
 
   updateContent(applyEdit: (content: DraftContent) => DraftContent): void {
     this.store.setState({ content: applyEdit(this.getContent()) });
-    void this.saveToPhone();
+    this.writeTimer ??= setTimeout(() => void this.saveToPhone(), WRITE_DELAY_MS);
   }
 
   /** Sends what the server lacks. A failure is recorded in the state, not thrown. */
@@ -117,10 +118,12 @@ export class DraftSession {
     });
   }
 
-  /** Resolves a conflict by replacing the other editor's draft with this one. */
-  overwriteServerDraft({ summary }: TemplateDetail): Promise<void> {
-    this.store.setState({ ...getBase(summary), ...NO_FAILURE });
-    return this.saveToServer();
+  /** Resolves a conflict by applying this editor's changes to the other editor's draft. */
+  mergeServerDraft(detail: TemplateDetail): Promise<void> {
+    const { content: local, savedContent: base = createBlankContent() } = this.store.getState();
+    const serverState = toDraftState(detail);
+    const content = mergeContent({ base, local, remote: serverState.content });
+    return this.replaceState({ ...serverState, content });
   }
 
   /** Resolves a conflict by replacing this draft with the other editor's. */
@@ -160,9 +163,7 @@ export class DraftSession {
   }
 
   private async recordFailure(saveError: unknown): Promise<void> {
-    if (isRefusal(saveError)) {
-      this.store.setState({ savedContent: undefined, unconfirmedContent: undefined });
-    }
+    if (isRefusal(saveError)) this.store.setState({ unconfirmedContent: undefined });
     try {
       const conflict = isConflict(saveError)
         ? (await getTemplate(this.requestOptions)).data
@@ -173,17 +174,16 @@ export class DraftSession {
     }
   }
 
-  /** Stores the newest state. Edits made during a write share the next one. */
   private saveToPhone(): Promise<void> {
+    clearTimeout(this.writeTimer);
+    this.writeTimer = undefined;
     return this.enqueueWrite(async () => {
       const state = this.store.getState();
-      if (state === this.storedState) return;
-      const { templateId, content, revision, version, unconfirmedContent } = state;
-      const draft = { templateId, content, revision, version, unconfirmedContent };
+      const { templateId, content, revision, savedContent, version, unconfirmedContent } = state;
+      const draft = { templateId, content, revision, savedContent, version, unconfirmedContent };
       try {
         if (hasLocalChanges(state)) await writeStoredDraft(this.workspace, draft);
         else await deleteStoredDraft(this.workspace, templateId);
-        this.storedState = state;
         if (state.hasStorageError) this.store.setState({ hasStorageError: false });
       } catch {
         this.store.setState({ hasStorageError: true });

@@ -1,7 +1,7 @@
 // Each edit returns new content that shares every step it did not change.
 import { createId } from "@/utils/ids";
 
-import type { DraftContent, DraftSection, DraftStep } from "./content";
+import { type DraftContent, type DraftSection, type DraftStep, isBlankSection, isBlankStep } from "./content";
 import { findStepEntry, getOutline, getPositionAfter, type StepPosition } from "./outline";
 
 export function updateSection(
@@ -53,6 +53,14 @@ export function replaceStep(content: DraftContent, step: DraftStep): DraftConten
 
 export function removeStep(content: DraftContent, stepId: string): DraftContent {
   return updateSiblingSteps(content, stepId, (steps) => steps.filter(({ id }) => id !== stepId));
+}
+
+/** Removes the step or section `id` if nothing was entered in it. */
+export function removeIfBlank(content: DraftContent, id: string): DraftContent {
+  const entry = getOutline(content).entries.get(id);
+  if (entry?.kind === "step" && isBlankStep(entry.step)) return removeStep(content, id);
+  if (entry?.kind === "section" && isBlankSection(entry.section)) return removeSection(content, id);
+  return content;
 }
 
 /** Moves a step directly below `targetId`, which is another step or a section's heading. */

@@ -11,6 +11,7 @@ import {
   INITIAL_REVISION,
   listStoredDrafts,
   readStoredDraft,
+  type StoredDraft,
   writeStoredDraft,
 } from "./storedDrafts";
 
@@ -32,32 +33,42 @@ export async function openDraftSession(
   templateId: string,
   fetchDetail: () => Promise<TemplateDetail>
 ): Promise<DraftSession> {
-  const pendingSession = findPendingSession(workspace, templateId);
-  if (pendingSession) return pendingSession;
   const storedDraft = await readStoredDraft(workspace, templateId);
-  return registerSession(workspace, storedDraft ?? toDraftState(await fetchDetail()));
+  const session = storedDraft
+    ? resumeSession(workspace, storedDraft)
+    : getSessions(workspace).get(templateId);
+  if (session && isAheadOfServer(session.store.getState())) return session;
+  return startSession(workspace, toDraftState(await fetchDetail()));
 }
 
 /** Tries to send every draft that is stored on this phone. */
 export async function sendStoredDrafts(workspace: Workspace): Promise<void> {
   const drafts = await listStoredDrafts(workspace);
-  await Promise.all(drafts.map((draft) => registerSession(workspace, draft).saveToServer()));
+  await Promise.all(drafts.map((draft) => resumeSession(workspace, draft).saveToServer()));
 }
 
 export async function discardLocalDraft(workspace: Workspace, templateId: string): Promise<void> {
-  await findPendingSession(workspace, templateId)?.discardLocalChanges();
+  await getSessions(workspace).get(templateId)?.discardLocalChanges();
   await deleteStoredDraft(workspace, templateId);
 }
 
-function findPendingSession(workspace: Workspace, templateId: string): DraftSession | undefined {
-  const session = sessionsByWorkspace.get(workspace)?.get(templateId);
-  return session && hasLocalChanges(session.store.getState()) ? session : undefined;
+function isAheadOfServer(state: DraftState): boolean {
+  return state.revision === INITIAL_REVISION || hasLocalChanges(state);
 }
 
-function registerSession(workspace: Workspace, state: DraftState): DraftSession {
-  const session =
-    findPendingSession(workspace, state.templateId) ?? new DraftSession(workspace, state);
-  const sessions = sessionsByWorkspace.get(workspace) ?? new Map<string, DraftSession>();
-  sessionsByWorkspace.set(workspace, sessions.set(state.templateId, session));
+/** A session in memory is never older than the draft that it stored. */
+function resumeSession(workspace: Workspace, draft: StoredDraft): DraftSession {
+  return getSessions(workspace).get(draft.templateId) ?? startSession(workspace, draft);
+}
+
+function startSession(workspace: Workspace, state: DraftState): DraftSession {
+  const session = new DraftSession(workspace, state);
+  getSessions(workspace).set(state.templateId, session);
   return session;
+}
+
+function getSessions(workspace: Workspace): Map<string, DraftSession> {
+  const sessions = sessionsByWorkspace.get(workspace) ?? new Map<string, DraftSession>();
+  sessionsByWorkspace.set(workspace, sessions);
+  return sessions;
 }

@@ -14,6 +14,8 @@ const storedDraftSchema = z.object({
   content: draftContentSchema,
   /** The server revision that `content` is based on. */
   revision: z.int(),
+  /** The server's content at `revision`. */
+  savedContent: draftContentSchema.optional(),
   /** The number that publishing will give the draft. */
   version: z.int(),
   /** Content that was sent without a response, so the server may or may not hold it. */

@@ -1,0 +1,33 @@
+import { type ReactNode, useState } from "react";
+import { XStack, YStack } from "tamagui";
+
+import { Icon, Text, Touchable } from "@/components";
+import { SIZE } from "@/theme";
+
+interface MoreOptionsProps {
+  /** Opens the options, because one of them needs attention. */
+  isRequired: boolean;
+  children: ReactNode;
+}
+
+export function MoreOptions({ isRequired, children }: MoreOptionsProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(isRequired);
+  if (isRequired && !isExpanded) setIsExpanded(true);
+  return (
+    <YStack>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+        <XStack alignItems="center" gap="xs" minHeight={SIZE.touchTarget}>
+          <Text variant="label" color="primary">
+            More options
+          </Text>
+          <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={16} color="primary" />
+        </XStack>
+      </Touchable>
+      {isExpanded && (
+        <YStack gap="md" paddingBottom="md">
+          {children}
+        </YStack>
+      )}
+    </YStack>
+  );
+}
