@@ -40,7 +40,9 @@ export async function typeTemplate(page: Page, template: TemplateInput): Promise
 /** Adds `steps` to the end of the last section, which must be in view. */
 export async function typeSteps(page: Page, steps: StepInput[]): Promise<void> {
   for (const [index, step] of steps.entries()) {
-    await getButton(page, index === 0 ? "Add step" : "Add next step").last().click();
+    await getButton(page, index === 0 ? "Add step" : "Add next step")
+      .last()
+      .click();
     await expect(getTextbox(page, "Prompt")).toHaveValue("");
     await fillStepForm(page, { type: "Pass / fail", ...step });
   }
@@ -71,7 +73,9 @@ export async function dragStep(page: Page, prompt: string, target: Locator): Pro
   if (!handleBox || !targetBox) throw new Error(`step "${prompt}" or its target is not visible`);
   await page.mouse.down();
   await expect(handle).toHaveAttribute("aria-busy", "true");
-  await page.mouse.move(handleBox.x + handleBox.width / 2, targetBox.y + targetBox.height / 2, { steps: 40 });
+  await page.mouse.move(handleBox.x + handleBox.width / 2, targetBox.y + targetBox.height / 2, {
+    steps: 40,
+  });
   await page.mouse.up();
   await expect(handle).toHaveAttribute("aria-busy", "false");
 }

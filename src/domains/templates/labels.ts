@@ -1,6 +1,7 @@
 import type { ErrorMessages, StepType, TemplateChange, TemplateField, TemplateStatus } from "@/api";
 import type { ChipProps, IconName } from "@/components";
 import { describeRange } from "@/scoring";
+import { joinDetails } from "@/utils/text";
 
 import { type DraftStep, MAX_STEP_COUNT, toStep } from "./draft/content";
 import type { SectionEntry, StepEntry } from "./draft/outline";
@@ -77,18 +78,16 @@ export function getNumberedStepTitle(entry: Pick<StepEntry, "step" | "stepIndex"
 /** Returns "Number · −18 °C or below · Critical". Default settings are left out. */
 export function describeStep(step: DraftStep): string {
   const { label, canFail } = STEP_TYPES[step.type];
-  return [
+  return joinDetails([
     label,
     step.type === "number" && describeRange(toStep(step)),
     step.type === "yesno" && step.expectedAnswer === "no" && "No passes",
     canFail && step.weight !== 1 && `Weight ${step.weight}`,
     canFail && step.critical && "Critical",
     !step.required && "Optional",
-    step.condition && "Conditional",
-    step.training?.length && "Training",
-  ]
-    .filter(Boolean)
-    .join(" · ");
+    step.condition !== null && "Conditional",
+    Boolean(step.training?.length) && "Training",
+  ]);
 }
 
 /** Returns "Step added" or "Step changed: weight, pass range". */

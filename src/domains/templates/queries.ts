@@ -49,7 +49,8 @@ export function useTemplates(
     ...(search !== "" && { persister: undefined }),
     queryKey: [...TEMPLATES_QUERY_KEY, "list", { search, status }],
     queryFn: async ({ pageParam: cursor }) =>
-      (await listTemplates({ client, query: { search: search || undefined, status, cursor } })).data,
+      (await listTemplates({ client, query: { search: search || undefined, status, cursor } }))
+        .data,
     placeholderData: keepPreviousData,
   });
 }

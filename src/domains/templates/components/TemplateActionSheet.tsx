@@ -28,7 +28,11 @@ interface TemplateActionSheetProps {
 }
 
 /** Confirms `action`, then carries it out. */
-export function TemplateActionSheet({ detail, action, onClose }: TemplateActionSheetProps): ReactNode {
+export function TemplateActionSheet({
+  detail,
+  action,
+  onClose,
+}: TemplateActionSheetProps): ReactNode {
   const mutation = useTemplateAction(detail.summary);
   const { successMessage, ...confirmation } = listConfirmations(detail)[action];
 
@@ -68,7 +72,8 @@ function listConfirmations(detail: TemplateDetail): Record<TemplateAction, Confi
     },
     archive: {
       title: "Archive this template?",
-      message: "Its upcoming assignments are cancelled. Its history stays, and you can restore it later.",
+      message:
+        "Its upcoming assignments are cancelled. Its history stays, and you can restore it later.",
       confirmLabel: "Archive",
       successMessage: "Template archived",
       isDestructive: true,

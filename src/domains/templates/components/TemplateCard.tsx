@@ -5,6 +5,7 @@ import type { TemplateSummary } from "@/api";
 import { Chip, ListCard } from "@/components";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/domains/assignments";
 import { formatCount } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
 import { getTemplateTitle, STATUS_CHIPS } from "../labels";
 
@@ -13,13 +14,13 @@ export function TemplateCard({ template }: { template: TemplateSummary }): React
   const details = [
     CATEGORY_LABELS[category],
     formatCount(stepCount, "step"),
-    publishedVersion && `Version ${publishedVersion}`,
+    publishedVersion !== undefined && `Version ${publishedVersion}`,
   ];
   const editedChip = hasDraft ? <Chip {...STATUS_CHIPS.draft} label="Edited" /> : undefined;
   return (
     <ListCard
       title={getTemplateTitle(template)}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={joinDetails(details)}
       icon={CATEGORY_ICONS[category]}
       tone={status === "archived" ? "neutral" : "primary"}
       trailing={status === "published" ? editedChip : <Chip {...STATUS_CHIPS[status]} />}

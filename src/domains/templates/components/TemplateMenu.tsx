@@ -16,7 +16,11 @@ export function TemplateMenu({ detail }: { detail: TemplateDetail }): ReactNode 
   const startDraft = useStartDraft("replace");
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="Template actions" onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Template actions"
+        onPress={() => setIsOpen(true)}
+      />
       <ActionSheet
         isOpen={isOpen}
         title={getTemplateTitle(detail.summary)}
@@ -32,12 +36,13 @@ export function TemplateMenu({ detail }: { detail: TemplateDetail }): ReactNode 
             icon: "arrow-undo-outline",
             onPress: () => setAction("restore"),
           },
-          status === "published" && hasDraft && {
-            label: "Discard draft",
-            icon: "close-circle-outline",
-            isDestructive: true,
-            onPress: () => setAction("discardDraft"),
-          },
+          status === "published" &&
+            hasDraft && {
+              label: "Discard draft",
+              icon: "close-circle-outline",
+              isDestructive: true,
+              onPress: () => setAction("discardDraft"),
+            },
           status === "published" && {
             label: "Archive",
             icon: "archive-outline",

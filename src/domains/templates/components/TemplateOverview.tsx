@@ -3,7 +3,16 @@ import { type ReactNode, useState } from "react";
 import { XStack } from "tamagui";
 
 import type { TemplateContent, TemplateDetail } from "@/api";
-import { Banner, Card, Chip, FigureStrip, ListRow, RowGroup, SectionLabel, Text } from "@/components";
+import {
+  Banner,
+  Card,
+  Chip,
+  FigureStrip,
+  ListRow,
+  RowGroup,
+  SectionLabel,
+  Text,
+} from "@/components";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/domains/assignments";
 import { formatCount, formatScore } from "@/utils/numbers";
 

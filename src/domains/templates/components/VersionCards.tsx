@@ -2,10 +2,22 @@ import { type ReactNode, useState } from "react";
 import { XStack, YStack } from "tamagui";
 
 import type { TemplateChange, TemplateDraft, TemplateSummary, TemplateVersionSummary } from "@/api";
-import { Button, Card, Chip, type ChipProps, Divider, IconCircle, type IconName, List, Sheet, Text } from "@/components";
+import {
+  Button,
+  Card,
+  Chip,
+  type ChipProps,
+  Divider,
+  IconCircle,
+  type IconName,
+  List,
+  Sheet,
+  Text,
+} from "@/components";
 import type { Tone } from "@/theme";
 import { formatDate, getLocalDate } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
 import { describeChange, STATUS_CHIPS } from "../labels";
 
@@ -27,7 +39,9 @@ export function DraftVersionCard({
     <VersionCard
       number={draft.version}
       chip={STATUS_CHIPS.draft}
-      details={[`Edited ${formatDate(getLocalDate(summary.updatedAt))} by ${summary.updatedByName}`]}
+      details={[
+        `Edited ${formatDate(getLocalDate(summary.updatedAt))} by ${summary.updatedByName}`,
+      ]}
       changes={draft.changes}
     />
   );
@@ -53,7 +67,7 @@ export function PublishedVersionCard({
       chip={isCurrent ? { ...STATUS_CHIPS.published, label: "Current" } : undefined}
       details={[
         `Published ${formatDate(getLocalDate(publishedAt))} by ${publishedByName}`,
-        counts.filter(Boolean).join(" · "),
+        joinDetails(counts),
       ]}
       changes={version.changes}
     />
@@ -93,7 +107,12 @@ function VersionCard({ number, chip, details, changes }: VersionCardProps): Reac
         />
       )}
       {isSheetOpen && (
-        <Sheet isOpen isFullHeight title={`Changes in version ${number}`} onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          isOpen
+          isFullHeight
+          title={`Changes in version ${number}`}
+          onClose={() => setIsSheetOpen(false)}
+        >
           <List
             items={[...changes.entries()]}
             getKey={([index]) => String(index)}

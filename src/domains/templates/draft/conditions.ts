@@ -34,7 +34,9 @@ export function listConditionChoices(source: DraftStep): ConditionChoice[] {
     addChoice("Out of range", { outcome: "fail" });
   } else if (step.type === "choice") {
     const options = step.options ?? [];
-    options.forEach(({ id, label }, index) => addChoice(label || `Option ${index + 1}`, { value: id }));
+    options.forEach(({ id, label }, index) =>
+      addChoice(label || `Option ${index + 1}`, { value: id })
+    );
     for (const { optionOutcome, outcome, label } of OPTION_OUTCOMES) {
       if (options.some((option) => option.outcome === optionOutcome)) addChoice(label, { outcome });
     }

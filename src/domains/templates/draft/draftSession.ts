@@ -15,7 +15,13 @@ import type { Workspace } from "@/sync";
 import { createTaskQueue } from "@/utils/taskQueue";
 
 import { mergeContent } from "./merge";
-import { createBlankContent, type DraftContent, getNewestContent, isBlankContent, toTemplateContent } from "./content";
+import {
+  createBlankContent,
+  type DraftContent,
+  getNewestContent,
+  isBlankContent,
+  toTemplateContent,
+} from "./content";
 import {
   deleteStoredDraft,
   INITIAL_REVISION,

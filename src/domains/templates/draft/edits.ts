@@ -1,7 +1,13 @@
 // Each edit returns new content that shares every step it did not change.
 import { createId } from "@/utils/ids";
 
-import { type DraftContent, type DraftSection, type DraftStep, isBlankSection, isBlankStep } from "./content";
+import {
+  type DraftContent,
+  type DraftSection,
+  type DraftStep,
+  isBlankSection,
+  isBlankStep,
+} from "./content";
 import { findStepEntry, getOutline, getPositionAfter, type StepPosition } from "./outline";
 
 export function updateSection(

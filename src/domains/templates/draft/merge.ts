@@ -19,7 +19,9 @@ export function mergeContent(contents: MergeInput<DraftContent>): DraftContent {
     const section = mergeItem(input);
     if (!section) return [];
     const stepIds = mergeOrder(mapInput(input, (candidate) => listIds(candidate?.steps ?? [])));
-    return [{ ...section, steps: stepIds.flatMap((id) => mergeStep(contents, id, sectionId) ?? []) }];
+    return [
+      { ...section, steps: stepIds.flatMap((id) => mergeStep(contents, id, sectionId) ?? []) },
+    ];
   });
   return {
     ...mergeFields(contents.base, contents.local, contents.remote),
@@ -99,5 +101,7 @@ function isEqual(first: unknown, second: unknown): boolean {
 function normaliseValue(_key: string, value: unknown): unknown {
   if (Array.isArray(value)) return value.length > 0 ? value : undefined;
   if (typeof value !== "object" || value === null) return value || undefined;
-  return Object.fromEntries(Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)));
+  return Object.fromEntries(
+    Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1))
+  );
 }

@@ -23,7 +23,12 @@ export async function createLocalDraft(
   content: DraftContent
 ): Promise<string> {
   const templateId = createId();
-  await writeStoredDraft(workspace, { templateId, content, revision: INITIAL_REVISION, version: 1 });
+  await writeStoredDraft(workspace, {
+    templateId,
+    content,
+    revision: INITIAL_REVISION,
+    version: 1,
+  });
   return templateId;
 }
 

@@ -159,7 +159,10 @@ export function mapServerErrors(content: DraftContent, fieldErrors: FieldError[]
   return serverErrors;
 }
 
-function findSectionError({ title, steps }: DraftSection, sectionCount: number): string | undefined {
+function findSectionError(
+  { title, steps }: DraftSection,
+  sectionCount: number
+): string | undefined {
   if (sectionCount === 1) return steps.length === 0 ? MESSAGES.steps_missing : undefined;
   if (title.trim() === "") return MESSAGES.title_blank;
   return steps.length === 0 ? MESSAGES.section_empty : undefined;

@@ -60,7 +60,9 @@ export function useOutlineActions(): OutlineActions {
   function applyWithUndo(message: string, edit: Edit, inverseEdit: Edit): void {
     setSheet(undefined);
     session.updateContent(edit);
-    showToast(message, { action: { label: "Undo", onPress: () => applyWithinLimits(inverseEdit) } });
+    showToast(message, {
+      action: { label: "Undo", onPress: () => applyWithinLimits(inverseEdit) },
+    });
   }
 
   return {
@@ -94,7 +96,9 @@ export function useOutlineActions(): OutlineActions {
     },
     addSection: () => {
       const section = createSection();
-      if (applyWithinLimits((content) => insertSection(content, section, content.sections.length))) {
+      if (
+        applyWithinLimits((content) => insertSection(content, section, content.sections.length))
+      ) {
         setSheet({ kind: "section", id: section.id, isNew: true });
       }
     },

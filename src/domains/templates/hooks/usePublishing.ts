@@ -46,7 +46,9 @@ export function usePublishing(
     try {
       const { id, publishedVersion = 0 } = (await publishTemplate.mutateAsync()).summary;
       showToast(
-        publishedVersion < version ? "No changes to publish" : `Version ${publishedVersion} published`
+        publishedVersion < version
+          ? "No changes to publish"
+          : `Version ${publishedVersion} published`
       );
       router.dismissTo(`/manager/templates/${id}`);
     } catch (error) {

@@ -19,7 +19,8 @@ export function useRowScrolling<Item>(): RowScrolling<Item> {
   function scrollToRow(index: number): void {
     clearTimeout(retryTimer.current);
     const list = listRef.current;
-    if (list?.props.data?.[index] === undefined) list?.scrollToOffset({ offset: 0, animated: false });
+    if (list?.props.data?.[index] === undefined)
+      list?.scrollToOffset({ offset: 0, animated: false });
     else list.scrollToIndex({ index, viewPosition: 0.4, animated: false });
   }
 

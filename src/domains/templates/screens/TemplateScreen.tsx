@@ -24,13 +24,18 @@ export function TemplateScreen(): ReactNode {
       title="Template"
       needsConnection
       headerRight={detail && <TemplateMenu detail={detail} />}
-      footer={detail && detail.summary.status !== "archived" && <MainActions summary={detail.summary} />}
+      footer={
+        detail && detail.summary.status !== "archived" && <MainActions summary={detail.summary} />
+      }
     >
       <List
         items={detail?.versions ?? []}
         getKey={(version) => version.id}
         renderItem={(version) => (
-          <PublishedVersionCard version={version} isCurrent={version.id === detail?.published?.id} />
+          <PublishedVersionCard
+            version={version}
+            isCurrent={version.id === detail?.published?.id}
+          />
         )}
         header={
           detail ? (
@@ -48,7 +53,11 @@ export function TemplateScreen(): ReactNode {
   );
 }
 
-function MainActions({ summary: { id, status, hasDraft } }: { summary: TemplateSummary }): ReactNode {
+function MainActions({
+  summary: { id, status, hasDraft },
+}: {
+  summary: TemplateSummary;
+}): ReactNode {
   const isPublished = status === "published";
   return (
     <>

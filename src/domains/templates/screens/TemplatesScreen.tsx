@@ -48,7 +48,9 @@ export function TemplatesScreen(): ReactNode {
   return (
     <Screen
       title="Templates"
-      subtitle={counts?.published ? formatCount(counts.published, "published checklist") : undefined}
+      subtitle={
+        counts?.published ? formatCount(counts.published, "published checklist") : undefined
+      }
       needsConnection
       footer={
         <Button

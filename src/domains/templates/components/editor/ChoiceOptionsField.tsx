@@ -58,7 +58,9 @@ export function ChoiceOptionsField({ control }: { control: Control<DraftStep> })
           icon="add"
           variant="secondary"
           isCompact
-          onPress={() => append(createOption("neutral"), { focusName: `options.${fields.length}.label` })}
+          onPress={() =>
+            append(createOption("neutral"), { focusName: `options.${fields.length}.label` })
+          }
         />
       )}
     </YStack>

@@ -27,7 +27,8 @@ export function ConditionField({ ownerId, value, onChange }: ConditionFieldProps
 
   function changeSource(stepId: string): void {
     const step = findStepEntry(content, stepId)?.step;
-    if (step && stepId !== value?.stepId) onChange(listConditionChoices(step)[0]?.condition ?? null);
+    if (step && stepId !== value?.stepId)
+      onChange(listConditionChoices(step)[0]?.condition ?? null);
   }
 
   function changeAnswer(key: string): void {

@@ -31,18 +31,18 @@ export function DetailsCard(): ReactNode {
         returnKeyType="done"
       />
       <View marginTop="sm">
-      <Controller
-        control={form.control}
-        name="category"
-        render={({ field }) => (
-          <PillGroup
-            label="Category"
-            options={CATEGORY_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+        <Controller
+          control={form.control}
+          name="category"
+          render={({ field }) => (
+            <PillGroup
+              label="Category"
+              options={CATEGORY_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
       </View>
       <MoreOptions isRequired={form.formState.errors.passMarkText !== undefined}>
         <FormTextField

@@ -25,7 +25,9 @@ export function EditorBanners({ onContentReplaced }: EditorBannersProps): ReactN
     hasStorageError: state.hasStorageError,
   }));
   const invalidIds = useDraftState(({ content }) =>
-    serverErrors && getOutline(content).steps.length > 0 ? listInvalidIds(content, serverErrors) : []
+    serverErrors && getOutline(content).steps.length > 0
+      ? listInvalidIds(content, serverErrors)
+      : []
   );
   if (!isRefused && !hasStorageError && invalidIds.length === 0) return null;
   return (
@@ -79,7 +81,8 @@ function RefusalBanner({ onContentReplaced }: EditorBannersProps): ReactNode {
     return [
       {
         label: "Combine both",
-        description: "Keeps their changes and yours. Where you both changed the same setting, yours is used.",
+        description:
+          "Keeps their changes and yours. Where you both changed the same setting, yours is used.",
         icon: "git-merge-outline",
         onPress: () => void session.mergeServerDraft(detail).then(onContentReplaced),
       },

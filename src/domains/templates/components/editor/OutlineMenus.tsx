@@ -23,10 +23,23 @@ export function StepMenu({ entry, onClose }: MenuProps<StepEntry>): ReactNode {
     const { ids } = getOutline(session.getContent());
     return [
       id !== ids[1] && { label: "Move up", icon: "arrow-up", onPress: () => moveStep(id, -1) },
-      id !== ids.at(-1) && { label: "Move down", icon: "arrow-down", onPress: () => moveStep(id, 1) },
-      { label: "Move to…", icon: "swap-vertical", onPress: () => setSheet({ kind: "stepPosition", id }) },
+      id !== ids.at(-1) && {
+        label: "Move down",
+        icon: "arrow-down",
+        onPress: () => moveStep(id, 1),
+      },
+      {
+        label: "Move to…",
+        icon: "swap-vertical",
+        onPress: () => setSheet({ kind: "stepPosition", id }),
+      },
       { label: "Duplicate", icon: "copy-outline", onPress: () => duplicateStep(id) },
-      { label: "Delete", icon: "trash-outline", isDestructive: true, onPress: () => deleteStep(id) },
+      {
+        label: "Delete",
+        icon: "trash-outline",
+        isDestructive: true,
+        onPress: () => deleteStep(id),
+      },
     ];
   }
 
@@ -50,9 +63,17 @@ export function SectionMenu({ entry, onClose }: MenuProps<SectionEntry>): ReactN
     const moveBy = (offset: number): void =>
       session.updateContent((content) => moveSection(content, section, sectionIndex + offset));
     return [
-      { label: "Edit section", icon: "create-outline", onPress: () => setSheet({ kind: "section", id }) },
+      {
+        label: "Edit section",
+        icon: "create-outline",
+        onPress: () => setSheet({ kind: "section", id }),
+      },
       sectionIndex > 0 && { label: "Move up", icon: "arrow-up", onPress: () => moveBy(-1) },
-      sectionIndex < sectionCount - 1 && { label: "Move down", icon: "arrow-down", onPress: () => moveBy(1) },
+      sectionIndex < sectionCount - 1 && {
+        label: "Move down",
+        icon: "arrow-down",
+        onPress: () => moveBy(1),
+      },
       { label: "Duplicate", icon: "copy-outline", onPress: () => duplicateSection(id) },
       sectionCount > 1 && {
         label: "Delete",

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { type Control, useController } from "react-hook-form";
 import { View, XStack, YStack } from "tamagui";
 
-import { Text, TextField, Touchable } from "@/components";
-import { SIZE } from "@/theme";
+import { SignKey, Text, TextField } from "@/components";
 
 import type { DraftStep } from "../../draft/content";
 
@@ -40,17 +39,7 @@ function BoundField({ control, name, label }: BoundFieldProps): ReactNode {
         value={value}
         onChangeText={onChange}
         errorMessage={fieldState.error?.message}
-        trailing={
-          <Touchable
-            aria-label={`Change sign of ${label}`}
-            style={{ width: SIZE.touchTarget, minHeight: SIZE.touchTarget, justifyContent: "center" }}
-            onPress={() => onChange(value.startsWith("-") ? value.slice(1) : `-${value}`)}
-          >
-            <Text variant="title" color="primary" textAlign="center">
-              ±
-            </Text>
-          </Touchable>
-        }
+        trailing={<SignKey label={`Change sign of ${label}`} text={value} onChangeText={onChange} />}
       />
     </View>
   );

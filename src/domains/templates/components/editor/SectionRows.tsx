@@ -4,6 +4,7 @@ import { XStack, YStack } from "tamagui";
 import { Button, FieldError, IconButton, SectionLabel, Text, Touchable } from "@/components";
 import { SIZE, SPACE } from "@/theme";
 import { formatCount } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
 import { findSectionEntry } from "../../draft/outline";
 import { useDraftState, useEditor } from "../../hooks/editorContext";
@@ -35,7 +36,7 @@ export function SectionHeading({ sectionId }: { sectionId: string }): ReactNode 
           style={{ flex: 1, minHeight: SIZE.touchTarget, justifyContent: "center" }}
           onPress={() => setSheet({ kind: "section", id: sectionId })}
         >
-          <SectionLabel>{labelParts.filter(Boolean).join(" · ")}</SectionLabel>
+          <SectionLabel>{joinDetails(labelParts)}</SectionLabel>
         </Touchable>
         <IconButton
           icon="ellipsis-horizontal"

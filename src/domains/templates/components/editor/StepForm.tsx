@@ -102,7 +102,9 @@ export function StepForm({ ref, initialStep, isNew, onSubmit }: StepFormProps): 
         control={control}
         name="training"
         render={({ field }) => (
-<Field label="Training"><TrainingEditor value={field.value ?? []} onChange={field.onChange} /></Field>
+          <Field label="Training">
+            <TrainingEditor value={field.value ?? []} onChange={field.onChange} />
+          </Field>
         )}
       />
     </>

@@ -47,7 +47,13 @@ export function StepSheet({ stepId, isNew, onClose }: StepSheetProps): ReactNode
       onClose={onClose}
       footer={
         <>
-          <Button label="Add next step" variant="secondary" icon="add" flex={1} onPress={addNextStep} />
+          <Button
+            label="Add next step"
+            variant="secondary"
+            icon="add"
+            flex={1}
+            onPress={addNextStep}
+          />
           <Button label="Done" flex={1} onPress={finishStep} />
         </>
       }
@@ -58,7 +64,12 @@ export function StepSheet({ stepId, isNew, onClose }: StepSheetProps): ReactNode
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ gap: SPACE.md, padding: SPACE.gutter, paddingTop: SPACE.xs }}
       >
-        <StepForm ref={formRef} initialStep={initialEntry.step} isNew={isNew} onSubmit={addNextStep} />
+        <StepForm
+          ref={formRef}
+          initialStep={initialEntry.step}
+          isNew={isNew}
+          onSubmit={addNextStep}
+        />
         <Divider />
         <XStack flexWrap="wrap" gap="md">
           <Button

@@ -61,12 +61,15 @@ export function TemplateEditor({ session }: { session: DraftSession }): ReactNod
 }
 
 function AddSectionButton(): ReactNode {
-  return <Button label="Add section" variant="secondary" onPress={useOutlineActions().addSection} />;
+  return (
+    <Button label="Add section" variant="secondary" onPress={useOutlineActions().addSection} />
+  );
 }
 
 function describeDraftState(state: DraftState): string {
   const title = `Draft of version ${state.version}`;
-  if (!hasUnsentChanges(state)) return state.revision === INITIAL_REVISION ? title : `${title} · Saved`;
+  if (!hasUnsentChanges(state))
+    return state.revision === INITIAL_REVISION ? title : `${title} · Saved`;
   if (!state.saveError) return `${title} · Saving…`;
   return `${title} · ${state.hasStorageError ? "Not saved" : "On this phone"}`;
 }
