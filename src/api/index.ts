@@ -11,4 +11,4 @@ export * from "./generated";
 export type { Client } from "./generated/client";
 export * from "./generated/zod.gen";
 export { buildMultipartOptions } from "./multipart";
-export { PAGING_OPTIONS } from "./paging";
+export { fetchAllPages, PAGING_OPTIONS } from "./paging";

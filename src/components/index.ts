@@ -6,6 +6,7 @@ export { Skeleton } from "./feedback/Skeleton";
 export { showToast, ToastHost } from "./feedback/Toast";
 export { useAnnouncement } from "./feedback/useAnnouncement";
 export { DateField, DatePickerDialog } from "./forms/DateField";
+export { DateRangeField } from "./forms/DateRangeField";
 export { Field, FieldError } from "./forms/Field";
 export { FilterPill, MultiSelectField, MultiSelectSheet } from "./forms/MultiSelect";
 export type { Option } from "./forms/OptionList";

@@ -73,16 +73,18 @@ test("a failed writeText keeps the previous text", async () => {
   expect(await deviceFiles.readText("member/kept.json")).toBe("first");
 });
 
-test("an interrupted download leaves no file at its path", async () => {
+test("an interrupted download leaves no file at its path or in the cache", async () => {
   jest.spyOn(File, "downloadFileAsync").mockImplementationOnce(async (_url, destination) => {
     (destination as File).write("partial");
     throw new Error("connection lost");
   });
   const request = { url: "https://api.example/media/1", headers: {}, path: "member/media/1" };
+  const cachedFileCount = Paths.cache.list().length;
 
   await expect(deviceFiles.downloadFile(request)).rejects.toThrow("connection lost");
 
   expect(await deviceFiles.findUri(request.path)).toBeUndefined();
+  expect(Paths.cache.list()).toHaveLength(cachedFileCount);
 });
 
 test("listFiles returns nothing for a directory that does not exist", async () => {

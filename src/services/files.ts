@@ -68,12 +68,19 @@ export const deviceFiles: FileService = {
     return { byteSize: bytes.byteLength, sha256 };
   },
   downloadFile: async ({ url, headers, path, onProgress, signal }) => {
-    const download = await File.downloadFileAsync(url, new File(Paths.cache, createId()), {
-      headers,
-      signal,
-      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-    });
-    await moveToDocuments(download, path);
+    const temporaryFile = new File(Paths.cache, createId());
+    try {
+      await File.downloadFileAsync(url, temporaryFile, {
+        headers,
+        signal,
+        onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+      });
+    } catch (error) {
+      // Android keeps the part that had arrived.
+      if (temporaryFile.exists) temporaryFile.delete();
+      throw error;
+    }
+    await moveToDocuments(temporaryFile, path);
   },
   writeText: async (path, text) => {
     const temporaryFile = new File(Paths.cache, createId());

@@ -27,6 +27,12 @@ export function formatDateTime(instant: Instant, timeZone: string): string {
   return formatInTimeZone(new Date(instant), timeZone, "d MMM yyyy, HH:mm");
 }
 
+/** Returns "10:31", with the date too if `instant` is not on `isoDate` in `timeZone`. */
+export function formatTimeOnDate(instant: Instant, timeZone: string, isoDate: string): string {
+  const isOnDate = getLocalDate(instant, timeZone) === isoDate;
+  return isOnDate ? formatTime(instant, timeZone) : formatDateTime(instant, timeZone);
+}
+
 /** Returns "Today, 10:31" or "Tue 5 Jan, 10:31". */
 export function formatRecentTime(instant: Instant, timeZone: string, nowMs: number): string {
   const day = formatDay(getLocalDate(instant, timeZone), getLocalDate(nowMs, timeZone));

@@ -50,3 +50,11 @@ const COUNT_FORMAT = new Intl.NumberFormat("en-GB");
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns "240 KB", "1.5 MB" or "2.0 GB". */
+export function formatByteSize(byteCount: number): string {
+  const kilobytes = byteCount / 1024;
+  if (kilobytes < 1000) return `${Math.max(1, Math.round(kilobytes))} KB`;
+  const megabytes = kilobytes / 1024;
+  return megabytes < 1000 ? `${megabytes.toFixed(1)} MB` : `${(megabytes / 1024).toFixed(1)} GB`;
+}

@@ -58,10 +58,12 @@ export function DatePickerDialog(props: DateValueProps & { onClose: () => void }
 }
 
 export function DateField(
-  props: DateValueProps & FieldProps & { placeholder?: string; onClear?: () => void }
+  props: DateValueProps &
+    FieldProps & { placeholder?: string; hasWeekday?: boolean; onClear?: () => void }
 ): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const isDate = props.mode === "date";
+  const datePattern = props.hasWeekday === false ? "d MMM yyyy" : "EEE d MMM yyyy";
   return (
     <>
       <PickerField
@@ -70,7 +72,7 @@ export function DateField(
         errorMessage={props.errorMessage}
         placeholder={props.placeholder}
         icon={isDate ? "calendar-outline" : "time-outline"}
-        valueText={isDate && props.value ? formatDate(props.value, "EEE d MMM yyyy") : props.value}
+        valueText={isDate && props.value ? formatDate(props.value, datePattern) : props.value}
         onPress={() => setIsOpen(true)}
         onClear={props.onClear}
       />

@@ -32,7 +32,6 @@ h3 { margin-top: 14px; font-size: 13px; }
 h4 { font-size: 12.5px; }
 h1, h2, h3, h4, thead { break-after: avoid; break-inside: avoid; }
 tr, article, figure, .figures, .notice { break-inside: avoid; }
-section + section { break-before: page; }
 .note, figcaption { font-size: 10px; color: ${colors.secondary}; }
 .notice {
   margin-top: 8px; padding: 7px 12px; border-radius: 6px;

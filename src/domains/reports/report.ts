@@ -8,6 +8,7 @@ import {
 } from "@/scoring";
 import type { PhotoView, RunHeader, RunView } from "@/sync";
 import { groupBy } from "@/utils/collections";
+import { getLocalDate } from "@/utils/dates";
 
 export type OutcomeCounts = Record<Outcome, number>;
 export type RunResult = Pick<Evaluation, "scoreTenths" | "verdict">;
@@ -46,6 +47,8 @@ export interface Report extends RunHeader, RunResult {
   /** Someone other than the performer gave an answer, so each answer names its author. */
   isShared: boolean;
   startedAt: string;
+  /** In the site's zone. */
+  startDate: string;
   completedAt: string | undefined;
   receivedAt: string | undefined;
   isLate: boolean;
@@ -94,6 +97,7 @@ export function buildReport(
     performerName,
     isShared: steps.some(({ answer }) => answer && answer.authorId !== performerId),
     startedAt,
+    startDate: getLocalDate(startedAt, header.siteTimeZone),
     completedAt,
     receivedAt: summary?.receivedAt,
     isLate: Boolean(

@@ -8,7 +8,7 @@ import {
 } from "@/components/print";
 import { describeAnswer } from "@/scoring";
 import type { PhotoView } from "@/sync";
-import { formatDateTime, formatTime, getLocalDate } from "@/utils/dates";
+import { formatDateTime, formatTimeOnDate } from "@/utils/dates";
 
 import { describeFailure, describeStepDetails, OUTCOME_STYLES } from "../labels";
 import type { Report, ReportStep } from "../report";
@@ -61,6 +61,7 @@ function renderAnswerCells(
   photoUris: PhotoUris
 ): HtmlContent[] {
   const { number, step, outcome, answer, photos, signature } = reportStep;
+  const { siteTimeZone, startDate } = report;
   const isAnswered = outcome !== "unanswered";
   // A failed step's note and photos are under Non-conformities.
   const evidence = outcome !== "fail" && [
@@ -77,7 +78,7 @@ function renderAnswerCells(
     ],
     [renderLines(describeAnswer(step, answer)), renderCorrectedValue(reportStep)],
     isAnswered && renderBadge(OUTCOME_STYLES[outcome]),
-    isAnswered && answer && formatAnswerTime(answer.answeredAt, report),
+    isAnswered && answer && formatTimeOnDate(answer.answeredAt, siteTimeZone, startDate),
   ];
 }
 
@@ -98,11 +99,4 @@ function renderPhoto(
     ${uri ? html`<img src="${uri}" alt="" />` : html`<div class="missing">Not included</div>`}
     <figcaption>${photo.source === "gallery" ? `From gallery, ${time}` : time}</figcaption>
   </figure>`;
-}
-
-/** Includes the date only for an answer given on another day than the run started. */
-function formatAnswerTime(answeredAt: string, { startedAt, siteTimeZone }: Report): string {
-  const isStartDate =
-    getLocalDate(answeredAt, siteTimeZone) === getLocalDate(startedAt, siteTimeZone);
-  return (isStartDate ? formatTime : formatDateTime)(answeredAt, siteTimeZone);
 }

@@ -8,15 +8,15 @@ import { useColors } from "@/theme";
 import { type CreateFile, useFileExport } from "../hooks/useFileExport";
 
 interface ExportButtonProps {
-  createFile: CreateFile;
-  isDisabled?: boolean;
+  /** The button is disabled without it. */
+  createFile: CreateFile | undefined;
   /** Shown before the button, except during the export. */
   leading?: ReactNode;
 }
 
 /** A screen's footer: the Export button, which turns into a progress bar with Cancel. */
-export function ExportButton({ createFile, isDisabled, leading }: ExportButtonProps): ReactNode {
-  const { progress, errorMessage, startExport, cancelExport } = useFileExport(createFile);
+export function ExportButton({ createFile, leading }: ExportButtonProps): ReactNode {
+  const { progress, errorMessage, startExport, cancelExport } = useFileExport();
   const colors = useColors();
   if (progress) {
     return (
@@ -50,8 +50,8 @@ export function ExportButton({ createFile, isDisabled, leading }: ExportButtonPr
         label="Export"
         icon="share-outline"
         flex={1}
-        isDisabled={isDisabled}
-        onPress={startExport}
+        isDisabled={!createFile}
+        onPress={() => createFile && startExport(createFile)}
       />
     </>
   );

@@ -13,19 +13,19 @@ interface FileExport {
   /** Set while the file is being made. */
   progress: ExportProgress | undefined;
   errorMessage: string | undefined;
-  startExport: () => Promise<void>;
+  startExport: (createFile: CreateFile) => Promise<void>;
   cancelExport: () => void;
 }
 
 /** Makes a file and opens the share sheet with it. Unmounting cancels the export. */
-export function useFileExport(createFile: CreateFile): FileExport {
+export function useFileExport(): FileExport {
   const { share } = useServices();
   const [progress, setProgress] = useState<ExportProgress>();
   const [errorMessage, setErrorMessage] = useState<string>();
   const controller = useRef<AbortController>(undefined);
   useEffect(() => () => controller.current?.abort(), []);
 
-  async function startExport(): Promise<void> {
+  async function startExport(createFile: CreateFile): Promise<void> {
     controller.current = new AbortController();
     const { signal } = controller.current;
     setErrorMessage(undefined);

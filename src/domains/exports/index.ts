@@ -1,0 +1,2 @@
+export { useTemplateFilterOptions } from "./queries";
+export { ExportScreen } from "./screens/ExportScreen";
