@@ -26,6 +26,16 @@ export class RunPage {
     await expect(this.getText(/^Step \d+ of/)).toBeVisible();
   }
 
+  /** Waits until the phone has downloaded its work, then takes it offline. */
+  async goOffline(): Promise<void> {
+    await expect(this.page.getByRole("button", { name: "Sync status: Synced" })).toBeVisible();
+    await this.page.context().setOffline(true);
+  }
+
+  async goOnline(): Promise<void> {
+    await this.page.context().setOffline(false);
+  }
+
   async pressButton(label: string): Promise<void> {
     await this.page.getByRole("button", { name: label, exact: true }).click();
   }
