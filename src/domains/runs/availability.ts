@@ -1,4 +1,4 @@
-import type { PublishedTemplate, Role } from "@/api";
+import type { Category, Role } from "@/api";
 import type { WorkspaceState } from "@/sync";
 
 export type RunAvailability = "open" | "completed" | "not_open" | "closed" | "not_assigned";
@@ -21,6 +21,6 @@ export function getRunAvailability(
   return assignment.closesAt && nowMs > Date.parse(assignment.closesAt) ? "closed" : "open";
 }
 
-export function canStartUnscheduled(role: Role, { category }: PublishedTemplate): boolean {
+export function canStartUnscheduled(role: Role, category: Category): boolean {
   return role === "worker" ? category !== "audit" : role !== "executive";
 }

@@ -37,7 +37,7 @@ export function StartRunScreen(): ReactNode {
   const searchTerm = normaliseSearchText(searchText);
   const hasSite = siteOptions.length > 0;
   const allowedTemplates = templates.filter(
-    (template) => hasSite && canStartUnscheduled(profile.role, template)
+    (template) => hasSite && canStartUnscheduled(profile.role, template.category)
   );
   const canStart = allowedTemplates.length > 0;
 
