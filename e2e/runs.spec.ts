@@ -10,7 +10,9 @@ test(
   { tag: "@acceptance-03" },
   async ({ organisation, openPhone }) => {
     const worker = await organisation.createMember("worker");
-    const steps = ["Doors close", "Floor is dry", "Lights work"].map((prompt) => buildStep({ prompt }));
+    const steps = ["Doors close", "Floor is dry", "Lights work"].map((prompt) =>
+      buildStep({ prompt })
+    );
     await organisation.assignChecklist(buildContent(steps), worker);
     const run = new RunPage(await openPhone(worker));
     await run.openFromHome("Chiller checks");
@@ -30,7 +32,10 @@ test(
   { tag: "@acceptance-05" },
   async ({ organisation, openPhone }) => {
     const worker = await organisation.createMember("worker");
-    await organisation.assignChecklist(buildContent([2, 3, 5].map((weight) => buildStep({ weight }))), worker);
+    await organisation.assignChecklist(
+      buildContent([2, 3, 5].map((weight) => buildStep({ weight }))),
+      worker
+    );
     const run = new RunPage(await openPhone(worker));
     await run.openFromHome("Chiller checks");
 
@@ -68,7 +73,10 @@ test(
   }
 );
 
-test("typed text, a negative reading and a signature reach the server", async ({ organisation, openPhone }) => {
+test("typed text, a negative reading and a signature reach the server", async ({
+  organisation,
+  openPhone,
+}) => {
   const worker = await organisation.createMember("worker");
   const steps = (["text", "number", "signature"] as const).map((type) => buildStep({ type }));
   await organisation.assignChecklist(buildContent(steps), worker);
@@ -86,15 +94,27 @@ test("typed text, a negative reading and a signature reach the server", async ({
 
   await expect(run.getText("Synced")).toBeVisible();
   const { answers, photos } = await fetchRun(worker, runId);
-  expect(answers.map(({ value }) => value).sort()).toEqual(["-19.5", "Alex Morgan", "Batch 4471, delivered by Northway"]);
+  expect(answers.map(({ value }) => value).sort()).toEqual([
+    "-19.5",
+    "Alex Morgan",
+    "Batch 4471, delivered by Northway",
+  ]);
   expect(photos).toMatchObject([{ source: "signature" }]);
 });
 
-test("a reading is failed, invalid or unanswered as it is retyped", async ({ organisation, openPhone }) => {
+test("a reading is failed, invalid or unanswered as it is retyped", async ({
+  organisation,
+  openPhone,
+}) => {
   const worker = await organisation.createMember("worker");
-  const { id } = await organisation.assignChecklist(buildContent([buildStep({ type: "number", max: 5 })]), worker);
+  const { id } = await organisation.assignChecklist(
+    buildContent([buildStep({ type: "number", max: 5 })]),
+    worker
+  );
   const expectStoredValue = (value: string) =>
-    expect(async () => expect((await fetchRun(worker, id)).answers).toMatchObject([{ value }])).toPass();
+    expect(async () =>
+      expect((await fetchRun(worker, id)).answers).toMatchObject([{ value }])
+    ).toPass();
   const run = new RunPage(await openPhone(worker, `/runs/${id}`));
 
   await run.getField("Reading").fill("5,9");
@@ -110,9 +130,15 @@ test("a reading is failed, invalid or unanswered as it is retyped", async ({ org
   await expect(run.page.getByRole("alert")).toContainText("Answer this step to submit");
 });
 
-test("a run killed at step 37 with the camera open resumes there", async ({ organisation, openPhone }) => {
+test("a run killed at step 37 with the camera open resumes there", async ({
+  organisation,
+  openPhone,
+}) => {
   const worker = await organisation.createMember("worker");
-  await organisation.assignChecklist(buildContent(Array.from({ length: 50 }, () => buildStep())), worker);
+  await organisation.assignChecklist(
+    buildContent(Array.from({ length: 50 }, () => buildStep())),
+    worker
+  );
   const run = new RunPage(await openPhone(worker));
   await run.openFromHome("Chiller checks");
   await run.page.route("**/sync/**", (route) => route.abort());
@@ -127,7 +153,10 @@ test("a run killed at step 37 with the camera open resumes there", async ({ orga
   await expect(run.page.getByRole("img", { name: "36 of 50 steps answered" })).toBeVisible();
 });
 
-test("an answer that storage refuses is not shown as saved", async ({ organisation, openPhone }) => {
+test("an answer that storage refuses is not shown as saved", async ({
+  organisation,
+  openPhone,
+}) => {
   const worker = await organisation.createMember("worker");
   await organisation.assignChecklist(buildContent([buildStep(), buildStep()]), worker);
   const run = new RunPage(await openPhone(worker));

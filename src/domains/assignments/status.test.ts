@@ -1,6 +1,10 @@
 import { getAssignmentStatus } from "./status";
 
-const [PAST, NOW, FUTURE] = ["2027-01-11T08:00:00Z", "2027-01-11T09:00:00Z", "2027-01-11T10:00:00Z"];
+const [PAST, NOW, FUTURE] = [
+  "2027-01-11T08:00:00Z",
+  "2027-01-11T09:00:00Z",
+  "2027-01-11T10:00:00Z",
+];
 
 test.each([
   ["not_open", { opensAt: FUTURE, dueAt: FUTURE }],

@@ -12,11 +12,16 @@ function listWork(options: WorkStateOptions) {
 }
 
 test("lists tomorrow's assignment as upcoming", () => {
-  expect(listWork({ assignment: DUE_TOMORROW })).toMatchObject({ today: [], upcoming: [{ id: WORK_ID }] });
+  expect(listWork({ assignment: DUE_TOMORROW })).toMatchObject({
+    today: [],
+    upcoming: [{ id: WORK_ID }],
+  });
 });
 
 test("takes today from the site's zone", () => {
-  expect(listWork({ assignment: DUE_TOMORROW, timeZone: "Pacific/Auckland" }).today).toHaveLength(1);
+  expect(listWork({ assignment: DUE_TOMORROW, timeZone: "Pacific/Auckland" }).today).toHaveLength(
+    1
+  );
 });
 
 test("lists tomorrow's assignment today once its window has opened", () => {
@@ -26,7 +31,9 @@ test("lists tomorrow's assignment today once its window has opened", () => {
 });
 
 test("keeps an earlier day's overdue assignment", () => {
-  expect(listWork({ assignment: DUE_YESTERDAY }).today).toMatchObject([{ status: "overdue", isBacklog: true }]);
+  expect(listWork({ assignment: DUE_YESTERDAY }).today).toMatchObject([
+    { status: "overdue", isBacklog: true },
+  ]);
 });
 
 test("omits work that was due and completed yesterday", () => {
@@ -46,11 +53,15 @@ test("omits an assignment whose window has closed", () => {
 });
 
 test("keeps a closed assignment that has answers on the phone", () => {
-  expect(listWork({ assignment: CLOSED, localRun: {} }).today).toMatchObject([{ kind: "withdrawn" }]);
+  expect(listWork({ assignment: CLOSED, localRun: {} }).today).toMatchObject([
+    { kind: "withdrawn" },
+  ]);
 });
 
 test("keeps a run whose assignment has left the working set", () => {
-  expect(listWork({ localRun: { assignmentId: WORK_ID } }).today).toMatchObject([{ kind: "withdrawn" }]);
+  expect(listWork({ localRun: { assignmentId: WORK_ID } }).today).toMatchObject([
+    { kind: "withdrawn" },
+  ]);
 });
 
 test("keeps an unscheduled run begun on an earlier day", () => {

@@ -7,6 +7,7 @@ import {
   type WorkItem,
 } from "@/domains/assignments";
 import { formatCount, formatScore } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
 export type RunFigures = Pick<
   RunSummary,
@@ -29,7 +30,7 @@ export function getItemChip({ kind, status, localRun }: WorkItem): Required<Chip
   return STATUS_CHIPS[status];
 }
 
-/** Returns "Due 11:00 · 7 of 18" or "07:42 · Score 96.4". */
+/** Returns "Due 11:00 · 7 of 18" or "07:42 · Score 96.4", with any further details on a second line. */
 export function describeItem(
   item: WorkItem,
   figures: RunFigures | undefined,
@@ -38,23 +39,31 @@ export function describeItem(
   const formatInstant = (instant: string): string =>
     formatDayAndTime(instant, item.siteTimeZone, nowMs);
   const { status, dueAt, opensAt, closesAt, completedAt } = item;
-  const parts = completedAt
+  const lines = completedAt
     ? [
-        capitaliseText(formatInstant(completedAt)),
-        figures?.scoreTenths !== undefined && `Score ${formatScore(figures.scoreTenths)}`,
-        figures?.verdict && VERDICT_CHIPS[figures.verdict].label,
-        item.isShared && item.summary?.completedAt && item.summary.performerName,
+        joinDetails([
+          capitaliseText(formatInstant(completedAt)),
+          figures?.scoreTenths !== undefined && `Score ${formatScore(figures.scoreTenths)}`,
+        ]),
+        joinDetails([
+          figures?.verdict && VERDICT_CHIPS[figures.verdict].label,
+          item.isShared && item.summary?.completedAt && `By ${item.summary.performerName}`,
+        ]),
       ]
     : [
-        status === "not_open" && opensAt && `Opens ${formatInstant(opensAt)}`,
-        dueAt ? `Due ${formatInstant(dueAt)}` : "Unscheduled",
-        status === "overdue" && closesAt && `Closes ${formatInstant(closesAt)}`,
-        figures
-          ? `${figures.answeredCount} of ${figures.stepCount}`
-          : formatCount(item.stepCount, "step"),
-        item.isShared && "Shared",
+        joinDetails([
+          dueAt ? `Due ${formatInstant(dueAt)}` : "Unscheduled",
+          figures
+            ? `${figures.answeredCount} of ${figures.stepCount}`
+            : formatCount(item.stepCount, "step"),
+        ]),
+        joinDetails([
+          status === "not_open" && opensAt && `Opens ${formatInstant(opensAt)}`,
+          status === "overdue" && closesAt && `Closes ${formatInstant(closesAt)}`,
+          item.isShared && "Shared",
+        ]),
       ];
-  return parts.filter(Boolean).join(" · ");
+  return lines.filter(Boolean).join("\n");
 }
 
 function capitaliseText(text: string): string {

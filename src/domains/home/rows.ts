@@ -1,5 +1,8 @@
 import type { WorkItem } from "@/domains/assignments";
+import { groupBy } from "@/utils/collections";
 import { formatDay } from "@/utils/dates";
+
+const NAME_COLLATOR = new Intl.Collator("en-GB");
 
 export type HomeRow =
   { kind: "heading"; key: string; title: string } | { kind: "item"; key: string; item: WorkItem };
@@ -8,8 +11,7 @@ export type HomeRow =
 export function listTodayRows(items: WorkItem[]): HomeRow[] {
   const sortedItems = [...items].sort(
     (left, right) =>
-      left.siteName.localeCompare(right.siteName) ||
-      left.siteId.localeCompare(right.siteId) ||
+      NAME_COLLATOR.compare(left.siteName, right.siteName) ||
       getRank(left) - getRank(right) ||
       getSortTimeMs(left) - getSortTimeMs(right)
   );
@@ -47,11 +49,10 @@ function insertHeadings(
   getGroupKey: (item: WorkItem) => string,
   getTitle: (item: WorkItem) => string
 ): HomeRow[] {
-  return sortedItems.flatMap((item, index): HomeRow[] => {
-    const row: HomeRow = { kind: "item", key: item.id, item };
-    const previousItem = sortedItems[index - 1];
-    const key = getGroupKey(item);
-    if (previousItem && getGroupKey(previousItem) === key) return [row];
-    return [{ kind: "heading", key, title: getTitle(item) }, row];
-  });
+  return [...groupBy(sortedItems, getGroupKey)].flatMap(([key, items]) =>
+    items.flatMap((item, index): HomeRow[] => {
+      const row: HomeRow = { kind: "item", key: item.id, item };
+      return index === 0 ? [{ kind: "heading", key, title: getTitle(item) }, row] : [row];
+    })
+  );
 }

@@ -2,7 +2,11 @@ import { buildWorkState, WORK_ID } from "@dev/testing/workState";
 
 import { canStartUnscheduled, getRunAvailability } from "./availability";
 
-const [PAST, NOW, FUTURE] = ["2027-01-11T08:00:00Z", "2027-01-11T09:00:00Z", "2027-01-11T10:00:00Z"];
+const [PAST, NOW, FUTURE] = [
+  "2027-01-11T08:00:00Z",
+  "2027-01-11T09:00:00Z",
+  "2027-01-11T10:00:00Z",
+];
 
 test.each([
   ["inside its window", "open", { assignment: { opensAt: PAST, closesAt: FUTURE } }],
@@ -13,7 +17,9 @@ test.each([
   ["completed by a colleague", "completed", { assignment: { completedAt: PAST }, localRun: {} }],
   ["of another member", "not_assigned", {}],
 ])("an assignment %s is %s", (_description, expectedAvailability, options) => {
-  expect(getRunAvailability(buildWorkState(options), WORK_ID, Date.parse(NOW))).toBe(expectedAvailability);
+  expect(getRunAvailability(buildWorkState(options), WORK_ID, Date.parse(NOW))).toBe(
+    expectedAvailability
+  );
 });
 
 test.each([

@@ -2,7 +2,11 @@ import { buildContent, buildStep } from "@dev/testing/builders";
 
 import type { Step } from "@/api";
 
-import { ADVANCE_DELAY_MS, ChecklistController, DOUBLE_TAP_TIMEOUT_MS } from "./checklistController";
+import {
+  ADVANCE_DELAY_MS,
+  ChecklistController,
+  DOUBLE_TAP_TIMEOUT_MS,
+} from "./checklistController";
 import { createMemorySource } from "./memorySource";
 
 beforeEach(() => jest.useFakeTimers());
@@ -13,7 +17,11 @@ function setUpChecklist(steps: Step[], initialStepId?: string) {
   const onWarning = jest.fn();
   const source = createMemorySource({ content: buildContent(steps), memberId: "member", onSubmit });
   const saveEdit = jest.fn(source.saveEdit);
-  const controller = new ChecklistController({ source: { ...source, saveEdit }, initialStepId, onWarning });
+  const controller = new ChecklistController({
+    source: { ...source, saveEdit },
+    initialStepId,
+    onWarning,
+  });
   controller.connectSource();
   return {
     controller,
@@ -23,7 +31,8 @@ function setUpChecklist(steps: Step[], initialStepId?: string) {
     onWarning,
     getStepIndex: () => steps.indexOf(controller.store.getState().current.step),
     listValues: () => steps.map(({ id }) => source.getRecord().answers[id]?.value),
-    tapAnswer: (value: string) => controller.chooseAnswer({ value, na: false }, { shouldAdvance: true }),
+    tapAnswer: (value: string) =>
+      controller.chooseAnswer({ value, na: false }, { shouldAdvance: true }),
   };
 }
 
@@ -43,7 +52,9 @@ describe("tapping an answer", () => {
   test("stays on the step when advancing is turned off", async () => {
     const { controller, getStepIndex } = setUpChecklist([buildStep(), buildStep()]);
 
-    await finishAction(controller.chooseAnswer({ value: "pass", na: false }, { shouldAdvance: false }));
+    await finishAction(
+      controller.chooseAnswer({ value: "pass", na: false }, { shouldAdvance: false })
+    );
 
     expect(getStepIndex()).toBe(0);
   });
@@ -60,7 +71,11 @@ describe("tapping an answer", () => {
   test.each([0, ADVANCE_DELAY_MS + 1, ADVANCE_DELAY_MS + DOUBLE_TAP_TIMEOUT_MS - 1])(
     "ignores a second tap after %i ms",
     async (intervalMs) => {
-      const { tapAnswer, listValues, getStepIndex } = setUpChecklist([buildStep(), buildStep(), buildStep()]);
+      const { tapAnswer, listValues, getStepIndex } = setUpChecklist([
+        buildStep(),
+        buildStep(),
+        buildStep(),
+      ]);
 
       void tapAnswer("pass");
       await jest.advanceTimersByTimeAsync(intervalMs);
@@ -86,18 +101,24 @@ describe("Next", () => {
   test.each([
     { note: " \n", expectedIndex: 0 },
     { note: "Seal torn", expectedIndex: 1 },
-  ])("after a failure with the note $note shows step index $expectedIndex", async ({ note, expectedIndex }) => {
-    const { controller, tapAnswer, getStepIndex } = setUpChecklist([buildStep(), buildStep()]);
-    await tapAnswer("fail");
+  ])(
+    "after a failure with the note $note shows step index $expectedIndex",
+    async ({ note, expectedIndex }) => {
+      const { controller, tapAnswer, getStepIndex } = setUpChecklist([buildStep(), buildStep()]);
+      await tapAnswer("fail");
 
-    controller.typeNote(note);
-    await finishAction(controller.goToNextStep());
+      controller.typeNote(note);
+      await finishAction(controller.goToNextStep());
 
-    expect(getStepIndex()).toBe(expectedIndex);
-  });
+      expect(getStepIndex()).toBe(expectedIndex);
+    }
+  );
 
   test("checks a reading whose save is still in progress", async () => {
-    const { controller, source, saveEdit, getStepIndex } = setUpChecklist([buildStep({ type: "number", max: 5 }), buildStep()]);
+    const { controller, source, saveEdit, getStepIndex } = setUpChecklist([
+      buildStep({ type: "number", max: 5 }),
+      buildStep(),
+    ]);
     saveEdit.mockImplementation(async (stepId, edit) => {
       await new Promise((resolve) => setTimeout(resolve, 1000));
       await source.saveEdit(stepId, edit);
@@ -110,7 +131,10 @@ describe("Next", () => {
   });
 
   test("stays on a reading that is not a number", async () => {
-    const { controller, getStepIndex } = setUpChecklist([buildStep({ type: "number" }), buildStep()]);
+    const { controller, getStepIndex } = setUpChecklist([
+      buildStep({ type: "number" }),
+      buildStep(),
+    ]);
 
     controller.typeValue("1,.2");
     await finishAction(controller.goToNextStep());
@@ -119,7 +143,10 @@ describe("Next", () => {
   });
 
   test("does not submit when a double tap reaches the last step", async () => {
-    const { controller, onSubmit } = setUpChecklist([buildStep({ required: false }), buildStep({ required: false })]);
+    const { controller, onSubmit } = setUpChecklist([
+      buildStep({ required: false }),
+      buildStep({ required: false }),
+    ]);
 
     void controller.goToNextStep();
     await jest.advanceTimersByTimeAsync(DOUBLE_TAP_TIMEOUT_MS - 1);
@@ -142,14 +169,17 @@ describe("typing a reading", () => {
   test.each([
     { texts: ["6", "63"], expectedCount: 0 },
     { texts: ["5", "55"], expectedCount: 1 },
-  ])("warns $expectedCount times for $texts against a minimum of 63", async ({ texts, expectedCount }) => {
-    const { controller, onWarning } = setUpChecklist([buildStep({ type: "number", min: 63 })]);
+  ])(
+    "warns $expectedCount times for $texts against a minimum of 63",
+    async ({ texts, expectedCount }) => {
+      const { controller, onWarning } = setUpChecklist([buildStep({ type: "number", min: 63 })]);
 
-    for (const text of texts) controller.typeValue(text);
-    await finishAction();
+      for (const text of texts) controller.typeValue(text);
+      await finishAction();
 
-    expect(onWarning).toHaveBeenCalledTimes(expectedCount);
-  });
+      expect(onWarning).toHaveBeenCalledTimes(expectedCount);
+    }
+  );
 });
 
 describe("a failed write", () => {
@@ -160,7 +190,10 @@ describe("a failed write", () => {
     controller.typeValue("Batch 4471");
     await finishAction(controller.goToNextStep());
 
-    expect(controller.store.getState()).toMatchObject({ failedWrite: "answer", typedValue: "Batch 4471" });
+    expect(controller.store.getState()).toMatchObject({
+      failedWrite: "answer",
+      typedValue: "Batch 4471",
+    });
   });
 
   test("is repeated with the next edit of the step", async () => {
@@ -180,7 +213,10 @@ describe("a failed write", () => {
 describe("Submit", () => {
   test("opens a failure that still lacks a note or photo", async () => {
     const [failedStep, lastStep] = [buildStep(), buildStep({ required: false })];
-    const { controller, source, getStepIndex, onSubmit } = setUpChecklist([failedStep, lastStep], lastStep.id);
+    const { controller, source, getStepIndex, onSubmit } = setUpChecklist(
+      [failedStep, lastStep],
+      lastStep.id
+    );
     await source.saveEdit(failedStep.id, { answer: { value: "fail" } });
 
     await finishAction(controller.submitRun());
@@ -190,7 +226,11 @@ describe("Submit", () => {
   });
 
   test("leads from one missing required step to the next", async () => {
-    const { controller, tapAnswer, getStepIndex } = setUpChecklist([buildStep(), buildStep({ required: false }), buildStep()]);
+    const { controller, tapAnswer, getStepIndex } = setUpChecklist([
+      buildStep(),
+      buildStep({ required: false }),
+      buildStep(),
+    ]);
     await finishAction(controller.submitRun());
 
     await finishAction(tapAnswer("pass"));

@@ -3,7 +3,6 @@ import { type DecimalResult, parseDecimal } from "@/utils/numbers";
 
 /** What the field holds before its first digit: a sign, a decimal separator or both. */
 const NUMBER_PREFIX = /^\s*[-−+]?[.,]?\s*$/;
-const LEADING_MINUS = /^\s*[-\u2010-\u2015\u2212\uFE63\uFF0D]/;
 
 /** Parses the text of a number field while it is being typed. */
 function parseReading(text: string): DecimalResult {
@@ -21,10 +20,4 @@ export function findTypedValueError(step: Step, text: string | undefined): strin
   if (step.type !== "number" || text === undefined) return undefined;
   const reading = parseReading(text);
   return reading.kind === "invalid" ? reading.message : undefined;
-}
-
-export function toggleSign(text: string): string {
-  return LEADING_MINUS.test(text)
-    ? text.replace(LEADING_MINUS, "")
-    : `−${text.replace(/^\s*\+?/, "")}`;
 }

@@ -3,9 +3,10 @@ import type { ReactNode } from "react";
 import { XStack } from "tamagui";
 
 import { Button, Chip, ListCard, ListRow, ProgressBar, RowGroup, Text } from "@/components";
-import { CATEGORY_ICONS, StatusChip, type WorkItem } from "@/domains/assignments";
+import { CATEGORY_ICONS, formatDayAndTime, StatusChip, type WorkItem } from "@/domains/assignments";
 import { useRunProgress } from "@/domains/runs";
 import { formatSiteTime } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
 
 import { describeItem, getItemChip, selectFigures } from "../describeItem";
 
@@ -42,7 +43,8 @@ export function WorkCard({ item, nowMs, onDiscard }: WorkCardProps): ReactNode {
         <Text variant="caption" color="secondary" flex={1} paddingVertical="sm">
           {item.kind === "withdrawn"
             ? "Cancelled, closed or reassigned since you began. You can still submit it."
-            : "You started this yourself."}
+            : item.startedAt &&
+              `Started ${formatDayAndTime(item.startedAt, item.siteTimeZone, nowMs)}`}
         </Text>
         <Button label="Discard" variant="link" onPress={() => onDiscard(item)} />
       </XStack>
@@ -59,7 +61,7 @@ export function UpcomingCard({ item }: { item: WorkItem }): ReactNode {
   return (
     <ListCard
       title={item.templateName}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={joinDetails(details)}
       icon={CATEGORY_ICONS[item.category]}
       tone="neutral"
       trailing={item.status === "not_open" ? <StatusChip status={item.status} /> : undefined}

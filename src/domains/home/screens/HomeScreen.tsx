@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Button, List, PillGroup, SectionLabel, Text } from "@/components";
 import {
@@ -17,6 +18,9 @@ import { HomeEmptyState } from "../components/HomeEmptyState";
 import { SetupList } from "../components/SetupList";
 import { UpcomingCard, WorkCard } from "../components/WorkCard";
 import { type HomeRow, listTodayRows, listUpcomingRows } from "../rows";
+
+/** On a narrower screen the footer's buttons share a line only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 380;
 
 const LIST_OPTIONS = [
   { value: "today", label: "Today" },
@@ -102,18 +106,19 @@ export function HomeScreen(): ReactNode {
 }
 
 function HomeButtons(): ReactNode {
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <>
       <Button
         label="Start checklist"
         variant="secondary"
-        icon="add"
+        icon={hasIcons ? "add" : undefined}
         flex={1}
         onPress={() => router.navigate("/runs/start")}
       />
       <Button
         label="Report issue"
-        icon="warning-outline"
+        icon={hasIcons ? "warning-outline" : undefined}
         flex={1}
         onPress={() => router.navigate("/issues/new")}
       />

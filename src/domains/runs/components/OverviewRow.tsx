@@ -3,7 +3,8 @@ import { XStack, YStack } from "tamagui";
 
 import { Icon, type IconName, SectionLabel, Text, Touchable } from "@/components";
 import { describeAnswer, type Outcome } from "@/scoring";
-import { type ColorName, SPACE } from "@/theme";
+import type { ColorName } from "@/theme";
+import { joinDetails } from "@/utils/text";
 
 import { useChecklist, useChecklistState } from "../hooks/useChecklist";
 import type { SectionRow, StepRow } from "../overviewRows";
@@ -44,7 +45,7 @@ export function OverviewStepRow({ row, isCurrent, onPress }: OverviewStepRowProp
     describeAnswer(step, answer),
     !isAnswered && !step.required && "Optional",
     findStepProblem(row.result, record) === "missing_evidence" && "Needs a note or photo",
-    isAnswered && run?.isShared && answer?.authorName,
+    isAnswered && run?.isShared && step.type !== "signature" && answer?.authorName,
     isCurrent && "You are here",
   ];
   return (
@@ -52,7 +53,7 @@ export function OverviewStepRow({ row, isCurrent, onPress }: OverviewStepRowProp
       <XStack
         alignItems="center"
         gap="md"
-        padding={SPACE.sm}
+        padding="sm"
         borderRadius="button"
         backgroundColor={isCurrent ? "primary-tint" : "card"}
       >
@@ -64,7 +65,7 @@ export function OverviewStepRow({ row, isCurrent, onPress }: OverviewStepRowProp
             color={outcome === "fail" ? "danger" : "secondary"}
             numberOfLines={2}
           >
-            {details.filter(Boolean).join(" · ")}
+            {joinDetails(details)}
           </Text>
         </YStack>
       </XStack>

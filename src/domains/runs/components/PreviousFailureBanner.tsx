@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components";
 import { useWorkspaceState } from "@/domains/session";
 import type { RunHeader } from "@/sync";
-import { formatDate, getLocalDate } from "@/utils/dates";
 
 interface PreviousFailureBannerProps {
   run: RunHeader;
@@ -17,14 +16,12 @@ export function PreviousFailureBanner({ run, stepId }: PreviousFailureBannerProp
     workingSet.previousFailures.find((row) => row.siteId === run.siteId && row.stepId === stepId)
   );
   if (!failure) return null;
-  const { failedAt, openIssueId } = failure;
-  const date = formatDate(getLocalDate(failedAt, run.siteTimeZone), "d MMM");
+  const { openIssueId } = failure;
   return (
     <Banner
       tone="warning"
       icon="repeat"
-      title="Failed last time"
-      message={`on ${date}.`}
+      message="Failed last time"
       action={
         openIssueId
           ? { label: "View issue", onPress: () => router.navigate(`/issues/${openIssueId}`) }

@@ -1,20 +1,13 @@
+import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { YStack } from "tamagui";
 
-import type { PhotoInput, TemplateContent } from "@/api";
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  ProgressRing,
-  Screen,
-  Sheet,
-  showToast,
-  Text,
-} from "@/components";
+import type { PhotoInput, Step, TemplateContent } from "@/api";
+import { Button, EmptyState, IconButton, ProgressRing, Screen, Sheet, Text } from "@/components";
 import { getScoreTone, VerdictChip } from "@/domains/assignments";
 import { deletePhotoFile } from "@/domains/photos";
 import { useWorkspace } from "@/domains/session";
+import { TrainingItemCard } from "@/domains/training";
 import { evaluateRun, type Evaluation } from "@/scoring";
 import { formatCount, formatScore } from "@/utils/numbers";
 
@@ -30,6 +23,8 @@ interface RunPreviewProps {
 
 /** A whole screen that runs `content` as a worker would see it, with the answers kept in memory. */
 export function RunPreview({ content, onClose }: RunPreviewProps): ReactNode {
+  // The back button and gesture close the preview, not the screen that shows it.
+  usePreventRemove(true, onClose);
   if (evaluateRun(content, {}).steps.length > 0) {
     return <PreviewChecklist content={content} onClose={onClose} />;
   }
@@ -51,6 +46,7 @@ export function RunPreview({ content, onClose }: RunPreviewProps): ReactNode {
 function PreviewChecklist({ content, onClose }: RunPreviewProps): ReactNode {
   const workspace = useWorkspace();
   const [result, setResult] = useState<Evaluation>();
+  const [trainingStep, setTrainingStep] = useState<Step>();
   const [capturedPhotos] = useState(() => new Set<PhotoInput>());
   const controller = useChecklistController(() =>
     createMemorySource({
@@ -64,13 +60,7 @@ function PreviewChecklist({ content, onClose }: RunPreviewProps): ReactNode {
     () => () => capturedPhotos.forEach((photo) => void deletePhotoFile(workspace, photo)),
     [capturedPhotos, workspace]
   );
-  const context = useMemo(
-    () => ({
-      controller,
-      onOpenTraining: () => showToast("Your team opens the step's training here."),
-    }),
-    [controller]
-  );
+  const context = useMemo(() => ({ controller, onOpenTraining: setTrainingStep }), [controller]);
   return (
     <ChecklistContext value={context}>
       <Checklist
@@ -79,6 +69,15 @@ function PreviewChecklist({ content, onClose }: RunPreviewProps): ReactNode {
         closeLabel="Close preview"
         onClose={onClose}
       />
+      <Sheet
+        isOpen={trainingStep !== undefined}
+        title="Training"
+        onClose={() => setTrainingStep(undefined)}
+      >
+        {trainingStep?.training?.map((item) => (
+          <TrainingItemCard key={item.id} item={item} isRead={false} />
+        ))}
+      </Sheet>
       <Sheet
         isOpen={result !== undefined}
         title="Preview result"

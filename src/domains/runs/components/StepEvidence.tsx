@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import type { TextInput } from "react-native";
+import { type TextInput, useWindowDimensions } from "react-native";
 import { XStack } from "tamagui";
 
 import { type Step, zAnswerEdit } from "@/api";
@@ -8,6 +8,9 @@ import { Banner, Button, Divider, TextField } from "@/components";
 import { useChecklist, useChecklistState, useStepAnswer } from "../hooks/useChecklist";
 import { useStepPhotos } from "../hooks/useStepPhotos";
 import { findStepProblem } from "../stepRules";
+
+/** On a narrower screen the two buttons share a line only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 /** The step's note and supporting photos. A non-conformity opens both fields. */
 export function StepEvidence({ step }: { step: Step }): ReactNode {
@@ -20,6 +23,7 @@ export function StepEvidence({ step }: { step: Step }): ReactNode {
     ({ record, typedNote }) => typedNote !== undefined || Boolean(record.answers[step.id]?.note)
   );
   const photos = useStepPhotos(step);
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   // A photo step shows its photos as its answer.
   const takesPhotos = step.type !== "photo";
   const isNoteShown = isFailed || hasNote || isNoteRequested;
@@ -52,7 +56,7 @@ export function StepEvidence({ step }: { step: Step }): ReactNode {
             <Button
               label="Add note"
               variant="secondary"
-              icon="create-outline"
+              icon={hasIcons ? "create-outline" : undefined}
               flex={1}
               onPress={() => setIsNoteRequested(true)}
             />
@@ -61,7 +65,7 @@ export function StepEvidence({ step }: { step: Step }): ReactNode {
             <Button
               label="Add photo"
               variant="secondary"
-              icon="camera-outline"
+              icon={hasIcons ? "camera-outline" : undefined}
               flex={1}
               onPress={photos.openCamera}
             />

@@ -12,7 +12,7 @@ export function StepProgress(): ReactNode {
   const position = `Step ${steps.indexOf(current) + 1} of ${steps.length}`;
   useAnnouncement(`${position}. ${current.step.prompt}`);
   return (
-    <YStack gap="sm" paddingHorizontal="gutter" paddingTop="md">
+    <YStack gap="sm" paddingHorizontal="gutter" paddingTop="md" paddingBottom="xs">
       <XStack gap="md">
         <Text variant="label" flex={1} numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {current.section.title}

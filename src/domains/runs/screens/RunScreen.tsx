@@ -47,7 +47,7 @@ export function RunScreen(): ReactNode {
   if (availability === "open") {
     return (
       <ActiveRun
-        key={runId}
+        key={`${runId}/${stepId}`}
         run={query.data}
         subtitle={subtitle}
         isShared={assignment !== undefined && !assignment.assigneeId}

@@ -5,10 +5,10 @@ import type { Step } from "@/api";
 import { Chip, FieldError, Input, Text, Touchable } from "@/components";
 import { describeRange, getOutcome } from "@/scoring";
 import { FONT_FAMILY, FONT_SIZE, RADIUS, SIZE, useColors } from "@/theme";
-import { formatReading } from "@/utils/numbers";
+import { formatReading, toggleSign } from "@/utils/numbers";
 
 import { useChecklist, useChecklistState, useStepAnswer } from "../../hooks/useChecklist";
-import { findTypedValueError, toggleSign } from "../../reading";
+import { findTypedValueError } from "../../reading";
 import { NaToggle } from "./NaToggle";
 
 const MAX_READING_LENGTH = 40;
@@ -24,7 +24,7 @@ export function NumberAnswer({ step }: { step: Step }): ReactNode {
   return (
     <>
       <XStack gap="sm">
-        <SignKey onPress={() => controller.typeValue(toggleSign(text))} />
+        <LargeSignKey onPress={() => controller.typeValue(formatReading(toggleSign(text)))} />
         <View flex={1}>
           <Input
             aria-label={step.unit ? `Reading in ${step.unit}` : "Reading"}
@@ -77,7 +77,7 @@ export function NumberAnswer({ step }: { step: Step }): ReactNode {
 }
 
 /** The decimal keypad of an iPhone has no minus key. */
-function SignKey({ onPress }: { onPress: () => void }): ReactNode {
+function LargeSignKey({ onPress }: { onPress: () => void }): ReactNode {
   const colors = useColors();
   return (
     <Touchable

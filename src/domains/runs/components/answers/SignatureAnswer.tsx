@@ -2,9 +2,10 @@ import { type ReactNode, useState } from "react";
 import { XStack } from "tamagui";
 
 import type { Step } from "@/api";
-import { Button, ConfirmSheet, showToast } from "@/components";
+import { Button, ConfirmSheet, showToast, Text } from "@/components";
 import { SignatureImage, SignatureSheet } from "@/domains/photos";
 import { useProfile } from "@/domains/session";
+import { describeAnswer } from "@/scoring";
 
 import { useChecklist, useChecklistState, useStepAnswer } from "../../hooks/useChecklist";
 import { buildSignatureEdit } from "../../photoEdits";
@@ -16,7 +17,8 @@ export function SignatureAnswer({ step }: { step: Step }): ReactNode {
   const { controller } = useChecklist();
   const profile = useProfile();
   const record = useChecklistState((state) => state.record);
-  const signerName = useStepAnswer(step).value;
+  const answer = useStepAnswer(step);
+  const signerName = answer.value;
   const signature = listStepSignatures(record, step).at(-1);
   const [openSheet, setOpenSheet] = useState<"sign" | "remove">();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -33,6 +35,9 @@ export function SignatureAnswer({ step }: { step: Step }): ReactNode {
       {signature && signerName ? (
         <>
           <SignatureImage photo={signature} signerName={signerName} />
+          <Text variant="small" color="secondary" textAlign="center">
+            {describeAnswer(step, answer)}
+          </Text>
           <XStack flexWrap="wrap" justifyContent="space-between">
             <Button
               label="Sign again"
