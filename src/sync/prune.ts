@@ -42,6 +42,7 @@ export async function pruneCachedDocuments(workspace: Workspace): Promise<void> 
     ...state.workingSet.runs.map(({ id }) => id),
   ]);
   await pruneDirectory(workspace, "runs", runIds);
+  await pruneDirectory(workspace, "runProgress", runIds);
   await pruneDirectory(workspace, "templateVersions", listNeededVersionIds(state));
 }
 

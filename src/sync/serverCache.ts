@@ -11,7 +11,7 @@ import { findRunHeader } from "./runView";
 import { applyChanges, listRunAnswers } from "./state";
 import { loadRunAnswers, type Workspace } from "./workspace";
 
-export type CacheDirectory = "templateVersions" | "runs";
+export type CacheDirectory = "templateVersions" | "runs" | "runProgress";
 
 /** Returns the published version from the phone, downloading it first if it is missing. */
 export async function loadTemplateVersion(
@@ -78,8 +78,13 @@ export async function downloadRun(workspace: Workspace, runId: string): Promise<
     const answers = listRunAnswers(store.getState(), runId).filter((answer) =>
       acknowledgedAnswers.has(answer)
     );
-    await workspace.records.writeChanges({ remove: { answers } });
-    store.setState((state) => applyChanges(state, { remove: { answers } }));
+    // A run that another phone completed is no longer this phone's unfinished work.
+    const localRun = store.getState().runs[runId];
+    const isCompletedElsewhere = localRun && !localRun.submission && run.summary.completedAt;
+    const runs = isCompletedElsewhere ? [{ ...localRun, discarded: true }] : [];
+    const changes = { save: { runs }, remove: { answers } };
+    await workspace.records.writeChanges(changes);
+    store.setState((state) => applyChanges(state, changes));
   });
   return run;
 }
