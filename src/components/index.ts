@@ -8,7 +8,12 @@ export { useAnnouncement } from "./feedback/useAnnouncement";
 export { DateField, DatePickerDialog } from "./forms/DateField";
 export { DateRangeField } from "./forms/DateRangeField";
 export { Field, FieldError } from "./forms/Field";
-export { FilterPill, MultiSelectField, MultiSelectSheet } from "./forms/MultiSelect";
+export {
+  FilterPill,
+  MultiSelectField,
+  MultiSelectSheet,
+  useFilterSheet,
+} from "./forms/MultiSelect";
 export type { Option } from "./forms/OptionList";
 export { PickerField } from "./forms/PickerField";
 export { SelectField, SelectSheet } from "./forms/Select";
@@ -40,3 +45,6 @@ export { ProgressRing } from "./ui/ProgressRing";
 export { SectionLabel } from "./ui/SectionLabel";
 export { Text } from "./ui/Text";
 export { Touchable } from "./ui/Touchable";
+export { ColumnChart } from "./charts/ColumnChart";
+export { TrendChart, type TrendPoint } from "./charts/TrendChart";
+export { DateRangeSheet } from "./forms/DateRangeSheet";

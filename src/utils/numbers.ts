@@ -46,9 +46,13 @@ export function formatScore(scoreTenths: number | undefined): string {
 
 const COUNT_FORMAT = new Intl.NumberFormat("en-GB");
 
+export function formatInteger(value: number): string {
+  return COUNT_FORMAT.format(value);
+}
+
 /** Formats a count with its noun: "1 step", "1,500 sites". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns "240 KB", "1.5 MB" or "2.0 GB". */

@@ -87,7 +87,9 @@ export function MultiSelectField<Value extends string>(
 }
 
 /** A list filter, applied when its sheet closes. No values, or all of them, means no filter. */
-export function FilterPill<Value extends string>(props: MultiSelectProps<Value>): ReactNode {
+export function useFilterSheet<Value extends string>(
+  props: MultiSelectProps<Value>
+): { openSheet: () => void; sheet: ReactNode } {
   const [draftValues, setDraftValues] = useState<Value[]>();
 
   function applyDraft(): void {
@@ -95,15 +97,9 @@ export function FilterPill<Value extends string>(props: MultiSelectProps<Value>)
     setDraftValues(undefined);
   }
 
-  return (
-    <>
-      <Pill
-        role="button"
-        label={describeSelection(props.options, props.values) ?? props.label}
-        isSelected={props.values.length > 0}
-        trailingIcon="chevron-down"
-        onPress={() => setDraftValues([...props.values])}
-      />
+  return {
+    openSheet: () => setDraftValues([...props.values]),
+    sheet: (
       <MultiSelectSheet
         {...props}
         isOpen={draftValues !== undefined}
@@ -111,6 +107,22 @@ export function FilterPill<Value extends string>(props: MultiSelectProps<Value>)
         onChange={setDraftValues}
         onClose={applyDraft}
       />
+    ),
+  };
+}
+
+export function FilterPill<Value extends string>(props: MultiSelectProps<Value>): ReactNode {
+  const { openSheet, sheet } = useFilterSheet(props);
+  return (
+    <>
+      <Pill
+        role="button"
+        label={describeSelection(props.options, props.values) ?? props.label}
+        isSelected={props.values.length > 0}
+        trailingIcon="chevron-down"
+        onPress={openSheet}
+      />
+      {sheet}
     </>
   );
 }

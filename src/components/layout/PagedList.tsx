@@ -8,30 +8,37 @@ import { List, type ListProps } from "./List";
 
 interface PagedListProps<Item> extends Omit<ListProps<Item>, "items" | "footer" | "onEndReached"> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  /** Shown between the header and the rows, and like the rows drawn from the query's data. */
+  summary?: ReactNode;
+  /** Listed in place of the loading or error state while the query has no data. */
+  fallbackItems?: Item[];
 }
 
 /** A list of a paged query, with its loading, error, empty and stale states. */
 export function PagedList<Item>({
   query,
   header,
+  summary,
+  fallbackItems,
   empty,
   ...listProps
 }: PagedListProps<Item>): ReactNode {
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]) ?? fallbackItems;
   return (
     <List
       {...listProps}
-      items={items}
+      items={items ?? []}
       header={
-        (header || query.isRefetchError) && (
+        (header || summary || query.isRefetchError) && (
           <>
             {header}
             {query.isRefetchError && <StaleDataBanner query={query} />}
+            {summary}
           </>
         )
       }
-      empty={data ? empty : <QueryPlaceholder query={query} />}
+      empty={items ? empty : <QueryPlaceholder query={query} />}
       footer={
         isFetchNextPageError ? (
           <Button label="Load more" variant="secondary" icon="refresh" onPress={fetchNextPage} />

@@ -1,0 +1,1 @@
+export { IssueChangesScreen as default } from "@/domains/history";

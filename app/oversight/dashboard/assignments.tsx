@@ -1,0 +1,1 @@
+export { AssignmentsDrillDownScreen as default } from "@/domains/dashboard";

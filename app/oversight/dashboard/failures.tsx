@@ -1,0 +1,1 @@
+export { FailuresDrillDownScreen as default } from "@/domains/dashboard";

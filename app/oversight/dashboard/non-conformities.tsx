@@ -1,0 +1,1 @@
+export { NonConformitiesDrillDownScreen as default } from "@/domains/dashboard";

@@ -1,0 +1,1 @@
+export { RunsDrillDownScreen as default } from "@/domains/dashboard";

@@ -1,0 +1,1 @@
+export { RunChangesScreen as default } from "@/domains/history";

@@ -1,0 +1,46 @@
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { EmptyState, PagedList, Screen, Text } from "@/components";
+import { formatDateRange } from "@/utils/dateRanges";
+
+import { useDrillDownScope } from "../drillDown";
+
+interface DrillDownScreenProps<Item> {
+  title: string;
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  filters?: ReactNode;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+}
+
+/** The list of the records behind one figure. The route's `title` names its site or step. */
+export function DrillDownScreen<Item>({
+  title,
+  filters,
+  ...listProps
+}: DrillDownScreenProps<Item>): ReactNode {
+  const subject = useLocalSearchParams<{ title?: string }>().title;
+  return (
+    <Screen title={title} subtitle={formatDateRange(useDrillDownScope())} needsConnection>
+      <PagedList
+        {...listProps}
+        header={
+          <>
+            {subject ? <Text variant="title">{subject}</Text> : null}
+            {filters}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="file-tray-outline"
+            tone="neutral"
+            title="Nothing to list"
+            message="Try another filter, or go back and choose other dates."
+          />
+        }
+      />
+    </Screen>
+  );
+}

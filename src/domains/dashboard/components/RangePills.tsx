@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from "react";
+
+import { DateRangeSheet, Pill, PillRow } from "@/components";
+import { formatDateRange, getTrailingRange, type DateRange } from "@/utils/dateRanges";
+
+const MAX_DAY_COUNT = 5 * 365;
+const PRESETS = [
+  { label: "7 days", dayCount: 7 },
+  { label: "30 days", dayCount: 30 },
+  { label: "Year", dayCount: 365 },
+];
+
+/** A number of days up to today, or a custom range. */
+export type RangeSelection = number | DateRange;
+
+export function resolveRange(selection: RangeSelection, today: string): DateRange {
+  return typeof selection === "number" ? getTrailingRange(today, selection) : selection;
+}
+
+interface RangePillsProps {
+  selection: RangeSelection;
+  today: string;
+  onChange: (selection: RangeSelection) => void;
+}
+
+export function RangePills({ selection, today, onChange }: RangePillsProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isCustom = typeof selection !== "number";
+  return (
+    <>
+      <PillRow>
+        {PRESETS.map(({ label, dayCount }) => (
+          <Pill
+            key={label}
+            label={label}
+            isSelected={selection === dayCount}
+            onPress={() => onChange(dayCount)}
+          />
+        ))}
+        <Pill
+          role="button"
+          label={isCustom ? formatDateRange(selection) : "Custom"}
+          isSelected={isCustom}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </PillRow>
+      {isSheetOpen && (
+        <DateRangeSheet
+          initialRange={resolveRange(selection, today)}
+          today={today}
+          validateRange={validateRange}
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function validateRange({ from, to }: DateRange): string | undefined {
+  return from < getTrailingRange(to, MAX_DAY_COUNT).from ? "Choose five years at most" : undefined;
+}

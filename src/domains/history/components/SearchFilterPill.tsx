@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from "react";
+import { useDebounce } from "use-debounce";
+
+import type { HistoryFilterOption } from "@/api";
+import {
+  Button,
+  EmptyState,
+  Icon,
+  ListRow,
+  PagedList,
+  Pill,
+  SearchField,
+  Sheet,
+} from "@/components";
+
+import { SEARCH_DELAY_MS } from "../filters";
+import { useFilterOptions, type FilterSubject } from "../queries";
+
+const SUBJECT_LABELS = {
+  template: { label: "Checklist", inactive: "Archived" },
+  member: { label: "Person", inactive: "Deactivated" },
+};
+
+interface SearchFilterPillProps {
+  subject: FilterSubject;
+  value: HistoryFilterOption | undefined;
+  onChange: (value: HistoryFilterOption | undefined) => void;
+}
+
+/** A filter on one template or member, chosen from a list that is searched on the server. */
+export function SearchFilterPill({ subject, value, onChange }: SearchFilterPillProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const { label } = SUBJECT_LABELS[subject];
+
+  function selectOption(option: HistoryFilterOption | undefined): void {
+    setIsOpen(false);
+    onChange(option);
+  }
+
+  return (
+    <>
+      <Pill
+        role="button"
+        label={value?.name ?? label}
+        isSelected={value !== undefined}
+        trailingIcon="chevron-down"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        title={label}
+        isFullHeight
+        onClose={() => setIsOpen(false)}
+        footer={
+          value && (
+            <Button
+              label="Clear filter"
+              variant="secondary"
+              flex={1}
+              onPress={() => selectOption(undefined)}
+            />
+          )
+        }
+      >
+        <FilterOptions subject={subject} value={value} onChange={selectOption} />
+      </Sheet>
+    </>
+  );
+}
+
+function FilterOptions({ subject, value, onChange }: SearchFilterPillProps): ReactNode {
+  const [searchText, setSearchText] = useState("");
+  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  return (
+    <PagedList
+      query={useFilterOptions(subject, search)}
+      rowGap={0}
+      header={<SearchField label="Search" value={searchText} onChangeText={setSearchText} />}
+      getKey={(option) => option.id}
+      renderItem={(option) => (
+        <ListRow
+          title={option.name}
+          subtitle={option.active ? undefined : SUBJECT_LABELS[subject].inactive}
+          trailing={option.id === value?.id && <Icon name="checkmark" color="primary" />}
+          onPress={() => onChange(option)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="search"
+          tone="neutral"
+          title="No matches"
+          message="Try a different search."
+        />
+      }
+    />
+  );
+}

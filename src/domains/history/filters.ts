@@ -1,0 +1,30 @@
+import type { HistoryFilterOption, HistoryKind, ListHistoryData } from "@/api";
+import type { DateRange } from "@/utils/dateRanges";
+
+export type HistoryQuery = NonNullable<ListHistoryData["query"]>;
+
+export interface HistoryFilters {
+  kind?: HistoryKind;
+  siteIds: string[];
+  template?: HistoryFilterOption;
+  member?: HistoryFilterOption;
+  range?: DateRange;
+}
+
+export const NO_FILTERS: HistoryFilters = { siteIds: [] };
+
+export function buildHistoryQuery(
+  { kind, siteIds, template, member, range }: HistoryFilters,
+  searchText: string
+): HistoryQuery {
+  return {
+    ...range,
+    kind,
+    search: searchText.trim() || undefined,
+    sites: siteIds.length > 0 ? siteIds : undefined,
+    templateId: template?.id,
+    memberId: member?.id,
+  };
+}
+
+export const SEARCH_DELAY_MS = 300;

@@ -1,0 +1,32 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useMemo } from "react";
+
+import { isConnectionError, type HistoryItem } from "@/api";
+import { useWorkspaceState } from "@/domains/session";
+
+import type { HistoryQuery } from "../filters";
+import { listCachedItems, searchCachedItems } from "../offlineSearch";
+import { useHistory } from "../queries";
+
+interface HistoryResults {
+  pages: ReturnType<typeof useHistory>;
+  /** Set when the server is out of reach: the matches among the records on the phone. */
+  offlineItems: HistoryItem[] | undefined;
+}
+
+export function useHistoryResults(query: HistoryQuery): HistoryResults {
+  const pages = useHistory(query);
+  const unfilteredData = useHistory({}).data;
+  const workingSet = useWorkspaceState((state) => state.workingSet);
+  const { refetch } = pages;
+  // The tab stays mounted, so it would miss the work done since it was last open.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  const isOffline = pages.data === undefined && isConnectionError(pages.error);
+  const offlineItems = useMemo(() => {
+    if (!isOffline) return undefined;
+    const loadedItems = unfilteredData?.pages.flatMap((page) => page.items) ?? [];
+    return searchCachedItems(listCachedItems(loadedItems, workingSet), query);
+  }, [isOffline, unfilteredData, workingSet, query]);
+  return { pages, offlineItems };
+}

@@ -1,0 +1,64 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+
+import {
+  listHistory,
+  listHistoryMembers,
+  listHistoryTemplates,
+  listIssueChanges,
+  listRunChanges,
+  PAGING_OPTIONS,
+  type ChangeLogPage,
+  type HistoryFilterOptionPage,
+  type HistoryPage,
+} from "@/api";
+import { useApiClient } from "@/domains/session";
+
+import type { HistoryQuery } from "./filters";
+
+type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
+export type FilterSubject = "template" | "member";
+export type ChangeSubject = "run" | "issue";
+
+export function useHistory(query: HistoryQuery): Pages<HistoryPage> {
+  const client = useApiClient();
+  return useInfiniteQuery({
+    ...PAGING_OPTIONS,
+    // Every pause in typing would otherwise leave a result in storage.
+    ...(query.search ? { persister: undefined, placeholderData: keepPreviousData } : {}),
+    queryKey: ["history", query],
+    queryFn: async ({ pageParam, signal }) =>
+      (await listHistory({ client, signal, query: { ...query, cursor: pageParam } })).data,
+  });
+}
+
+export function useFilterOptions(
+  subject: FilterSubject,
+  search: string
+): Pages<HistoryFilterOptionPage> {
+  const client = useApiClient();
+  const listOptions = subject === "template" ? listHistoryTemplates : listHistoryMembers;
+  return useInfiniteQuery({
+    ...PAGING_OPTIONS,
+    placeholderData: keepPreviousData,
+    queryKey: ["historyOptions", subject, search],
+    queryFn: async ({ pageParam }) =>
+      (await listOptions({ client, query: { search: search || undefined, cursor: pageParam } }))
+        .data,
+  });
+}
+
+export function useChangeLog(subject: ChangeSubject, id: string): Pages<ChangeLogPage> {
+  const client = useApiClient();
+  const listChanges = subject === "run" ? listRunChanges : listIssueChanges;
+  return useInfiniteQuery({
+    ...PAGING_OPTIONS,
+    queryKey: ["changeLog", subject, id],
+    queryFn: async ({ pageParam }) =>
+      (await listChanges({ client, path: { id }, query: { cursor: pageParam } })).data,
+  });
+}
