@@ -1,2 +1,7 @@
+export { IssueCacheUpdater } from "./components/IssueCacheUpdater";
 export { IssueCard } from "./components/IssueCard";
 export { ISSUE_STATUS_CHIPS, SEVERITY_CHIPS } from "./labels";
+export { ActionsScreen } from "./screens/ActionsScreen";
+export { IssueScreen } from "./screens/IssueScreen";
+export { ReportIssueScreen } from "./screens/ReportIssueScreen";
+export { TriageScreen } from "./screens/TriageScreen";

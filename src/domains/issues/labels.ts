@@ -1,4 +1,4 @@
-import { type IssueStatus, type Severity, zIssueStatus, zSeverity } from "@/api";
+import { type IssueStatus, type Severity, zSeverity } from "@/api";
 import type { ChipProps, Option } from "@/components";
 
 export const SEVERITY_CHIPS: Record<Severity, Required<ChipProps>> = {
@@ -15,12 +15,10 @@ export const ISSUE_STATUS_CHIPS: Record<IssueStatus, Required<ChipProps>> = {
   verified: { label: "Verified", tone: "success", icon: "shield-checkmark" },
 };
 
+export const PAST_DUE_CHIP: ChipProps = { label: "Past due", tone: "danger", icon: "alarm" };
+export const ANSWER_CHANGED_CHIP: ChipProps = { label: "Answer changed", icon: "swap-horizontal" };
+
 export const SEVERITY_OPTIONS: Option<Severity>[] = zSeverity.options.map((value) => ({
   value,
   label: SEVERITY_CHIPS[value].label,
-}));
-
-export const ISSUE_STATUS_OPTIONS: Option<IssueStatus>[] = zIssueStatus.options.map((value) => ({
-  value,
-  label: ISSUE_STATUS_CHIPS[value].label,
 }));

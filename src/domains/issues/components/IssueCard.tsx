@@ -7,7 +7,7 @@ import { Chip, ListCard } from "@/components";
 import { useNowMs } from "@/domains/session";
 import { formatDay, getLocalDate } from "@/utils/dates";
 
-import { ISSUE_STATUS_CHIPS, SEVERITY_CHIPS } from "../labels";
+import { ANSWER_CHANGED_CHIP, ISSUE_STATUS_CHIPS, PAST_DUE_CHIP, SEVERITY_CHIPS } from "../labels";
 import { isPastDue, isUnresolved } from "../statusRules";
 
 const CLOCK_INTERVAL_MS = 60_000;
@@ -34,11 +34,11 @@ export function IssueCard({ issue, children }: IssueCardProps): ReactNode {
       <XStack flexWrap="wrap" gap="sm">
         <Chip {...SEVERITY_CHIPS[issue.severity]} />
         <Chip {...ISSUE_STATUS_CHIPS[issue.status]} />
-        {isPastDue(issue, nowMs) && <Chip label="Past due" tone="danger" icon="alarm" />}
+        {isPastDue(issue, nowMs) && <Chip {...PAST_DUE_CHIP} />}
         {issue.dueDate && isUnresolved(issue) && !isPastDue(issue, nowMs) ? (
           <Chip label={`Due: ${formatDay(issue.dueDate, today)}`} icon="calendar-outline" />
         ) : null}
-        {issue.source?.answerChanged && <Chip label="Answer changed" icon="swap-horizontal" />}
+        {issue.source?.answerChanged && <Chip {...ANSWER_CHANGED_CHIP} />}
         {children}
       </XStack>
     </ListCard>

@@ -1,0 +1,1 @@
+export { ActionsScreen as default } from "@/domains/issues";

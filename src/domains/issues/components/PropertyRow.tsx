@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+import { XStack } from "tamagui";
+
+import { Icon, type IconName, Text, Touchable } from "@/components";
+import { type ColorName, SIZE, useColors } from "@/theme";
+
+interface PropertyRowProps {
+  icon: IconName;
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  isSaving?: boolean;
+  /** Without it, the row is read-only. */
+  onPress?: () => void;
+}
+
+export function PropertyRow(props: PropertyRowProps): ReactNode {
+  const { icon, label, value, valueColor, isSaving, onPress } = props;
+  const colors = useColors();
+  const row = (
+    <XStack alignItems="center" gap="md" minHeight={SIZE.touchTarget} paddingVertical={14}>
+      <Icon name={icon} size={20} color="secondary" />
+      <Text color="secondary">{label}</Text>
+      <Text variant="strong" color={valueColor} flex={1} textAlign="right" numberOfLines={3}>
+        {value}
+      </Text>
+      {isSaving && <ActivityIndicator color={colors.secondary} aria-hidden />}
+      {onPress && !isSaving && <Icon name="chevron-forward" size={18} color="secondary" />}
+    </XStack>
+  );
+  if (!onPress) return row;
+  return (
+    <Touchable aria-label={`${label}: ${value}`} aria-busy={isSaving} onPress={onPress}>
+      {row}
+    </Touchable>
+  );
+}
