@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import type { Services } from "@/services";
 
 import { createBrowserServices } from "./browser/browserServices";
+import { devPush } from "./devPush";
 import { fakeBilling } from "./fakes/fakeBilling";
 
 const API_PORT = 8080;
@@ -18,5 +19,9 @@ export function createDevServices(): Services {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- some native modules throw when a browser loads them
   const device: typeof import("@/services/deviceServices") = require("@/services/deviceServices");
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-  return { ...device.createDeviceServices(`http://${hostname}:${API_PORT}`), billing: fakeBilling };
+  return {
+    ...device.createDeviceServices(`http://${hostname}:${API_PORT}`),
+    billing: fakeBilling,
+    push: devPush,
+  };
 }

@@ -9,6 +9,7 @@ import type { SecureStorage } from "@/services/secureStorage";
 
 import { consoleCrashReports } from "../fakes/consoleCrashReports";
 import { fakeBilling } from "../fakes/fakeBilling";
+import { devPush } from "../devPush";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { createBrowserFiles } from "./browserFiles";
 import { BrowserSignaturePad } from "./BrowserSignaturePad";
@@ -34,6 +35,7 @@ export function createBrowserServices(apiUrl: string): Services {
     images: deviceImages,
     network: browserNetwork,
     print: browserPrint,
+    push: devPush,
     secureStorage: browserSecureStorage,
     share: browserShare,
     SignaturePad: BrowserSignaturePad,

@@ -4,6 +4,7 @@ import { Icon, Sheet, Touchable } from "@/components";
 import { RADIUS, useColors } from "@/theme";
 
 import { BillingControls } from "./BillingControls";
+import { PushEvents } from "./PushEvents";
 import { TestLogins } from "./TestLogins";
 
 /** A tab on the screen's edge that opens the developer tools. */
@@ -32,6 +33,7 @@ export function DevMenu(): ReactNode {
       <Sheet isOpen={isOpen} title="Dev menu" onClose={closeMenu}>
         <TestLogins onSignedIn={closeMenu} />
         <BillingControls />
+        <PushEvents onSent={closeMenu} />
       </Sheet>
     </>
   );

@@ -3,6 +3,7 @@ import { storelessBilling } from "@/services/billing";
 import { disabledCrashReports } from "@/services/crashReports";
 
 import { createBlobFiles } from "../fakes/blobFiles";
+import { createFakePush } from "../fakes/fakePush";
 import { createMemoryStorage } from "../fakes/memoryStorage";
 
 /** Returns in-memory services for Jest. Reusing them in a new app simulates a restart. */
@@ -25,6 +26,7 @@ export function createTestServices(apiUrl: string, overrides: Partial<Services> 
     images: { resizeImage: (uri) => Promise.resolve({ uri, width: 1600, height: 1200 }) },
     network: { isOnline: () => true, isOnWifi: () => true, subscribe: () => () => undefined },
     print: { printToPdf: async (html) => URL.createObjectURL(new Blob([html])) },
+    push: createFakePush(),
     secureStorage: createMemoryStorage(),
     share: { shareFile: () => Promise.resolve() },
     SignaturePad: () => null,

@@ -7,6 +7,8 @@ import {
 } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
 
+import { IssueCacheUpdater } from "@/domains/issues";
+import { PushListener } from "@/domains/notifications";
 import { useSession } from "@/domains/session";
 import { TrainingPrefetcher } from "@/domains/training";
 import { useColors, useThemeName } from "@/theme";
@@ -32,6 +34,8 @@ export function RootLayout(): ReactNode {
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
       </Stack>
+      <PushListener />
+      {isMember && <IssueCacheUpdater />}
       <TrainingPrefetcher />
     </ThemeProvider>
   );

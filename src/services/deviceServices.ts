@@ -18,7 +18,8 @@ import { deviceSecureStorage } from "./secureStorage";
 import type { Services } from "./services";
 import { deviceShare } from "./share";
 
-export function createDeviceServices(apiUrl: string): Services {
+/** The entry point adds `push`, because Expo Go does not support expo-notifications in full. */
+export function createDeviceServices(apiUrl: string): Omit<Services, "push"> {
   return {
     apiUrl,
     backgroundTask: deviceBackgroundTask,

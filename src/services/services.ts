@@ -14,6 +14,7 @@ import type { GalleryService } from "./gallery";
 import type { ImageService } from "./images";
 import type { NetworkService } from "./network";
 import type { PrintService } from "./print";
+import type { PushService } from "./push";
 import type { SecureStorage } from "./secureStorage";
 import type { ShareService } from "./share";
 import type { KeyValueStorage } from "./storage";
@@ -34,6 +35,7 @@ export interface Services {
   images: ImageService;
   network: NetworkService;
   print: PrintService;
+  push: PushService;
   secureStorage: SecureStorage;
   share: ShareService;
   SignaturePad: ComponentType<SignaturePadProps>;

@@ -1,4 +1,5 @@
 import { pruneExportFiles } from "./exportFiles";
+import { pushNotificationReads } from "./notificationReads";
 import { pruneCachedDocuments, pruneSyncedRecords } from "./prune";
 import { downloadMissingDocuments, pullChanges } from "./pull";
 import { pushPendingRecords } from "./push";
@@ -20,6 +21,7 @@ export async function runSyncCycle(workspace: Workspace, signal?: AbortSignal): 
     // A failed download must not keep evidence on the phone.
     await uploadPhotos(workspace, deferredIds, signal);
   }
+  await pushNotificationReads(workspace);
   await pruneCachedDocuments(workspace);
   await pruneExportFiles(workspace);
   return deferredIds.size === 0;

@@ -31,6 +31,8 @@ export interface WorkspaceState {
   actions: ById<LocalAction>;
   /** The server's copy of each loaded run. */
   serverRuns: ById<Run>;
+  /** Read on this phone. The working set may not reflect that yet. */
+  readNotificationIds: readonly string[];
   unreadableKeys: readonly string[];
   syncStatus: SyncStatus;
 }

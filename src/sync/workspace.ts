@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Connection, Profile } from "@/api";
@@ -45,9 +46,10 @@ export interface Workspace {
 export async function openWorkspace(options: WorkspaceOptions): Promise<Workspace> {
   const { profile, connection, storage, files, getDeviceTimeMs = () => Date.now() } = options;
   const documents = createDocumentStorage(files, profile.memberId);
-  const [records, workingSet] = await Promise.all([
+  const [records, workingSet, readNotificationIds = []] = await Promise.all([
     openRecordStorage(storage, profile.memberId),
     documents.readDocument("workingSet", workingSetSchema),
+    documents.readDocument("readNotificationIds", z.array(z.uuid())),
   ]);
   const enqueueTask = createTaskQueue();
   const workspace: Workspace = {
@@ -70,6 +72,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
       photos: {},
       actions: {},
       serverRuns: {},
+      readNotificationIds,
       unreadableKeys: [],
       syncStatus: { isRunning: false },
     })),

@@ -28,7 +28,9 @@ export interface ReminderInput {
 export function planDueReminders(input: ReminderInput): Reminder[] {
   const { assignments, sites, runs, clockOffsetMs, nowMs } = input;
   return assignments
-    .filter(({ id, completedAt, cancelledAt }) => !completedAt && !cancelledAt && !runs[id]?.submission)
+    .filter(
+      ({ id, completedAt, cancelledAt }) => !completedAt && !cancelledAt && !runs[id]?.submission
+    )
     .filter(({ dueAt }) => Date.parse(dueAt) - LEAD_TIME_MS >= nowMs + MIN_DELAY_MS)
     .sort((left, right) => Date.parse(left.dueAt) - Date.parse(right.dueAt))
     .slice(0, MAX_REMINDER_COUNT)

@@ -5,6 +5,7 @@ import type { Client, Profile, Role } from "@/api";
 import type { Option } from "@/components";
 import {
   getServerTimeMs,
+  listUnreadNotificationIds,
   type SessionState,
   type SyncLoop,
   type Workspace,
@@ -82,7 +83,5 @@ export function useNowMs(intervalMs = 15_000): number {
 }
 
 export function useUnreadNotificationCount(): number {
-  return useWorkspaceState(
-    ({ workingSet }) => workingSet.notifications.filter(({ readAt }) => !readAt).length
-  );
+  return useWorkspaceState((state) => listUnreadNotificationIds(state).length);
 }

@@ -1,1 +1,2 @@
+export { describeRejection } from "./describeQueueEntry";
 export { SyncStatusScreen } from "./screens/SyncStatusScreen";

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import { Banner, Button, EmptyState, List, Screen } from "@/components";
-import { FirstSyncGate, useNowMs, useSyncLoop, useWorkspaceState } from "@/domains/session";
+import { FirstSyncPlaceholder } from "@/domains/assignments";
+import { useNowMs, useSyncLoop, useWorkspaceState } from "@/domains/session";
 import { listUnreadNotificationIds } from "@/sync";
 
 import { NotificationCard } from "../components/NotificationCard";
@@ -13,6 +14,7 @@ export function InboxScreen(): ReactNode {
   const syncLoop = useSyncLoop();
   const nowMs = useNowMs();
   const notifications = useWorkspaceState((state) => state.workingSet.notifications);
+  const hasSynced = useWorkspaceState((state) => state.workingSet.cursor !== "");
   const unreadIds = useWorkspaceState(useShallow(listUnreadNotificationIds));
   const { markRead, openNotification } = useNotificationActions();
   const { permission = "granted", changePermission } = usePushPermission();
@@ -56,13 +58,15 @@ export function InboxScreen(): ReactNode {
           )
         }
         empty={
-          <FirstSyncGate>
+          hasSynced ? (
             <EmptyState
               icon="notifications-outline"
               title="No notifications yet"
               message="New assignments, reminders and issues that need you will appear here."
             />
-          </FirstSyncGate>
+          ) : (
+            <FirstSyncPlaceholder />
+          )
         }
         onRefresh={() => syncLoop.syncNow()}
       />
