@@ -7,6 +7,7 @@ import {
 } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
 
+import { hideToast } from "@/components";
 import { IssueCacheUpdater } from "@/domains/issues";
 import { PushListener } from "@/domains/notifications";
 import { useSession } from "@/domains/session";
@@ -20,6 +21,8 @@ export function RootLayout(): ReactNode {
   const memberId = useSession().member?.workspace.memberId;
   const isMember = memberId !== undefined;
   useResetOnMemberSwitch(memberId);
+  // A toast may name, or link to, a record of the previous member.
+  useEffect(hideToast, [memberId]);
   const baseTheme = useThemeName() === "dark" ? DarkTheme : DefaultTheme;
   const background = useColors().page;
   return (

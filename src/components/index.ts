@@ -3,7 +3,7 @@ export { ConfirmSheet } from "./feedback/ConfirmSheet";
 export { EmptyState, ErrorState } from "./feedback/EmptyState";
 export { QueryPlaceholder, QueryView, StaleDataBanner } from "./feedback/QueryView";
 export { Skeleton } from "./feedback/Skeleton";
-export { showToast, ToastHost } from "./feedback/Toast";
+export { hideToast, showToast, ToastHost } from "./feedback/Toast";
 export { useAnnouncement } from "./feedback/useAnnouncement";
 export { DateField, DatePickerDialog } from "./forms/DateField";
 export { DateRangeField } from "./forms/DateRangeField";

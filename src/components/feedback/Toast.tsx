@@ -29,7 +29,7 @@ export function showToast(message: string, options?: Omit<Toast, "message">): vo
   useToastStore.setState({ toast: { message, ...options } });
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToastStore.setState({ toast: undefined });
 }
 

@@ -45,8 +45,11 @@ export function useVerifySignInCode(): UseMutationResult<void, Error, VerifyCode
   return useSessionMutation((client, body) => verifySignInCode({ client, body }));
 }
 
-export function useAcceptInvite(): UseMutationResult<void, Error, AcceptInviteInput> {
-  return useSessionMutation((client, body) => acceptInvite({ client, body }));
+/** Calls `onAccepted` even if the new session has unmounted the calling component. */
+export function useAcceptInvite(
+  onAccepted?: () => void
+): UseMutationResult<void, Error, AcceptInviteInput> {
+  return useSessionMutation((client, body) => acceptInvite({ client, body }), onAccepted);
 }
 
 export function useCreateOrganisation(): UseMutationResult<void, Error, NewOrganisationInput> {
@@ -59,7 +62,8 @@ export function useSwitchMembership(): UseMutationResult<void, Error, SwitchMemb
 
 /** Returns a mutation that starts the session with which `requestSession` responds. */
 function useSessionMutation<Body>(
-  requestSession: (client: Client, body: Body) => Promise<{ data: Session }>
+  requestSession: (client: Client, body: Body) => Promise<{ data: Session }>,
+  onSuccess?: () => void
 ): UseMutationResult<void, Error, Body> {
   const { connection, sessionManager } = useSession();
   return useMutation({
@@ -67,6 +71,7 @@ function useSessionMutation<Body>(
       const { data: session } = await requestSession(connection.client, body);
       await sessionManager.startSession(session);
     },
+    onSuccess,
     meta: { skipRefresh: true },
   });
 }

@@ -43,8 +43,7 @@ export function CodeStep({ email }: { email: string }): ReactNode {
         title="Check your email"
         message={
           <>
-            Enter the code we sent to <Text variant="strong">{email}</Text>. It works for 10
-            minutes.
+            Enter the six-digit code we sent to <Text variant="strong">{email}</Text>
           </>
         }
       >

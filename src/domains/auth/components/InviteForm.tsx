@@ -25,29 +25,36 @@ export function InviteForm({ session, linkCode, onFinished }: InviteFormProps): 
     resolver: zodResolver(zAcceptInviteInput),
     values: { code: linkCode },
   });
-  const acceptInvite = useAcceptInvite();
-  const invites = useAccount().data?.invites ?? [];
+  const acceptInvite = useAcceptInvite(onFinished);
+  const account = useAccount().data;
+  const invites = account && !linkCode ? account.invites : [];
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   const submitForm = form.handleSubmit(async (input) => {
     try {
       await acceptInvite.mutateAsync(input);
-      onFinished();
     } catch (error) {
       form.setError(isRefusal(error) ? "code" : "root", { message: describeAuthError(error) });
     }
   });
 
+  const { errors, isDirty } = form.formState;
   return (
     <AuthScreen
       title="Accept invite"
       subtitle={session.email}
-      footer={<Button label="Accept invite" flex={1} onPress={submitForm} />}
+      footer={
+        <Button
+          label="Accept invite"
+          variant={isDirty || invites.length === 0 ? "primary" : "secondary"}
+          flex={1}
+          onPress={submitForm}
+        />
+      }
     >
-      {linkCode === "" &&
-        invites.map((invite) => (
-          <ReceivedInviteCard key={invite.id} invite={invite} onAccepted={onFinished} />
-        ))}
+      {invites.map((invite) => (
+        <ReceivedInviteCard key={invite.id} invite={invite} onAccepted={onFinished} />
+      ))}
       <AuthCard
         icon="ticket-outline"
         title={linkCode ? "You're invited" : "Have an invite code?"}
@@ -70,7 +77,7 @@ export function InviteForm({ session, linkCode, onFinished }: InviteFormProps): 
           autoComplete="off"
           autoCorrect={false}
         />
-        <Banner tone="danger" message={form.formState.errors.root?.message} />
+        <Banner tone="danger" message={errors.root?.message} />
       </AuthCard>
       {session.profile && (
         <Button

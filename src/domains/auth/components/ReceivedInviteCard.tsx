@@ -13,7 +13,7 @@ interface ReceivedInviteCardProps {
 }
 
 export function ReceivedInviteCard({ invite, onAccepted }: ReceivedInviteCardProps): ReactNode {
-  const acceptInvite = useAcceptInvite();
+  const acceptInvite = useAcceptInvite(onAccepted);
   return (
     <ListCard
       title={invite.organisationName}
@@ -25,7 +25,7 @@ export function ReceivedInviteCard({ invite, onAccepted }: ReceivedInviteCardPro
         label={`Join ${invite.organisationName}`}
         isCompact
         isLoading={acceptInvite.isPending}
-        onPress={() => acceptInvite.mutate({ inviteId: invite.id }, { onSuccess: onAccepted })}
+        onPress={() => acceptInvite.mutate({ inviteId: invite.id })}
       />
     </ListCard>
   );
