@@ -9,6 +9,7 @@ import {
   type WorkItem,
   type WorkList,
 } from "@/domains/assignments";
+import { NotificationPrompt } from "@/domains/notifications";
 import { TabScreen, useNowMs, useSyncLoop, useWorkspaceState } from "@/domains/session";
 import { formatAge, formatDate, getLocalDate } from "@/utils/dates";
 
@@ -66,6 +67,7 @@ export function HomeScreen(): ReactNode {
           (hasUpcoming || workList.today.length > 0) && (
             <>
               <DaySummary workList={workList} nowMs={nowMs} />
+              <NotificationPrompt />
               {hasUpcoming && (
                 <PillGroup
                   label="Show"
