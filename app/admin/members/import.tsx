@@ -1,0 +1,1 @@
+export { MemberImportScreen as default } from "@/domains/imports";

@@ -1,0 +1,1 @@
+export { SiteImportScreen as default } from "@/domains/imports";

@@ -1,0 +1,1 @@
+export { ProcedureImportScreen as default } from "@/domains/imports";

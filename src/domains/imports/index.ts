@@ -1,0 +1,2 @@
+export { ProcedureImportScreen } from "./screens/ProcedureImportScreen";
+export { MemberImportScreen, SiteImportScreen } from "./screens/RosterImportScreen";
