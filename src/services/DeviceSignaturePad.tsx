@@ -5,6 +5,7 @@ import SignatureCanvas, { type SignatureViewRef } from "react-native-signature-c
 import { type ImageFile, saveImage } from "./images";
 
 const SIGNATURE_LONG_EDGE = 1200;
+const READ_TIMEOUT_MS = 5000;
 
 /** Removes the library's own frame and buttons. */
 const WEB_STYLE = `
@@ -38,11 +39,17 @@ export function DeviceSignaturePad({ ref, ...props }: SignaturePadProps): ReactN
   useImperativeHandle(ref, () => ({
     clearDrawing: () => canvas.current?.clearSignature(),
     readImage: async () => {
-      // The canvas is in a web view, which replies through onOK, onEmpty or onError.
+      // The canvas is in a web view, which replies through onOK or onEmpty, and not at all while
+      // it is loading.
+      let timer: ReturnType<typeof setTimeout>;
       const dataUri = await new Promise<string | undefined>((resolve, reject) => {
         pendingRead.current = { resolve, reject };
+        timer = setTimeout(
+          () => reject(new Error(`signature canvas sent no reply in ${READ_TIMEOUT_MS} ms`)),
+          READ_TIMEOUT_MS
+        );
         canvas.current?.readSignature();
-      });
+      }).finally(() => clearTimeout(timer));
       if (!dataUri) return undefined;
       return saveImage(dataUri, SIGNATURE_LONG_EDGE, { format: SaveFormat.PNG });
     },

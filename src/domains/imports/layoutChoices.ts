@@ -11,7 +11,11 @@ export function chooseTable(choices: LayoutChoices, table: number | undefined): 
 }
 
 /** Selects the header row, or none for 0. The columns are detected anew. */
-export function chooseHeaderRow(choices: LayoutChoices, layout: ImportLayout, headerRow: number): LayoutChoices {
+export function chooseHeaderRow(
+  choices: LayoutChoices,
+  layout: ImportLayout,
+  headerRow: number
+): LayoutChoices {
   return { ...choices, table: layout.tableIndex, headerRow, columns: undefined };
 }
 
@@ -22,7 +26,9 @@ export function chooseColumnMeaning(
   columnIndex: number,
   meaning: ColumnMeaning
 ): LayoutChoices {
-  const columns = listColumnMeanings(choices, layout).map((current) => (current === meaning ? "ignore" : current));
+  const columns = listColumnMeanings(choices, layout).map((current) =>
+    current === meaning ? "ignore" : current
+  );
   columns[columnIndex] = meaning;
   return { ...choices, table: layout.tableIndex, columns };
 }

@@ -1,18 +1,32 @@
-import type { ColumnMeaning, ErrorMessages, ImportLayout, ImportRowError, ProcedurePreview, SkippedText, SkipReason } from "@/api";
+import type {
+  ColumnMeaning,
+  ErrorMessages,
+  ImportLayout,
+  ImportRowError,
+  ProcedurePreview,
+  SkippedText,
+  SkipReason,
+} from "@/api";
 import { formatCount } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
 export const IMPORT_ERROR_MESSAGES = {
   import_file_empty: "There is nothing in this to import. Check that you chose the right file.",
   import_file_corrupt: "This file is damaged and can't be read. Save a new copy and choose that.",
-  import_file_password_protected: "This file is protected by a password. Save a copy without one and choose that.",
-  import_format_outdated: "This file is in an old Office format (XLS or DOC). Save it as XLSX or DOCX first.",
+  import_file_password_protected:
+    "This file is protected by a password. Save a copy without one and choose that.",
+  import_format_outdated:
+    "This file is in an old Office format (XLS or DOC). Save it as XLSX or DOCX first.",
   import_format_unsupported: "This kind of file can't be imported. Use one of the listed formats.",
-  import_encoding_unsupported: "The characters in this file can't be read. Save it as CSV UTF-8 or XLSX first.",
+  import_encoding_unsupported:
+    "The characters in this file can't be read. Save it as CSV UTF-8 or XLSX first.",
   body_too_large: "This is larger than 10 MB. Remove any pictures, or split it into parts.",
-  import_unzipped_too_large: "This file holds more than 100 MB once opened. Copy what you need into a new file.",
+  import_unzipped_too_large:
+    "This file holds more than 100 MB once opened. Copy what you need into a new file.",
   import_too_many_rows: "This has more than 20,000 rows. Split it into parts.",
   import_too_many_columns: "This has more than 200 columns. Delete the ones that you don't need.",
-  import_too_complex: "This has too much text or formatting to read. Copy what you need into a new file.",
+  import_too_complex:
+    "This has too much text or formatting to read. Copy what you need into a new file.",
   import_columns_invalid: "Two columns have the same meaning. Give each meaning to one column.",
   import_column_missing: "A column that is needed hasn't been chosen. Choose it under Columns.",
   time_zone_unknown: "That time zone isn't recognised. Choose another city in the same zone.",
@@ -63,9 +77,11 @@ const SKIP_REASONS: Record<SkipReason, string> = {
 
 /** Returns "Row 7 · Maximum · Not understood, so the step is kept without it". */
 export function describeSkippedText({ rowNumber, column, reason }: SkippedText): string {
-  return [rowNumber && `Row ${rowNumber}`, column && MEANING_LABELS[column], SKIP_REASONS[reason]]
-    .filter(Boolean)
-    .join(" · ");
+  return joinDetails([
+    rowNumber !== undefined && `Row ${rowNumber}`,
+    column && MEANING_LABELS[column],
+    SKIP_REASONS[reason],
+  ]);
 }
 
 /** Returns undefined when every column that the import needs is known. */
@@ -76,15 +92,28 @@ export function describeMissingColumns({ missingMeanings }: ImportLayout): strin
 }
 
 /** Returns why no draft can be created from `preview`, or undefined when one can. */
-export function describeRefusal({ refusal, stepCount, layout }: ProcedurePreview): string | undefined {
+export function describeRefusal({
+  refusal,
+  stepCount,
+  layout,
+}: ProcedurePreview): string | undefined {
   if (refusal === undefined) return undefined;
   if (refusal === "step_limit_exceeded") {
     return `This has ${formatCount(stepCount, "step")}, and a checklist can have at most 500. Split it and import each part.`;
   }
-  return describeMissingColumns(layout) ?? "No steps were found. Put each step on its own line or in its own row.";
+  return (
+    describeMissingColumns(layout) ??
+    "No steps were found. Put each step on its own line or in its own row."
+  );
 }
 
-export function describeRowError({ code, column, value, firstRowNumber, maxLength }: ImportRowError): string {
+export function describeRowError({
+  code,
+  column,
+  value,
+  firstRowNumber,
+  maxLength,
+}: ImportRowError): string {
   const columnName = MEANING_LABELS[column].toLowerCase();
   switch (code) {
     case "value_missing":

@@ -10,6 +10,7 @@ import {
   type TemplateContent,
 } from "@/api";
 import { useApiClient, useWorkspace } from "@/domains/session";
+import { saveExportFile } from "@/domains/sharing";
 import { type PickedDocument, useServices } from "@/services";
 import { createId } from "@/utils/ids";
 
@@ -23,8 +24,13 @@ export function useProcedurePreview(): ImportPreview<ProcedureSource, ProcedureP
   const client = useApiClient();
   const { files } = useServices();
   return useImportPreview(async ({ source, choices }) => {
-    const body = typeof source === "string" ? { text: source } : { file: await files.createUploadPart(source) };
-    return (await previewProcedureImport({ ...buildMultipartOptions(), client, query: choices, body })).data;
+    const body =
+      typeof source === "string"
+        ? { text: source }
+        : { file: await files.createUploadPart(source) };
+    return (
+      await previewProcedureImport({ ...buildMultipartOptions(), client, query: choices, body })
+    ).data;
   });
 }
 
@@ -33,7 +39,8 @@ export function useCreateDraft(): UseMutationResult<string, Error, TemplateConte
   const client = useApiClient();
   const [id] = useState(createId);
   return useMutation({
-    mutationFn: async (content) => (await createTemplate({ client, body: { id, content } })).data.summary.id,
+    mutationFn: async (content) =>
+      (await createTemplate({ client, body: { id, content } })).data.summary.id,
   });
 }
 
@@ -41,22 +48,26 @@ export function useRosterPreview(kind: RosterKind): ImportPreview<PickedDocument
   return useImportPreview(useRosterRequest(kind.previewImport));
 }
 
-export function useApplyRoster(kind: RosterKind): UseMutationResult<ImportResult, Error, ImportRequest<PickedDocument>> {
+export function useApplyRoster(
+  kind: RosterKind
+): UseMutationResult<ImportResult, Error, ImportRequest<PickedDocument>> {
   return useMutation({ mutationFn: useRosterRequest(kind.applyImport) });
 }
 
 export function useShareSample(kind: RosterKind): UseMutationResult<void, Error, void> {
-  const { memberId, connection, files } = useWorkspace();
+  const client = useApiClient();
+  const workspace = useWorkspace();
   const { share } = useServices();
   return useMutation({
     meta: { skipRefresh: true },
     mutationFn: async () => {
-      const { fileName, content } = (await kind.getSample({ client: connection.client })).data;
-      const path = `${memberId}/samples/${fileName}`;
-      await files.writeText(path, content);
-      const uri = await files.findUri(path);
-      if (!uri) throw new Error(`no file at path ${path} after writing it`);
-      await share.shareFile({ uri, name: fileName, mimeType: "text/csv" });
+      const { fileName, content } = (await kind.getSample({ client })).data;
+      const file = await saveExportFile(
+        workspace,
+        { name: fileName, mimeType: "text/csv" },
+        (path) => workspace.files.writeText(path, content)
+      );
+      await share.shareFile(file);
     },
   });
 }

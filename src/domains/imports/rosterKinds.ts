@@ -13,7 +13,11 @@ import type { IconName } from "@/components";
 
 import type { LayoutChoices } from "./layoutChoices";
 
-type RosterOperation = (options: { client: Client; query: LayoutChoices; body: { file: Blob } }) => Promise<{ data: ImportResult }>;
+type RosterOperation = (options: {
+  client: Client;
+  query: LayoutChoices;
+  body: { file: Blob };
+}) => Promise<{ data: ImportResult }>;
 
 /** What differs between importing sites and importing members. */
 export interface RosterKind {

@@ -7,5 +7,4 @@ export { ZoomableImage } from "./components/ZoomableImage";
 export { useLocalFile } from "./hooks/useLocalFile";
 export { usePhotoCapture } from "./hooks/usePhotoCapture";
 export { MAX_ISSUE_PHOTO_COUNT, MAX_STEP_PHOTO_COUNT, PHOTO_RESIZE_OPTIONS } from "./limits";
-export { downloadToCache, getCachePath, listCachedFiles, type MediaCache } from "./mediaCache";
 export { deletePhotoFile, resolvePhotoUri } from "./photoFiles";

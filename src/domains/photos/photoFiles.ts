@@ -1,7 +1,11 @@
 import type { PhotoInput } from "@/api";
-import { getPhotoPath, type PhotoView, type Workspace } from "@/sync";
-
-import { downloadToCache, type MediaCache } from "./mediaCache";
+import {
+  downloadToCache,
+  getPhotoPath,
+  type MediaCache,
+  type PhotoView,
+  type Workspace,
+} from "@/sync";
 
 /** Holds about 500 photos. */
 const PHOTO_CACHE: MediaCache = { directoryName: "photoCache", maxByteSize: 200 * 1024 * 1024 };

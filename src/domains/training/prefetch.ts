@@ -1,6 +1,5 @@
 import { isRefusal } from "@/api";
-import { downloadToCache } from "@/domains/photos";
-import { loadTemplateVersion, type Workspace } from "@/sync";
+import { downloadToCache, loadTemplateVersion, type Workspace } from "@/sync";
 
 import { listPrefetchUrls } from "./prefetchPlan";
 import { getFileMetadata, TRAINING_CACHE } from "./trainingFiles";

@@ -1,7 +1,12 @@
 import { getMedia } from "@/api";
-import { downloadToCache, getCachePath, listCachedFiles, type MediaCache } from "@/domains/photos";
 import type { StoredFile } from "@/services/files";
-import type { Workspace } from "@/sync";
+import {
+  downloadToCache,
+  getCachePath,
+  listCachedFiles,
+  type MediaCache,
+  type Workspace,
+} from "@/sync";
 
 import { BYTES_PER_MEGABYTE, getExtension, getMimeType } from "./fileTypes";
 

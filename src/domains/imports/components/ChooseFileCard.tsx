@@ -13,18 +13,37 @@ interface ChooseFileCardProps {
   onPress: () => void;
 }
 
-export function ChooseFileCard({ formatNames, isLoading, onPress }: ChooseFileCardProps): ReactNode {
+export function ChooseFileCard({
+  formatNames,
+  isLoading,
+  onPress,
+}: ChooseFileCardProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable aria-busy={isLoading} disabled={isLoading} onPress={onPress}>
-      <YStack alignItems="center" gap="xs" padding="lg" borderRadius="card" borderWidth={1} borderStyle="dashed" borderColor="primary" backgroundColor="primary-tint">
+      <YStack
+        alignItems="center"
+        gap="xs"
+        padding="lg"
+        borderRadius="card"
+        borderWidth={1}
+        borderStyle="dashed"
+        borderColor="primary"
+        backgroundColor="primary-tint"
+      >
         {isLoading ? (
           <ActivityIndicator color={colors.primary} style={{ height: ICON_SIZE }} aria-hidden />
         ) : (
           <Icon name="document-attach-outline" size={ICON_SIZE} color="primary" />
         )}
-        <Text variant="strong" color="primary">{isLoading ? "Reading the file" : "Choose a file"}</Text>
-        <Text variant="small" color="secondary" textAlign="center">{`${formatNames}, up to 10 MB`}</Text>
+        <Text variant="strong" color="primary">
+          {isLoading ? "Reading the file" : "Choose a file"}
+        </Text>
+        <Text
+          variant="small"
+          color="secondary"
+          textAlign="center"
+        >{`${formatNames}, up to 10 MB`}</Text>
       </YStack>
     </Touchable>
   );

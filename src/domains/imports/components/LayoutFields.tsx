@@ -3,8 +3,16 @@ import type { ReactNode } from "react";
 import type { ImportLayout } from "@/api";
 import { Card, Divider, type Option, SelectField } from "@/components";
 import { formatCount } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
-import { chooseColumnMeaning, chooseHeaderRow, chooseTable, getColumnLetters, type LayoutChoices, listColumnMeanings } from "../layoutChoices";
+import {
+  chooseColumnMeaning,
+  chooseHeaderRow,
+  chooseTable,
+  getColumnLetters,
+  type LayoutChoices,
+  listColumnMeanings,
+} from "../layoutChoices";
 import { MEANING_LABELS } from "../messages";
 
 const WHOLE_DOCUMENT = "document";
@@ -32,7 +40,9 @@ export function TableField({ layout, choices, onChange }: LayoutFieldProps): Rea
       label={label}
       options={options}
       value={String(choices.table ?? layout.tableIndex ?? WHOLE_DOCUMENT)}
-      onChange={(value) => onChange(chooseTable(choices, value === WHOLE_DOCUMENT ? undefined : Number(value)))}
+      onChange={(value) =>
+        onChange(chooseTable(choices, value === WHOLE_DOCUMENT ? undefined : Number(value)))
+      }
     />
   );
 }
@@ -40,12 +50,18 @@ export function TableField({ layout, choices, onChange }: LayoutFieldProps): Rea
 /** Chooses the header row and what each column means. */
 export function ColumnFields({ layout, choices, onChange }: LayoutFieldProps): ReactNode {
   const headerRow = choices.headerRow ?? layout.headerRow ?? 0;
-  const headerOptions = Array.from({ length: headerRow + HEADER_SEARCH_ROW_COUNT }, (_, rowNumber) => ({
-    value: String(rowNumber),
-    label: rowNumber === 0 ? "None" : `Row ${rowNumber}`,
-  }));
+  const headerOptions = Array.from(
+    { length: headerRow + HEADER_SEARCH_ROW_COUNT },
+    (_, rowNumber) => ({
+      value: String(rowNumber),
+      label: rowNumber === 0 ? "None" : `Row ${rowNumber}`,
+    })
+  );
   const meanings = listColumnMeanings(choices, layout);
-  const meaningOptions = layout.availableMeanings.map((value) => ({ value, label: MEANING_LABELS[value] }));
+  const meaningOptions = layout.availableMeanings.map((value) => ({
+    value,
+    label: MEANING_LABELS[value],
+  }));
   return (
     <Card gap="gutter">
       <SelectField
@@ -58,8 +74,8 @@ export function ColumnFields({ layout, choices, onChange }: LayoutFieldProps): R
       {layout.columns.map(({ header, samples }, index) => (
         <SelectField
           key={index}
-          label={[`Column ${getColumnLetters(index)}`, header].filter(Boolean).join(" · ")}
-          hint={samples.length > 0 ? `Holds: ${samples.join(" · ")}` : "This column is empty."}
+          label={joinDetails([`Column ${getColumnLetters(index)}`, header])}
+          hint={samples.length > 0 ? `Holds: ${joinDetails(samples)}` : "This column is empty."}
           options={meaningOptions}
           value={meanings[index]}
           onChange={(meaning) => onChange(chooseColumnMeaning(choices, layout, index, meaning))}

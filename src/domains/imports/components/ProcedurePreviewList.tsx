@@ -26,7 +26,9 @@ export function ProcedurePreviewList(props: ProcedurePreviewListProps): ReactNod
   const { preview, sourceName, errorMessage, choices, onChange, onChangeSource } = props;
   const { layout, content, stepCount, skipped, skippedCount } = preview;
   const layoutProps = { layout, choices, onChange };
-  const [chosenTab, setChosenTab] = useState<ProcedureTab>(layout.missingMeanings.length > 0 ? "columns" : "steps");
+  const [chosenTab, setChosenTab] = useState<ProcedureTab>(
+    layout.missingMeanings.length > 0 ? "columns" : "steps"
+  );
   const tabs = TABS.filter(({ value }) => value !== "columns" || layout.columns.length > 0);
   const tab = tabs.some(({ value }) => value === chosenTab) ? chosenTab : "steps";
 
@@ -38,12 +40,20 @@ export function ProcedurePreviewList(props: ProcedurePreviewListProps): ReactNod
       renderItem={(row) => <ProcedureRowView row={row} />}
       header={
         <>
-          <SourceCard title={content?.name || "Untitled checklist"} subtitle={`From ${sourceName}`} onChange={onChangeSource}>
+          <SourceCard
+            title={content?.name || "Untitled checklist"}
+            subtitle={`From ${sourceName}`}
+            onChange={onChangeSource}
+          >
             <FigureStrip
               figures={[
                 { label: "Sections", value: content?.sections.length ?? "—" },
                 { label: "Steps", value: stepCount, color: content ? "success" : "danger" },
-                { label: "Skipped", value: skippedCount, color: skippedCount > 0 ? "warning" : "text" },
+                {
+                  label: "Skipped",
+                  value: skippedCount,
+                  color: skippedCount > 0 ? "warning" : "text",
+                },
               ]}
             />
             <TableField {...layoutProps} />
@@ -54,12 +64,19 @@ export function ProcedurePreviewList(props: ProcedurePreviewListProps): ReactNod
       }
       empty={
         tab === "skipped" && (
-          <EmptyState icon="checkmark-done" tone="success" title="Nothing skipped" message="No lines or rows were left out." />
+          <EmptyState
+            icon="checkmark-done"
+            tone="success"
+            title="Nothing skipped"
+            message="No lines or rows were left out."
+          />
         )
       }
       footer={
         <>
-          {tab === "skipped" && <TruncationNote shownCount={skipped.length} totalCount={skippedCount} />}
+          {tab === "skipped" && (
+            <TruncationNote shownCount={skipped.length} totalCount={skippedCount} />
+          )}
           {tab === "columns" && <ColumnFields {...layoutProps} />}
         </>
       }

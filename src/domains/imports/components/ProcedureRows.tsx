@@ -13,7 +13,10 @@ type ProcedureRow =
   | { type: "step"; key: string; step: Step }
   | { type: "skipped"; key: string; skipped: SkippedText };
 
-export function listProcedureRows({ content, skipped }: ProcedurePreview, tab: ProcedureTab): ProcedureRow[] {
+export function listProcedureRows(
+  { content, skipped }: ProcedurePreview,
+  tab: ProcedureTab
+): ProcedureRow[] {
   if (tab === "columns") return [];
   if (tab === "skipped") {
     return skipped.map((text, index) => ({ type: "skipped", key: String(index), skipped: text }));
@@ -29,7 +32,13 @@ export function ProcedureRowView({ row }: { row: ProcedureRow }): ReactNode {
     case "section":
       return <SectionLabel>{row.title}</SectionLabel>;
     case "step":
-      return <ListCard title={row.step.prompt} subtitle={describeStep(toDraftStep(row.step))} icon={STEP_TYPES[row.step.type].icon} />;
+      return (
+        <ListCard
+          title={row.step.prompt}
+          subtitle={describeStep(toDraftStep(row.step))}
+          icon={STEP_TYPES[row.step.type].icon}
+        />
+      );
     case "skipped":
       return (
         <ListCard

@@ -16,12 +16,19 @@ export function RosterInstructions({ kind }: { kind: RosterKind }): ReactNode {
       <RowGroup>
         {kind.columns.map(({ name, description }) => (
           <XStack key={name} gap="md" paddingVertical="md">
-            <Text variant="label" width="30%">{name}</Text>
-            <Text variant="small" color="secondary" flex={1}>{description}</Text>
+            <Text variant="label" width="30%">
+              {name}
+            </Text>
+            <Text variant="small" color="secondary" flex={1}>
+              {description}
+            </Text>
           </XStack>
         ))}
       </RowGroup>
-      <Text variant="small" color="secondary">{`${kind.matchingRule} You see a preview first.`}</Text>
+      <Text
+        variant="small"
+        color="secondary"
+      >{`${kind.matchingRule} You see a preview first.`}</Text>
       <Button
         label="Share a sample file"
         variant="secondary"

@@ -34,18 +34,33 @@ export function RosterPreviewList(props: RosterPreviewListProps): ReactNode {
   const layoutProps = { layout, choices, onChange };
   const [tab, setTab] = useState(() => getInitialTab(result));
   const needsDefaultTimeZone =
-    choices.defaultTimeZone !== undefined || errors.some(({ code, column }) => code === "value_missing" && column === "timeZone");
+    choices.defaultTimeZone !== undefined ||
+    errors.some(({ code, column }) => code === "value_missing" && column === "timeZone");
 
   const { rows, totalCount, empty } = {
     changes: {
       rows: changes,
       totalCount: createCount + updateCount,
-      empty: <EmptyState icon="checkmark-done" tone="neutral" title="Nothing to import" message={`No row of this file adds or changes a ${kind.noun}.`} />,
+      empty: (
+        <EmptyState
+          icon="checkmark-done"
+          tone="neutral"
+          title="Nothing to import"
+          message={`No row of this file adds or changes a ${kind.noun}.`}
+        />
+      ),
     },
     errors: {
       rows: errors,
       totalCount: errorCount,
-      empty: <EmptyState icon="checkmark-done" tone="success" title="No errors" message="No rows will be left out." />,
+      empty: (
+        <EmptyState
+          icon="checkmark-done"
+          tone="success"
+          title="No errors"
+          message="No rows will be left out."
+        />
+      ),
     },
     columns: { rows: [], totalCount: 0, empty: <ColumnFields {...layoutProps} /> },
   }[tab];
@@ -54,7 +69,13 @@ export function RosterPreviewList(props: RosterPreviewListProps): ReactNode {
     <List<ImportChange | ImportRowError>
       items={rows}
       getKey={(row) => String(row.rowNumber)}
-      renderItem={(row) => ("code" in row ? <RowErrorCard error={row} /> : <RowChangeCard change={row} icon={kind.icon} />)}
+      renderItem={(row) =>
+        "code" in row ? (
+          <RowErrorCard error={row} />
+        ) : (
+          <RowChangeCard change={row} icon={kind.icon} />
+        )
+      }
       header={
         <>
           <SourceCard title={fileName} subtitle="Not imported yet" onChange={onChangeFile}>
@@ -64,7 +85,10 @@ export function RosterPreviewList(props: RosterPreviewListProps): ReactNode {
           </SourceCard>
           <Banner tone="danger" message={errorMessage ?? describeMissingColumns(layout)} />
           {errorCount > 0 && (
-            <Banner tone="warning" message={`${formatCount(errorCount, "row")} will be left out. You can correct the file and import it again.`} />
+            <Banner
+              tone="warning"
+              message={`${formatCount(errorCount, "row")} will be left out. You can correct the file and import it again.`}
+            />
           )}
           {createCount > 0 && <Banner tone="primary" icon="mail" message={kind.creationNotice} />}
           <PillGroup label="Show" options={TABS} value={tab} onChange={setTab} />

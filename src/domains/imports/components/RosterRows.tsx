@@ -1,14 +1,28 @@
 import type { ReactNode } from "react";
 import { YStack } from "tamagui";
 
-import { type ImportChange, type ImportFieldChange, type ImportResult, type ImportRowError, zRole } from "@/api";
+import {
+  type ImportChange,
+  type ImportFieldChange,
+  type ImportResult,
+  type ImportRowError,
+  zRole,
+} from "@/api";
 import { Card, Chip, FigureStrip, IconCircle, type IconName, ListCard, Text } from "@/components";
 import { ROLE_LABELS } from "@/domains/session";
 import { getZoneCity } from "@/utils/dates";
 
 import { describeRowError, MEANING_LABELS } from "../messages";
 
-export function RosterFigures({ result, createdLabel, updatedLabel }: { result: ImportResult; createdLabel: string; updatedLabel: string }): ReactNode {
+export function RosterFigures({
+  result,
+  createdLabel,
+  updatedLabel,
+}: {
+  result: ImportResult;
+  createdLabel: string;
+  updatedLabel: string;
+}): ReactNode {
   const figures = [
     { label: createdLabel, value: result.createCount, color: "success" },
     { label: updatedLabel, value: result.updateCount, color: "primary" },
@@ -17,7 +31,11 @@ export function RosterFigures({ result, createdLabel, updatedLabel }: { result: 
   ] as const;
   return (
     <FigureStrip
-      figures={figures.map(({ label, value, color }) => ({ label, value: value.toLocaleString("en-GB"), color: value > 0 ? color : "text" }))}
+      figures={figures.map(({ label, value, color }) => ({
+        label,
+        value: value.toLocaleString("en-GB"),
+        color: value > 0 ? color : "text",
+      }))}
     />
   );
 }
@@ -28,20 +46,42 @@ export function RowErrorCard({ error }: { error: ImportRowError }): ReactNode {
       <IconCircle icon="alert-circle-outline" tone="danger" />
       <YStack flex={1}>
         <Text variant="strong">{`Row ${error.rowNumber}`}</Text>
-        <Text variant="small" color="secondary">{describeRowError(error)}</Text>
+        <Text variant="small" color="secondary">
+          {describeRowError(error)}
+        </Text>
       </YStack>
     </Card>
   );
 }
 
-export function RowChangeCard({ change, icon }: { change: ImportChange; icon: IconName }): ReactNode {
+export function RowChangeCard({
+  change,
+  icon,
+}: {
+  change: ImportChange;
+  icon: IconName;
+}): ReactNode {
   const { action, key, name, fields } = change;
   if (action === "create") {
-    const values = fields.filter(({ column, to }) => column !== "name" && to !== "").map(({ column, to }) => formatValue(column, to));
-    return <ListCard title={name} subtitle={[key, ...values].join(" · ")} icon={icon} trailing={<Chip label="New" tone="success" icon="add-circle" />} />;
+    const values = fields
+      .filter(({ column, to }) => column !== "name" && to !== "")
+      .map(({ column, to }) => formatValue(column, to));
+    return (
+      <ListCard
+        title={name}
+        subtitle={[key, ...values].join(" · ")}
+        icon={icon}
+        trailing={<Chip label="New" tone="success" icon="add-circle" />}
+      />
+    );
   }
   return (
-    <ListCard title={name} subtitle={key} icon={icon} trailing={<Chip label="Changed" tone="primary" icon="create" />}>
+    <ListCard
+      title={name}
+      subtitle={key}
+      icon={icon}
+      trailing={<Chip label="Changed" tone="primary" icon="create" />}
+    >
       <YStack gap="xs" padding="md" borderRadius="button" backgroundColor="nested">
         {fields.map(({ column, from, to }) => (
           <Text key={column} variant="small" color="secondary">

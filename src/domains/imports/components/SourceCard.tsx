@@ -17,8 +17,12 @@ export function SourceCard({ title, subtitle, onChange, children }: SourceCardPr
       <XStack alignItems="center" gap="md">
         <IconCircle icon="document-text-outline" />
         <YStack flex={1}>
-          <Text variant="strong" numberOfLines={2}>{title}</Text>
-          <Text variant="small" color="secondary" numberOfLines={2}>{subtitle}</Text>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
         </YStack>
         <Button label="Change" variant="link" onPress={onChange} />
       </XStack>

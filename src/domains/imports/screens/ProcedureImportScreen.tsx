@@ -2,7 +2,16 @@ import { Redirect } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { describeError } from "@/api";
-import { Banner, Button, Card, Screen, ScrollBody, showToast, TextField, UnsavedChangesGuard } from "@/components";
+import {
+  Banner,
+  Button,
+  Card,
+  Screen,
+  ScrollBody,
+  showToast,
+  TextField,
+  UnsavedChangesGuard,
+} from "@/components";
 
 import { ChooseFileCard } from "../components/ChooseFileCard";
 import { ProcedurePreviewList } from "../components/ProcedurePreviewList";
@@ -18,7 +27,8 @@ export function ProcedureImportScreen(): ReactNode {
   const createDraft = useCreateDraft();
   const [text, setText] = useState("");
   const [textError, setTextError] = useState<string>();
-  if (createDraft.isSuccess) return <Redirect href={`/manager/templates/${createDraft.data}/edit`} />;
+  if (createDraft.isSuccess)
+    return <Redirect href={`/manager/templates/${createDraft.data}/edit`} />;
 
   const hasText = text.trim() !== "";
   const content = loaded?.result.content;
@@ -45,11 +55,21 @@ export function ProcedureImportScreen(): ReactNode {
       onPress={submitDraft}
     />
   ) : (
-    <Button label="Preview" flex={1} isLoading={pendingRequest !== undefined} onPress={previewText} />
+    <Button
+      label="Preview"
+      flex={1}
+      isLoading={pendingRequest !== undefined}
+      onPress={previewText}
+    />
   );
 
   return (
-    <Screen title="Import procedure" subtitle={loaded && "Check it, then edit the draft"} needsConnection footer={footer}>
+    <Screen
+      title="Import procedure"
+      subtitle={loaded && "Check it, then edit the draft"}
+      needsConnection
+      footer={footer}
+    >
       {loaded ? (
         <ProcedurePreviewList
           preview={loaded.result}

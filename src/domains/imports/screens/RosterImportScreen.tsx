@@ -29,10 +29,26 @@ function RosterImportScreen({ kind }: { kind: RosterKind }): ReactNode {
   if (applyRoster.isSuccess) return <RosterResultScreen kind={kind} result={applyRoster.data} />;
   if (!loaded) {
     return (
-      <Screen title={title} needsConnection footer={<Button label="Choose file" icon="document-attach-outline" flex={1} isLoading={isLoading} onPress={preview.chooseFile} />}>
+      <Screen
+        title={title}
+        needsConnection
+        footer={
+          <Button
+            label="Choose file"
+            icon="document-attach-outline"
+            flex={1}
+            isLoading={isLoading}
+            onPress={preview.chooseFile}
+          />
+        }
+      >
         <ScrollBody>
           <Banner tone="danger" message={errorMessage} />
-          <ChooseFileCard formatNames="Excel or CSV" isLoading={isLoading} onPress={preview.chooseFile} />
+          <ChooseFileCard
+            formatNames="Excel or CSV"
+            isLoading={isLoading}
+            onPress={preview.chooseFile}
+          />
           <RosterInstructions kind={kind} />
         </ScrollBody>
       </Screen>

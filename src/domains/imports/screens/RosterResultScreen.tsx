@@ -9,10 +9,19 @@ import { TruncationNote } from "../components/TruncationNote";
 import type { RosterKind } from "../rosterKinds";
 
 /** What an import did, and the rows that it left out. */
-export function RosterResultScreen({ kind, result }: { kind: RosterKind; result: ImportResult }): ReactNode {
+export function RosterResultScreen({
+  kind,
+  result,
+}: {
+  kind: RosterKind;
+  result: ImportResult;
+}): ReactNode {
   const { createCount, updateCount, errorCount, errors } = result;
   return (
-    <Screen title={`Import ${kind.noun}s`} footer={<Button label="Done" flex={1} onPress={goBack} />}>
+    <Screen
+      title={`Import ${kind.noun}s`}
+      footer={<Button label="Done" flex={1} onPress={goBack} />}
+    >
       <List
         items={errors}
         getKey={(error) => String(error.rowNumber)}
@@ -24,9 +33,17 @@ export function RosterResultScreen({ kind, result }: { kind: RosterKind; result:
                 icon="checkmark"
                 tone="success"
                 title={`${formatCount(createCount + updateCount, kind.noun)} imported`}
-                message={errorCount > 0 ? "Correct the rows below and import the file again. Nothing is added twice." : "No rows were left out."}
+                message={
+                  errorCount > 0
+                    ? "Correct the rows below and import the file again. Nothing is added twice."
+                    : "No rows were left out."
+                }
               />
-              <RosterFigures result={result} createdLabel={kind.createdLabel} updatedLabel="Updated" />
+              <RosterFigures
+                result={result}
+                createdLabel={kind.createdLabel}
+                updatedLabel="Updated"
+              />
             </Card>
             {errorCount > 0 && <SectionLabel>Left out</SectionLabel>}
           </>

@@ -3,9 +3,13 @@ import { Linking } from "react-native";
 import { View, YStack } from "tamagui";
 
 import { Banner, Icon, ListRow } from "@/components";
+import { useWorkspace } from "@/domains/session";
+import { buildFileName, saveExportFile } from "@/domains/sharing";
 import { useServices } from "@/services";
 
+import { getExtension } from "../fileTypes";
 import { useTrainingDownload } from "../hooks/useTrainingDownload";
+import type { TrainingFile } from "../trainingFiles";
 import { getWebHost } from "../trainingItems";
 import { TransferProgress } from "./TransferProgress";
 
@@ -16,15 +20,24 @@ export function TrainingDocument({
   mediaUrl: string;
   title: string | undefined;
 }): ReactNode {
+  const workspace = useWorkspace();
   const { share } = useServices();
   const { isOnPhone, progress, hasFailed, loadFile } = useTrainingDownload(mediaUrl);
   const [hasOpenFailed, setHasOpenFailed] = useState(false);
 
-  function openDocument(): void {
+  /** The share sheet offers the apps that can show the document. */
+  async function shareDocument({ uri, mimeType }: TrainingFile): Promise<void> {
     setHasOpenFailed(false);
-    loadFile((file) =>
-      share.shareFile({ ...file, name: title || "Document" }).catch(() => setHasOpenFailed(true))
-    );
+    const name = buildFileName(["training", title ?? ""], getExtension(mimeType));
+    try {
+      await share.shareFile(
+        await saveExportFile(workspace, { name, mimeType }, (path) =>
+          workspace.files.copyFile(uri, path)
+        )
+      );
+    } catch {
+      setHasOpenFailed(true);
+    }
   }
 
   return (
@@ -32,7 +45,7 @@ export function TrainingDocument({
       <LinkRow
         title={title || "Open document"}
         subtitle={isOnPhone ? "Saved on this phone" : "Tap to download and open"}
-        onPress={openDocument}
+        onPress={() => loadFile(shareDocument)}
       />
       {progress !== undefined && (
         <TransferProgress label="Downloading document" fraction={progress} />

@@ -1,9 +1,10 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { type ReactNode, useSyncExternalStore } from "react";
 
 import { useSession, useWorkspace, useWorkspaceState } from "@/domains/session";
 import { useServices } from "@/services";
 
+import { CACHED_FILE_QUERY_NAME } from "../hooks/useTrainingDownload";
 import { prefetchTraining } from "../prefetch";
 import { listUpcomingVersionIds } from "../prefetchPlan";
 
@@ -17,6 +18,7 @@ export function TrainingPrefetcher(): ReactNode {
 
 function MemberPrefetcher(): ReactNode {
   const workspace = useWorkspace();
+  const queryClient = useQueryClient();
   const { network } = useServices();
   const includeVideos = useSyncExternalStore(network.subscribe, network.isOnWifi);
   const versionIds = listUpcomingVersionIds(
@@ -26,6 +28,7 @@ function MemberPrefetcher(): ReactNode {
     queryKey: ["trainingPrefetch", versionIds, includeVideos],
     queryFn: async ({ signal }) => {
       await prefetchTraining(workspace, versionIds, { includeVideos, signal });
+      await queryClient.invalidateQueries({ queryKey: [CACHED_FILE_QUERY_NAME] });
       return null;
     },
     persister: undefined,

@@ -6,6 +6,8 @@ import { useWorkspace } from "@/domains/session";
 
 import { findTrainingFile, loadTrainingFile, type TrainingFile } from "../trainingFiles";
 
+export const CACHED_FILE_QUERY_NAME = "cachedTrainingFile";
+
 interface TrainingDownload {
   isOnPhone: boolean;
   /** From 0 to 1 while the file is downloading. */
@@ -19,7 +21,7 @@ interface TrainingDownload {
 export function useTrainingDownload(mediaUrl: string): TrainingDownload {
   const workspace = useWorkspace();
   const [progress, setProgress] = useState(0);
-  const cachedFile = useLocalFile(["cachedTrainingFile", mediaUrl], () =>
+  const cachedFile = useLocalFile([CACHED_FILE_QUERY_NAME, mediaUrl], () =>
     findTrainingFile(workspace, mediaUrl)
   );
   const download = useMutation({

@@ -1,5 +1,6 @@
 import type { StoredFile } from "@/services/files";
-import type { Workspace } from "@/sync";
+
+import type { Workspace } from "./workspace";
 
 /** A directory of downloaded files. Past `maxByteSize`, the oldest are deleted. */
 export interface MediaCache {
