@@ -24,6 +24,7 @@ export function createBlobFiles(store: FileStore): FileService {
         sha256: encodeHex(await crypto.subtle.digest("SHA-256", await blob.arrayBuffer())),
       };
     },
+    copyFile: async (sourceUri, path) => saveBlob(path, await fetchBlob(sourceUri)),
     downloadFile: async ({ url, headers, path, onProgress, signal }) => {
       const blob = await fetchBlob(url, { headers, signal });
       onProgress?.(blob.size);

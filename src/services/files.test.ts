@@ -54,6 +54,15 @@ test("a stored file is found after the documents directory has moved", async () 
   expect(await deviceFiles.findUri("c.jpg")).toBe(movedFile.uri);
 });
 
+test("copyFile leaves the source in place", async () => {
+  const sourceUri = createCachedFile("guide.pdf", "abc");
+
+  await deviceFiles.copyFile(sourceUri, "member/exports/guide.pdf");
+
+  expect(await deviceFiles.readText("member/exports/guide.pdf")).toBe("abc");
+  expect(new File(sourceUri).exists).toBe(true);
+});
+
 test("writeText replaces the previous text", async () => {
   await deviceFiles.writeText("member/draft.json", "first");
 

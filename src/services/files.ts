@@ -36,6 +36,7 @@ export interface StoredFile {
 export interface FileService {
   /** Moves the temporary file at `sourceUri` to `path`. */
   storeFile: (sourceUri: string, path: string) => Promise<FileDigest>;
+  copyFile: (sourceUri: string, path: string) => Promise<void>;
   downloadFile: (request: DownloadRequest) => Promise<void>;
   writeText: (path: string, text: string) => Promise<void>;
   /** Returns undefined when there is no file at `path`. */
@@ -66,6 +67,11 @@ export const deviceFiles: FileService = {
     const sha256 = encodeHex(await digest(CryptoDigestAlgorithm.SHA256, bytes));
     await moveToDocuments(source, path);
     return { byteSize: bytes.byteLength, sha256 };
+  },
+  copyFile: async (sourceUri, path) => {
+    const temporaryFile = new File(Paths.cache, createId());
+    await new File(sourceUri).copy(temporaryFile);
+    await moveToDocuments(temporaryFile, path);
   },
   downloadFile: async ({ url, headers, path, onProgress, signal }) => {
     const temporaryFile = new File(Paths.cache, createId());

@@ -2,6 +2,7 @@ export { getItemIssueId, listActions, saveAction } from "./actions";
 export { getServerTimeMs } from "./clock";
 export { getExportDirectory, pruneExportFiles } from "./exportFiles";
 export { listUnreadNotificationIds, saveNotificationReads } from "./notificationReads";
+export { downloadToCache, getCachePath, listCachedFiles, type MediaCache } from "./mediaCache";
 export { getPhotoPath, storePhotoFile, type CapturedImage } from "./photoFiles";
 export {
   deleteRejectedAction,
