@@ -1,0 +1,87 @@
+import { type ReactNode, useState } from "react";
+
+import type { Schedule } from "@/api";
+import { RowGroup } from "@/components";
+import { useNowMs } from "@/domains/session";
+import { formatDate } from "@/utils/dates";
+
+import {
+  describeAssignees,
+  describeSites,
+  describeWindowEnd,
+  describeWindowStart,
+  formatDueTime,
+} from "../descriptions";
+import { DetailRow } from "./DetailRow";
+import { NameListSheet } from "./NameListSheet";
+
+export function ScheduleDetails({ schedule }: { schedule: Schedule }): ReactNode {
+  const { summary, sites, assignees } = schedule;
+  const { nextDueAt, endDate, windowBeforeMinutes, windowAfterMinutes } = summary;
+  const [openList, setOpenList] = useState<"sites" | "assignees">();
+  const nowMs = useNowMs();
+  const closeList = (): void => setOpenList(undefined);
+  return (
+    <>
+      <RowGroup>
+        {nextDueAt && (
+          <DetailRow
+            icon="time-outline"
+            label="Next due"
+            value={formatDueTime(nextDueAt, summary.firstSite.timeZone, nowMs)}
+          />
+        )}
+        <DetailRow
+          icon="storefront-outline"
+          label="Sites"
+          value={describeSites(summary)}
+          onPress={summary.siteCount > 1 ? () => setOpenList("sites") : undefined}
+        />
+        <DetailRow
+          icon="people-outline"
+          label="Assignees"
+          value={describeAssignees(summary)}
+          onPress={
+            summary.assigneeCount > 1 && assignees.length > 0
+              ? () => setOpenList("assignees")
+              : undefined
+          }
+        />
+        {summary.recurrence !== "once" && (
+          <DetailRow
+            icon="calendar-outline"
+            label="Start date"
+            value={formatDate(summary.startDate)}
+          />
+        )}
+        {endDate && <DetailRow icon="flag-outline" label="End date" value={formatDate(endDate)} />}
+        {windowBeforeMinutes !== undefined && (
+          <DetailRow
+            icon="lock-open-outline"
+            label="Opens"
+            value={describeWindowStart(windowBeforeMinutes)}
+          />
+        )}
+        {windowAfterMinutes !== undefined && (
+          <DetailRow
+            icon="lock-closed-outline"
+            label="Closes"
+            value={describeWindowEnd(windowAfterMinutes)}
+          />
+        )}
+      </RowGroup>
+      <NameListSheet
+        title="Sites"
+        records={sites}
+        isOpen={openList === "sites"}
+        onClose={closeList}
+      />
+      <NameListSheet
+        title="Assignees"
+        records={assignees}
+        isOpen={openList === "assignees"}
+        onClose={closeList}
+      />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { QueryPlaceholder, Screen, ScrollBody } from "@/components";
+
+import { ScheduleForm } from "../components/ScheduleForm";
+import { useSchedule } from "../queries";
+import { toFormValues } from "../scheduleForm";
+
+export function EditScheduleScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useSchedule(id);
+  if (query.data) {
+    return <ScheduleForm schedule={query.data} initialValues={toFormValues(query.data)} />;
+  }
+  return (
+    <Screen title="Edit schedule" needsConnection>
+      <ScrollBody>
+        <QueryPlaceholder query={query} />
+      </ScrollBody>
+    </Screen>
+  );
+}
