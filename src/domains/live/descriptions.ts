@@ -2,6 +2,7 @@ import type { LiveCounts, LiveRow, LiveSite } from "@/api";
 import type { ChipProps } from "@/components";
 import { formatDate, formatSiteTime } from "@/utils/dates";
 import { formatCount, formatScore } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
 export function countAssignments(counts: LiveCounts): number {
   return counts.notStarted + counts.inProgress + counts.completed + counts.overdue;
@@ -11,7 +12,7 @@ export function countAssignments(counts: LiveCounts): number {
 export function describeSiteProgress(site: LiveSite, deviceDate: string): string {
   const assignmentCount = countAssignments(site.counts);
   const unscheduledCount = site.rows.length + site.omittedRowCount - assignmentCount;
-  return joinParts([
+  return joinDetails([
     assignmentCount === 0
       ? "Nothing due today"
       : `${site.counts.completed} of ${assignmentCount} completed`,
@@ -42,19 +43,26 @@ export function describeRow(row: LiveRow, timeZone: string): { title: string; de
   const { templateName, dueAt, run } = row;
   const dueTime = dueAt && formatSiteTime(dueAt, timeZone);
   if (!run) {
-    return { title: joinParts([templateName, dueTime]), details: row.assigneeName ?? "Shared" };
+    return { title: joinDetails([templateName, dueTime]), details: row.assigneeName ?? "Shared" };
   }
   const failures = run.nonConformityCount > 0 && formatCount(run.nonConformityCount, "failed step");
   if (!run.completedAt) {
     return {
-      title: joinParts([templateName, `${run.answeredCount} of ${row.stepCount}`]),
-      details: joinParts([run.performerName, dueTime ? `Due ${dueTime}` : "Unscheduled", failures]),
+      title: joinDetails([templateName, `${run.answeredCount} of ${row.stepCount}`]),
+      details: joinDetails([
+        run.performerName,
+        dueTime ? `Due ${dueTime}` : "Unscheduled",
+        failures,
+      ]),
     };
   }
   const isLate = dueAt !== undefined && Date.parse(run.completedAt) > Date.parse(dueAt);
   return {
-    title: joinParts([templateName, run.scoreTenths !== undefined && formatScore(run.scoreTenths)]),
-    details: joinParts([
+    title: joinDetails([
+      templateName,
+      run.scoreTenths !== undefined && formatScore(run.scoreTenths),
+    ]),
+    details: joinDetails([
       run.performerName,
       formatSiteTime(run.completedAt, timeZone),
       isLate && "Late",
@@ -69,8 +77,4 @@ export function getRowPath(row: LiveRow): string {
   return row.run && row.status !== "overdue"
     ? `/runs/${row.id}/report`
     : `/oversight/assignments/${row.id}`;
-}
-
-function joinParts(parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
 }

@@ -55,7 +55,12 @@ interface NewScheduleContext {
 /** Returns a daily schedule that starts today. A sole template or site is preselected. */
 export function buildDefaultValues(context: NewScheduleContext): ScheduleFormValues {
   const { templateId, templates, activeSites, nowMs } = context;
-  const timeZone = activeSites[0]?.timeZone ?? "UTC";
+  const timeZones = [...new Set(activeSites.map((site) => site.timeZone))];
+  // With sites in several zones, the defaults follow the phone's.
+  const timeZone = timeZones.length === 1 ? timeZones[0] : undefined;
+  const currentHour = timeZone
+    ? Number(formatTime(nowMs, timeZone).slice(0, 2))
+    : new Date(nowMs).getHours();
   const startDate = getLocalDate(nowMs, timeZone);
   const soleTemplate = templates.length === 1 ? templates[0] : undefined;
   return {
@@ -67,7 +72,7 @@ export function buildDefaultValues(context: NewScheduleContext): ScheduleFormVal
     recurrence: "daily",
     weekdays: [getWeekday(startDate)],
     monthDay: getMonthDay(startDate),
-    dueTimes: [getDefaultDueTime(formatTime(nowMs, timeZone))],
+    dueTimes: [getDefaultDueTime(currentHour)],
     startDate,
     endDate: null,
     windowBeforeMinutes: null,
@@ -102,9 +107,9 @@ export function hasAdvancedOptions(values: ScheduleFormValues): boolean {
   );
 }
 
-/** Returns 17:00, or a later time on the same day when `currentTime` is close to it or past it. */
-function getDefaultDueTime(currentTime: string): string {
-  const hour = Math.max(DEFAULT_DUE_HOUR, Number(currentTime.slice(0, 2)) + MIN_HOURS_UNTIL_DUE);
+/** Returns 17:00, or a later time on the same day when `currentHour` is close to it or past it. */
+function getDefaultDueTime(currentHour: number): string {
+  const hour = Math.max(DEFAULT_DUE_HOUR, currentHour + MIN_HOURS_UNTIL_DUE);
   return hour < 24 ? `${hour}:00` : "23:59";
 }
 

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import type { MemberOption } from "@/api";
 import type { Option } from "@/components";
 import { ROLE_LABELS, useWorkspaceState } from "@/domains/session";
+import { joinDetails } from "@/utils/text";
 
 import { formatList } from "../descriptions";
 
@@ -20,7 +21,7 @@ export function useMemberOptions(members: readonly MemberOption[] | undefined): 
       return {
         value: id,
         label: name,
-        description: [ROLE_LABELS[role], siteSummary].filter(Boolean).join(" · "),
+        description: joinDetails([ROLE_LABELS[role], siteSummary]),
         keywords: siteNames.slice(MAX_NAMED_SITE_COUNT).join(" "),
       };
     });

@@ -52,7 +52,8 @@ export function AssignmentsScreen(): ReactNode {
       }}
     />
   );
-  const footer = (
+  // A range covers every schedule, so it is not offered while the list shows only one.
+  const footer = !filter.scheduleId && (
     <>
       <Button
         label="Cancel dates"
