@@ -14,6 +14,7 @@ import {
   SwitchRow,
   Text,
 } from "@/components";
+import { NotificationSettingsRow } from "@/domains/notifications";
 import { type Preferences, usePreferences } from "@/domains/preferences";
 import { useSession } from "@/domains/session";
 
@@ -61,6 +62,7 @@ export function SettingsScreen(): ReactNode {
             value={advanceOnPass}
             onChange={(value) => savePreferences({ advanceOnPass: value })}
           />
+          <NotificationSettingsRow />
         </RowGroup>
         <AccountSection />
         <YStack alignItems="center" gap="sm" paddingVertical="md">
