@@ -83,6 +83,7 @@ test("deactivating offers to reassign upcoming work first", async ({ organisatio
   await confirmSheet(page, "Reassign their work first");
 
   await expect(page).toHaveURL(`/manager/assignments?memberId=${worker.id}`);
+  await expect(page.getByText("Chiller checks")).toBeVisible();
   const { data: member } = await getMember({
     client: organisation.admin.client,
     path: { id: worker.id },
