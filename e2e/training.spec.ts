@@ -1,13 +1,24 @@
 import { buildContent, buildStep } from "@dev/testing/builders";
 import type { TestMember, TestOrganisation } from "@dev/testing/testOrganisation";
 import { TEST_START_TIME } from "@dev/testing/testServer";
-import { buildTextItem, uploadTrainingItem } from "@dev/testing/training";
+import { buildTextItem, TRAINING_FILES, uploadTrainingItem } from "@dev/testing/training";
 
-import { pullWorkingSet, pushItems, type TrainingItem } from "@/api";
+import { getTemplate, pullWorkingSet, pushItems, type TrainingItem } from "@/api";
 
+import { pickFiles } from "./support/filePicker";
 import { expect, test } from "./support/fixtures";
+import { getStepRow, publishDraft } from "./support/templateEditor";
 
 const GUIDANCE = "Run a finger along the whole seal.";
+const PICKED_FILES = {
+  image: { name: "Seal.png", mimeType: "image/png", buffer: TRAINING_FILES.image },
+  video: { name: "Seal.mp4", mimeType: "video/mp4", buffer: TRAINING_FILES.video },
+  document: {
+    name: "Cleaning guide.pdf",
+    mimeType: "application/pdf",
+    buffer: TRAINING_FILES.link,
+  },
+};
 
 async function assignTraining(organisation: TestOrganisation, training: TrainingItem[]) {
   const worker = await organisation.createMember("worker");
@@ -84,4 +95,38 @@ test("coverage names the members who have not read an item", async ({
 
   await expect(page.getByRole("dialog")).toContainText("Chris Okafor");
   await expect(page.getByRole("dialog")).not.toContainText("Alex Morgan");
+});
+
+test("a manager attaches each kind of training and publishes it", async ({
+  organisation,
+  openPhone,
+}) => {
+  const step = buildStep();
+  const { templateId } = await organisation.publishTemplate(buildContent([step]));
+  const page = await openPhone(organisation.admin, `/manager/templates/${templateId}/edit`);
+  await getStepRow(page, step.prompt).click();
+
+  await page.getByRole("button", { name: "Add text" }).click();
+  await page.getByLabel("Training text").fill(GUIDANCE);
+  for (const [noun, file] of Object.entries(PICKED_FILES)) {
+    await pickFiles(page.getByRole("button", { name: `Add ${noun}` }), file);
+    await expect(page.getByRole("button", { name: `Remove ${noun}` })).toBeVisible();
+  }
+  await page.getByRole("button", { name: "Add link" }).click();
+  await page.getByLabel("Web address").fill("example.com/seals");
+  await page.getByRole("button", { name: "Done" }).click();
+  await publishDraft(page);
+
+  const { data } = await getTemplate({
+    client: organisation.admin.client,
+    path: { id: templateId },
+  });
+  const mediaUrl = expect.stringMatching(/^\/media\//);
+  expect(data.published?.content.sections[0]?.steps[0]?.training).toMatchObject([
+    { kind: "text", body: GUIDANCE },
+    { kind: "image", mediaUrl },
+    { kind: "video", mediaUrl },
+    { kind: "link", mediaUrl, body: "Cleaning guide" },
+    { kind: "link", mediaUrl: "https://example.com/seals" },
+  ]);
 });
