@@ -64,6 +64,9 @@ func New(config Config, dependencies Dependencies) (http.Handler, error) {
 		BaseRouter:       router,
 		ErrorHandlerFunc: writeDecodingProblem,
 	})
-	handler := trackBodyStart(logRequests(dependencies.Logger, recoverPanics(router)))
+	handler, err := compressResponses(trackBodyStart(logRequests(dependencies.Logger, recoverPanics(router))))
+	if err != nil {
+		return nil, err
+	}
 	return auth.RecordClientAddress(config.TrustedProxies, handler), nil
 }
