@@ -3,9 +3,10 @@
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- Lower-cases value and removes its accents. Naming the dictionary makes it safe to index.
+-- As SQL it could not be inlined, and would be parsed again for every statement.
 CREATE FUNCTION normalise_search_text(value text) RETURNS text
-LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
-AS $$ SELECT lower(public.unaccent('public.unaccent'::regdictionary, value)) $$;
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT
+AS $$ BEGIN RETURN lower(public.unaccent('public.unaccent'::regdictionary, value)); END $$;
 
 -- Returns one LIKE pattern per word of search, which matches normalised text that contains the word.
 CREATE FUNCTION build_search_patterns(search text) RETURNS SETOF text

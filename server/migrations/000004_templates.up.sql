@@ -28,7 +28,11 @@ CREATE TABLE template_versions (
     updated_by uuid NOT NULL, -- who saved the draft; once published, who published it
     updated_at timestamptz NOT NULL,
     published_at timestamptz, -- null for the draft
+    -- Assignments and runs refer to this key. A draft has none, so deleting or publishing one does
+    -- not search those tables for references.
+    published_id uuid GENERATED ALWAYS AS (CASE WHEN published_at IS NOT NULL THEN id END) STORED,
     UNIQUE (org_id, id),
+    UNIQUE (org_id, published_id),
     UNIQUE (template_id, version),
     FOREIGN KEY (org_id, template_id) REFERENCES templates (org_id, id) ON DELETE CASCADE,
     FOREIGN KEY (org_id, updated_by) REFERENCES members (org_id, id)

@@ -92,7 +92,7 @@ CREATE TABLE assignments (
     overdue_recorded_at timestamptz,
     UNIQUE (org_id, id),
     FOREIGN KEY (org_id, schedule_id) REFERENCES schedules (org_id, id),
-    FOREIGN KEY (org_id, template_version_id) REFERENCES template_versions (org_id, id),
+    FOREIGN KEY (org_id, template_version_id) REFERENCES template_versions (org_id, published_id),
     FOREIGN KEY (org_id, site_id) REFERENCES sites (org_id, id),
     FOREIGN KEY (org_id, assignee_id) REFERENCES members (org_id, id),
     FOREIGN KEY (org_id, replaced_by_id) REFERENCES assignments (org_id, id)

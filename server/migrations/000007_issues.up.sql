@@ -44,7 +44,7 @@ WHERE status IN ('open', 'in_progress');
 
 -- Finds the last completed run of a template at a site, for "Failed last time".
 CREATE INDEX runs_last_completed_index ON runs (site_id, template_id, completed_at, id)
-WHERE completed_at IS NOT NULL;
+INCLUDE (non_conformity_count) WHERE completed_at IS NOT NULL;
 
 -- An issue with the names that every screen shows beside it. A missing name is empty.
 CREATE VIEW issue_summaries AS

@@ -11,7 +11,7 @@ INCLUDE (site_id, score_tenths, category, verdict)
 WHERE completed_at IS NOT NULL AND (category <> 'sop' OR verdict IS NOT NULL);
 
 CREATE INDEX runs_dashboard_failure_index ON runs (org_id, local_date, completed_at, id)
-INCLUDE (site_id, template_id) WHERE completed_at IS NOT NULL AND non_conformity_count > 0;
+INCLUDE (site_id, template_id, template_version_id) WHERE completed_at IS NOT NULL AND non_conformity_count > 0;
 
 CREATE INDEX answers_dashboard_failure_index ON answers (run_id, step_id) WHERE non_conformity;
 

@@ -38,7 +38,8 @@ type Option func(*httpserver.Config, *httpserver.Dependencies)
 // New starts a server that stops when the test ends.
 func New(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	pool, err := database.OpenPool(t.Context(), CreateDatabase(t))
+	// Parallel tests share PostgreSQL's connection limit.
+	pool, err := database.OpenPool(t.Context(), CreateDatabase(t)+"&pool_max_conns=4")
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 

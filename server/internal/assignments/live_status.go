@@ -140,11 +140,15 @@ func selectLivePage(sites []api.LiveSite, params api.GetLiveStatusParams) ([]api
 		return nil, nil, err
 	}
 	isAttentionOnly := params.NeedsAttention != nil && *params.NeedsAttention
+	keysByID := make(map[uuid.UUID]liveSiteKey, len(sites))
+	for _, site := range sites {
+		keysByID[site.ID] = getLiveSiteKey(site)
+	}
 	sites = slices.DeleteFunc(sites, func(site api.LiveSite) bool {
-		return (isAttentionOnly && !site.NeedsAttention) || compareLiveSiteKeys(getLiveSiteKey(site), after) <= 0
+		return (isAttentionOnly && !site.NeedsAttention) || compareLiveSiteKeys(keysByID[site.ID], after) <= 0
 	})
 	slices.SortFunc(sites, func(first, second api.LiveSite) int {
-		return compareLiveSiteKeys(getLiveSiteKey(first), getLiveSiteKey(second))
+		return compareLiveSiteKeys(keysByID[first.ID], keysByID[second.ID])
 	})
 	return paging.SplitPage(sites, paging.GetPageSize(params.Limit), getLiveSiteKey)
 }

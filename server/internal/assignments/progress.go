@@ -21,46 +21,37 @@ type RunProgress struct {
 
 // RecordRunProgress copies progress onto assignment when the run starts and when it is completed,
 // and otherwise does nothing. Completion lifts a cancellation, so that the work counts, and cancels
-// the assignment's unstarted replacement.
+// the assignment's unstarted replacement. tx must have read assignment with GetAssignmentForUpdate.
 func RecordRunProgress(
 	ctx context.Context, tx *auditlog.Transaction, assignment database.Assignment, progress RunProgress,
 ) error {
 	if isProgressRecorded(assignment, progress) {
 		return nil
 	}
-	// A manager may have replaced the assignment since the caller read it.
-	current, err := tx.GetAssignmentForUpdate(ctx, assignment.ID)
-	if err != nil {
-		return fmt.Errorf("lock assignment %s: %w", assignment.ID, err)
-	}
-	if isProgressRecorded(current, progress) {
-		return nil
-	}
-
 	params := database.SetAssignmentProgressParams{
-		ID: current.ID, StartedAt: progress.StartedAt, CancelledAt: current.CancelledAt,
+		ID: assignment.ID, StartedAt: progress.StartedAt, CancelledAt: assignment.CancelledAt,
 	}
-	entry := buildAuditEntry(current.SiteID, current.ID, auditlog.ActionUpdated, auditlog.Diff{})
+	entry := buildAuditEntry(assignment.SiteID, assignment.ID, auditlog.ActionUpdated, auditlog.Diff{})
 	entry.OccurredAt = progress.StartedAt
-	if current.StartedAt == nil {
+	if assignment.StartedAt == nil {
 		entry.Diff["startedAt"] = auditlog.Change{To: progress.StartedAt}
 	}
 	if progress.CompletedAt != nil {
 		params.CompletedAt, params.ScoreTenths, params.CancelledAt = progress.CompletedAt, progress.ScoreTenths, nil
 		entry.Action, entry.OccurredAt = auditlog.ActionCompleted, *progress.CompletedAt
 		entry.Diff["completedAt"] = auditlog.Change{To: progress.CompletedAt}
-		entry.Diff.AddChange("scoreTenths", current.ScoreTenths, params.ScoreTenths)
-		entry.Diff.AddChange("cancelledAt", current.CancelledAt, params.CancelledAt)
+		entry.Diff.AddChange("scoreTenths", assignment.ScoreTenths, params.ScoreTenths)
+		entry.Diff.AddChange("cancelledAt", assignment.CancelledAt, params.CancelledAt)
 	}
 	if err := tx.SetAssignmentProgress(ctx, params); err != nil {
-		return fmt.Errorf("set progress of assignment %s: %w", current.ID, err)
+		return fmt.Errorf("set progress of assignment %s: %w", assignment.ID, err)
 	}
 	tx.RecordChange(entry)
 
-	if progress.CompletedAt == nil || current.ReplacedByID == nil {
+	if progress.CompletedAt == nil || assignment.ReplacedByID == nil {
 		return nil
 	}
-	return cancelUnstartedReplacement(ctx, tx, *current.ReplacedByID)
+	return cancelUnstartedReplacement(ctx, tx, *assignment.ReplacedByID)
 }
 
 func isProgressRecorded(assignment database.Assignment, progress RunProgress) bool {

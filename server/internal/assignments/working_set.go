@@ -54,7 +54,13 @@ func ListWorkingSet(
 		return nil, fmt.Errorf("list assignments of member %s: %w", member.ID, err)
 	}
 	return database.MapRows(rows, func(row database.ListWorkingSetAssignmentsRow) api.Assignment {
-		return ToAPIAssignment(row.Assignment, row.TemplateName, row.Category, row.StepCount)
+		assignment := database.Assignment{
+			ID: row.ID, ScheduleID: row.ScheduleID, TemplateID: row.TemplateID, TemplateVersionID: row.TemplateVersionID,
+			SiteID: row.SiteID, AssigneeID: row.AssigneeID, DueAt: row.DueAt, DueDate: row.DueDate,
+			OpensAt: row.OpensAt, ClosesAt: row.ClosesAt, StartedAt: row.StartedAt, CompletedAt: row.CompletedAt,
+			ScoreTenths: row.ScoreTenths,
+		}
+		return ToAPIAssignment(assignment, row.TemplateName, row.Category, row.StepCount)
 	}), nil
 }
 

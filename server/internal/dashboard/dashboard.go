@@ -76,7 +76,8 @@ func (r reader) listOverdueSites(ctx context.Context, cursor *string, pageSize i
 		return api.Dashboard{}, err
 	}
 	rows, err := r.queries.ListDashboardOverdueSites(ctx, database.ListDashboardOverdueSitesParams{
-		OrgID: r.member.OrgID, SiteIds: r.siteIDs, FromDate: r.dates.from, ToDate: r.dates.to, Now: r.now,
+		OrgID: r.member.OrgID, AllSites: r.allSites, SiteIds: r.siteIDs,
+		FromDate: r.dates.from, ToDate: r.dates.to, Now: r.now,
 		CursorCount: after.OverdueCount, CursorName: after.SiteName, CursorID: after.SiteID, RowLimit: pageSize + 1,
 	})
 	if err != nil {

@@ -36,7 +36,7 @@ func (h Handler) ListDashboardFailures(
 func (r reader) listMostFailedSteps(ctx context.Context) ([]api.FailedStep, error) {
 	rows, err := r.queries.ListDashboardFailedSteps(ctx, database.ListDashboardFailedStepsParams{
 		OrgID: r.member.OrgID, SiteIds: r.siteIDs, FromDate: r.dates.from, ToDate: r.dates.to,
-		RowLimit: mostFailedStepCount,
+		AllSites: r.allSites, RowLimit: mostFailedStepCount,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list most-failed steps: %w", err)

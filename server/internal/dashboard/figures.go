@@ -21,7 +21,7 @@ func (r reader) countAssignmentsByDate(
 	ctx context.Context, dates dateRange,
 ) ([]database.CountDashboardAssignmentsByDateRow, error) {
 	rows, err := r.queries.CountDashboardAssignmentsByDate(ctx, database.CountDashboardAssignmentsByDateParams{
-		OrgID: r.member.OrgID, SiteIds: r.siteIDs, FromDate: dates.from, ToDate: dates.to, Now: r.now,
+		OrgID: r.member.OrgID, AllSites: r.allSites, SiteIds: r.siteIDs, FromDate: dates.from, ToDate: dates.to, Now: r.now,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("count assignments by date: %w", err)
@@ -31,7 +31,7 @@ func (r reader) countAssignmentsByDate(
 
 func (r reader) countRunsByDate(ctx context.Context, dates dateRange) ([]database.CountDashboardRunsByDateRow, error) {
 	rows, err := r.queries.CountDashboardRunsByDate(ctx, database.CountDashboardRunsByDateParams{
-		OrgID: r.member.OrgID, SiteIds: r.siteIDs, FromDate: dates.from, ToDate: dates.to,
+		OrgID: r.member.OrgID, AllSites: r.allSites, SiteIds: r.siteIDs, FromDate: dates.from, ToDate: dates.to,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("count runs by date: %w", err)

@@ -18,8 +18,10 @@ type scope struct {
 	pool    *pgxpool.Pool
 	member  access.Member
 	siteIDs []uuid.UUID
-	dates   dateRange
-	now     time.Time
+	// allSites lets a query skip testing each row against siteIDs.
+	allSites bool
+	dates    dateRange
+	now      time.Time
 }
 
 // reader reads the records of a scope from one snapshot.
@@ -39,7 +41,10 @@ func (h Handler) resolveScope(ctx context.Context, from, to types.Date, requeste
 		return scope{}, err
 	}
 	siteIDs, err := member.ResolveSiteFilter(ctx, database.New(h.Pool), requestedSiteIDs)
-	return scope{pool: h.Pool, member: member, siteIDs: siteIDs, dates: dates, now: h.Clock.Now()}, err
+	return scope{
+		pool: h.Pool, member: member, dates: dates, now: h.Clock.Now(),
+		siteIDs: siteIDs, allSites: member.HasAllSites() && len(requestedSiteIDs) == 0,
+	}, err
 }
 
 func (s scope) readSnapshot(ctx context.Context, read func(reader) error) error {

@@ -1,13 +1,14 @@
 package database
 
 import (
-	"database/sql"
 	"errors"
 	"fmt"
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
 
 	"roundmark/server/migrations"
 )
@@ -18,10 +19,12 @@ func ApplyMigrations(databaseURL string) (err error) {
 	if err != nil {
 		return fmt.Errorf("read migrations: %w", err)
 	}
-	db, err := sql.Open("pgx/v5", databaseURL)
+	// pgxpool removes its own parameters, which PostgreSQL would refuse.
+	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	db := stdlib.OpenDB(*config.ConnConfig)
 	driver, err := migratepgx.WithInstance(db, &migratepgx.Config{})
 	if err != nil {
 		return errors.Join(fmt.Errorf("connect to DATABASE_URL: %w", err), db.Close())

@@ -1,6 +1,7 @@
 package datasync
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -47,7 +48,9 @@ func DecodeItem(itemJSON json.RawMessage) (api.PushItem, error) {
 	if err != nil {
 		return api.PushItem{}, fmt.Errorf("load openapi.yaml: %w", err)
 	}
-	itemJSON = json.RawMessage(nulRemover.Replace(string(itemJSON)))
+	if bytes.Contains(itemJSON, []byte(`\u0000`)) {
+		itemJSON = json.RawMessage(nulRemover.Replace(string(itemJSON)))
+	}
 	var document any
 	if err := json.Unmarshal(itemJSON, &document); err != nil {
 		return api.PushItem{}, newItemError(err)

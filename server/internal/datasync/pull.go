@@ -2,6 +2,7 @@ package datasync
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"roundmark/server/internal/access"
@@ -26,6 +27,9 @@ func (h Handler) PullWorkingSet(
 	now := h.Clock.Now()
 	var workingSet WorkingSet
 	err = database.ReadSnapshot(ctx, h.Pool, func(queries *database.Queries) error {
+		if err := queries.UseGenericPlans(ctx); err != nil {
+			return fmt.Errorf("use generic plans: %w", err)
+		}
 		workingSet, err = loadWorkingSet(ctx, queries, member, now)
 		return err
 	})

@@ -4,6 +4,8 @@ import (
 	"context"
 	"encoding/hex"
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -139,19 +141,33 @@ func loadRunRows(
 func attachAnswers(
 	ctx context.Context, queries *database.Queries, runsByID map[uuid.UUID]*Run, runIDs []uuid.UUID,
 ) error {
-	rows, err := queries.ListEvidenceAnswers(ctx, runIDs)
-	if err != nil {
-		return fmt.Errorf("list answers of %d runs: %w", len(runIDs), err)
-	}
-	for _, row := range rows {
+	authorNames := map[uuid.UUID]string{}
+	err := queries.VisitEvidenceAnswers(ctx, runIDs, func(row database.ListEvidenceAnswersRow) {
 		run := runsByID[row.RunID]
 		if run.Answers == nil {
 			run.Answers = make([]Answer, 0, templates.CountSteps(run.Version.Content))
 		}
 		run.Answers = append(run.Answers, Answer{
 			ID: row.ID, StepID: row.StepID, Response: scoring.Response{Value: row.Value, NA: row.Na},
-			Note: row.Note, AnsweredAt: row.AnsweredAt, AuthorID: row.AuthorID, AuthorName: row.AuthorName,
+			Note: row.Note, AnsweredAt: row.AnsweredAt, AuthorID: row.AuthorID,
 		})
+		authorNames[row.AuthorID] = ""
+	})
+	if err != nil {
+		return fmt.Errorf("list answers of %d runs: %w", len(runIDs), err)
+	}
+	// Names are read once per author, since a join would repeat them in every row.
+	authors, err := queries.ListEvidenceAuthorNames(ctx, slices.Collect(maps.Keys(authorNames)))
+	if err != nil {
+		return fmt.Errorf("list names of %d authors: %w", len(authorNames), err)
+	}
+	for _, author := range authors {
+		authorNames[author.ID] = author.Name
+	}
+	for _, run := range runsByID {
+		for index := range run.Answers {
+			run.Answers[index].AuthorName = authorNames[run.Answers[index].AuthorID]
+		}
 	}
 	return nil
 }

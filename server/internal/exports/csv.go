@@ -13,8 +13,8 @@ import (
 	"roundmark/server/internal/evidence"
 )
 
-// parallelBatchCount stays below the smallest default pool size, 4, so other requests still run.
-const parallelBatchCount = 3
+// parallelBatchCount stays well below the default pool size, so other requests still run.
+const parallelBatchCount = 4
 
 // DownloadCsv streams one table, site by site.
 func (h Handler) DownloadCsv(

@@ -28,7 +28,9 @@ type Evaluation struct {
 
 // EvaluateRun applies the rules of content to responses, which are keyed by step ID.
 func EvaluateRun(content api.TemplateContent, responses map[uuid.UUID]Response) Evaluation {
-	evaluation := Evaluation{Outcomes: make(map[uuid.UUID]Outcome, len(responses))}
+	evaluation := Evaluation{
+		Steps: make([]StepResult, 0, len(responses)), Outcomes: make(map[uuid.UUID]Outcome, len(responses)),
+	}
 	hasVerdict := content.PassMarkTenths != nil
 	for _, section := range content.Sections {
 		isSectionVisible := isConditionMet(section.Condition, evaluation.Outcomes, responses)

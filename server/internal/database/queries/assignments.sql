@@ -40,38 +40,53 @@ WHERE schedule_assignees.member_id = @member_id AND schedules.shared;
 
 -- name: ListWorkingSetAssignments :many
 -- holder_ids lists the member and the sites whose shared assignments may be theirs.
-WITH candidates AS (
+-- MATERIALIZED keeps the planner from also reading the sites' whole history by assignments_site_index.
+WITH held AS MATERIALIZED (
     SELECT
-        own.id,
+        id, schedule_id, template_id, template_version_id, site_id, assignee_id, due_at, due_date, opens_at,
+        closes_at, started_at, completed_at, score_tenths
+    FROM assignments
+    WHERE coalesce(assignee_id, site_id) = ANY(@holder_ids::uuid[])
+        AND coalesce(completed_at, closes_at, 'infinity') >= @completed_since::timestamptz
+        AND cancelled_at IS NULL
+), shared_schedules AS (
+    -- Those that name the member or, except for an admin, nobody. ORDER BY selects the primary key.
+    SELECT distinct_held.schedule_id
+    FROM (SELECT DISTINCT held.schedule_id FROM held WHERE held.assignee_id IS NULL) AS distinct_held
+    LEFT JOIN LATERAL (
+        SELECT named.member_id FROM schedule_assignees AS named
+        WHERE named.schedule_id = distinct_held.schedule_id ORDER BY named.member_id LIMIT 1
+    ) AS first_named ON true
+    WHERE first_named.member_id IS NULL AND NOT @is_admin::boolean
+    UNION ALL
+    SELECT named.schedule_id FROM schedule_assignees AS named WHERE named.member_id = @member_id
+), candidates AS (
+    SELECT
+        own.*,
         own.completed_at IS NULL AND own.due_at >= @now::timestamptz AS is_upcoming,
         row_number() OVER (
             PARTITION BY own.completed_at IS NULL, own.completed_at IS NULL AND own.due_at >= @now::timestamptz
             ORDER BY abs(date_part('epoch', coalesce(own.completed_at, own.due_at) - @now::timestamptz)), own.id
         ) AS proximity_rank
-    FROM assignments AS own
-    WHERE coalesce(own.assignee_id, own.site_id) = ANY(@holder_ids::uuid[])
-        AND coalesce(own.completed_at, own.closes_at, 'infinity') >= @completed_since::timestamptz
-        AND own.cancelled_at IS NULL
-        AND (own.completed_at IS NOT NULL OR coalesce(own.closes_at, 'infinity') >= @now::timestamptz)
+    FROM held AS own
+    WHERE (own.completed_at IS NOT NULL OR coalesce(own.closes_at, 'infinity') >= @now::timestamptz)
         AND own.due_at < @due_before::timestamptz
         AND (@is_admin::boolean OR own.site_id = ANY(@holder_ids::uuid[]))
         AND (
             own.assignee_id IS NOT NULL
-            OR own.schedule_id IN (
-                SELECT named.schedule_id FROM schedule_assignees AS named WHERE named.member_id = @member_id
-            )
-            OR NOT @is_admin::boolean AND NOT EXISTS (
-                SELECT FROM schedule_assignees AS named WHERE named.schedule_id = own.schedule_id
-            )
+            OR own.schedule_id IN (SELECT shared_schedules.schedule_id FROM shared_schedules)
+            OR own.schedule_id IS NULL AND NOT @is_admin::boolean
         )
 )
-SELECT sqlc.embed(assignments), versions.name AS template_name, versions.category, versions.step_count
+SELECT
+    candidates.id, schedule_id, candidates.template_id, template_version_id, site_id, assignee_id, due_at, due_date,
+    opens_at, closes_at, started_at, completed_at, score_tenths,
+    versions.name AS template_name, versions.category, versions.step_count
 FROM candidates
-JOIN assignments ON assignments.id = candidates.id
-JOIN template_versions AS versions ON versions.id = assignments.template_version_id
+JOIN template_versions AS versions ON versions.id = candidates.template_version_id
 WHERE candidates.proximity_rank
     <= CASE WHEN candidates.is_upcoming THEN @upcoming_limit::integer ELSE @past_limit::integer END
-ORDER BY assignments.due_at, assignments.id;
+ORDER BY candidates.due_at, candidates.id;
 
 -- name: ListUnassignableSiteIDs :many
 SELECT unnest(@site_ids::uuid[])::uuid AS site_id

@@ -5,7 +5,7 @@ SELECT
     count(completed_at)::integer AS completed_count,
     (count(*) FILTER (WHERE completed_at <= due_at))::integer AS on_time_count
 FROM assignments
-WHERE org_id = @org_id AND site_id = ANY(@site_ids::uuid[])
+WHERE org_id = @org_id AND (@all_sites::boolean OR site_id = ANY(@site_ids::uuid[]))
     AND due_date >= @from_date::date AND due_date <= @to_date::date
     AND (completed_at IS NOT NULL OR cancelled_at IS NULL)
     AND (completed_at IS NOT NULL OR due_at < @now)
@@ -34,7 +34,7 @@ SELECT sites.id, sites.name, overdue.overdue_count
 FROM (
     SELECT site_id, count(*)::integer AS overdue_count
     FROM assignments
-    WHERE assignments.org_id = @org_id AND site_id = ANY(@site_ids::uuid[])
+    WHERE assignments.org_id = @org_id AND (@all_sites::boolean OR site_id = ANY(@site_ids::uuid[]))
         AND due_date >= @from_date::date AND due_date <= @to_date::date
         -- Implied by due_date in every zone; it limits the index scan.
         AND due_at >= sqlc.arg(from_date)::date - 2 AND due_at <= sqlc.arg(to_date)::date + 3
@@ -55,7 +55,7 @@ SELECT
     (count(*) FILTER (WHERE verdict = 'passed'))::integer AS passed_count,
     (count(*) FILTER (WHERE verdict = 'failed'))::integer AS failed_count
 FROM runs
-WHERE org_id = @org_id AND site_id = ANY(@site_ids::uuid[])
+WHERE org_id = @org_id AND (@all_sites::boolean OR site_id = ANY(@site_ids::uuid[]))
     AND local_date >= @from_date::date AND local_date <= @to_date::date
     AND completed_at IS NOT NULL AND (category <> 'sop' OR verdict IS NOT NULL)
 GROUP BY local_date;
@@ -79,7 +79,7 @@ SELECT failed.template_id, failed.step_id, failed.failure_count, newest.name, ne
 FROM (
     SELECT runs.template_id, answers.step_id, count(*)::integer AS failure_count
     FROM runs JOIN answers ON answers.run_id = runs.id AND answers.non_conformity
-    WHERE runs.org_id = @org_id AND runs.site_id = ANY(@site_ids::uuid[])
+    WHERE runs.org_id = @org_id AND (@all_sites::boolean OR runs.site_id = ANY(@site_ids::uuid[]))
         AND runs.local_date >= @from_date::date AND runs.local_date <= @to_date::date
         AND runs.completed_at IS NOT NULL AND runs.non_conformity_count > 0
     GROUP BY runs.template_id, answers.step_id
@@ -102,10 +102,15 @@ ORDER BY failed.failure_count DESC, failed.step_id, failed.template_id;
 -- name: ListDashboardFailures :many
 SELECT
     runs.local_date, runs.completed_at::timestamptz AS occurred_at, runs.id, runs.template_version_id,
-    answers.value, answers.note, issues.id AS issue_id, issues.status AS issue_status
+    failure.value, failure.note, issues.id AS issue_id, issues.status AS issue_status
 FROM runs
-JOIN answers ON answers.run_id = runs.id AND answers.step_id = @step_id AND answers.non_conformity
-LEFT JOIN issues ON issues.source_run_id = runs.id AND issues.source_step_id = answers.step_id
+CROSS JOIN LATERAL (
+    -- LIMIT keeps the planner from starting with the failing answers of all history.
+    SELECT answers.step_id, answers.value, answers.note FROM answers
+    WHERE answers.run_id = runs.id AND answers.step_id = @step_id AND answers.non_conformity
+    LIMIT 1
+) AS failure
+LEFT JOIN issues ON issues.source_run_id = runs.id AND issues.source_step_id = failure.step_id
 WHERE runs.org_id = @org_id AND runs.site_id = ANY(@site_ids::uuid[]) AND runs.template_id = @template_id
     AND runs.local_date >= @from_date::date AND runs.local_date <= least(@to_date::date, @cursor_date::date)
     AND runs.completed_at IS NOT NULL AND runs.non_conformity_count > 0

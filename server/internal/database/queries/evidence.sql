@@ -12,9 +12,10 @@ WHERE runs.id = ANY(@ids::uuid[])
 ORDER BY runs.local_date, runs.completed_at, runs.id;
 
 -- name: ListEvidenceAnswers :many
-SELECT run_id, answers.id, step_id, value, na, note, answered_at, author_id, members.name AS author_name
-FROM answers JOIN members ON members.id = answers.author_id
-WHERE run_id = ANY(@run_ids::uuid[]);
+SELECT run_id, id, step_id, value, na, note, answered_at, author_id FROM answers WHERE run_id = ANY(@run_ids::uuid[]);
+
+-- name: ListEvidenceAuthorNames :many
+SELECT id, name FROM members WHERE id = ANY(@ids::uuid[]);
 
 -- name: ListEvidenceCorrections :many
 SELECT corrections.*, members.name AS author_name

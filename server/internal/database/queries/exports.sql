@@ -128,10 +128,10 @@ FROM corrections
 JOIN runs ON runs.id = corrections.run_id
 JOIN members ON members.id = corrections.author_id
 LEFT JOIN answers ON answers.run_id = corrections.run_id AND answers.step_id = corrections.step_id
-WHERE runs.completed_at IS NOT NULL AND runs.site_id = ANY(@site_ids::uuid[])
-    AND runs.local_date BETWEEN @from_date::date AND @to_date::date
+WHERE corrections.site_id = ANY(@site_ids::uuid[])
+    AND corrections.local_date BETWEEN @from_date::date AND @to_date::date
     AND (@template_ids::uuid[] IS NULL OR runs.template_id = ANY(@template_ids::uuid[]))
-    AND (runs.site_id, runs.local_date, corrections.created_at, corrections.id)
+    AND (corrections.site_id, corrections.local_date, corrections.created_at, corrections.id)
         > (@after_site_id::uuid, @after_date::date, @after_time::timestamptz, @after_id::uuid)
-ORDER BY runs.site_id, runs.local_date, corrections.created_at, corrections.id
+ORDER BY corrections.site_id, corrections.local_date, corrections.created_at, corrections.id
 LIMIT @row_limit::integer;

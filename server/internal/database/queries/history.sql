@@ -22,12 +22,16 @@ ORDER BY requested.position;
 
 -- name: ResolveHistorySearchWords :many
 -- Splits search into words, each with the records that have a name in which it begins a word.
-WITH names AS MATERIALIZED (
+WITH search_words AS (
+    SELECT unnest(tsvector_to_array(build_search_vector(@search::text))) AS word
+), names AS MATERIALIZED (
     SELECT 'site' AS kind, id, ' ' || separate_search_words(name || ' ' || code) AS words
     FROM sites WHERE id = ANY(@site_ids::uuid[])
     UNION ALL
     SELECT 'member', id, ' ' || separate_search_words(name)
-    FROM members WHERE members.org_id = @org_id
+    FROM members
+    -- The LIKE is implied by the join below, and saves separating the words of every name.
+    WHERE members.org_id = @org_id AND search_name LIKE ANY(ARRAY(SELECT '%' || word || '%' FROM search_words))
     UNION ALL
     SELECT 'version', id, ' ' || separate_search_words(name)
     FROM template_versions WHERE template_versions.org_id = @org_id AND published_at IS NOT NULL
@@ -37,7 +41,7 @@ SELECT
     (array_agg(names.id) FILTER (WHERE names.kind = 'site'))::uuid[] AS site_ids,
     (array_agg(names.id) FILTER (WHERE names.kind = 'member'))::uuid[] AS member_ids,
     (array_agg(names.id) FILTER (WHERE names.kind = 'version'))::uuid[] AS version_ids
-FROM unnest(tsvector_to_array(build_search_vector(@search::text))) AS word
+FROM search_words
 LEFT JOIN names ON strpos(names.words, ' ' || word) > 0
 GROUP BY word;
 
@@ -54,15 +58,15 @@ LIMIT @row_limit::integer;
 
 -- name: ListHistoryMemberOptions :many
 -- An admin can work at every site without being its member.
-SELECT id, name, active, normalise_search_text(name)::text AS sort_name
+SELECT id, name, active, search_name AS sort_name
 FROM members
 WHERE members.org_id = @org_id
     AND (
         @all_sites::boolean OR role = 'admin'
         OR id IN (SELECT member_id FROM member_sites WHERE site_id = ANY(@site_ids::uuid[]))
     )
-    AND strpos(normalise_search_text(name), normalise_search_text(@search::text)) > 0
-    AND (normalise_search_text(name), id) > (@cursor_name::text, @cursor_id::uuid)
+    AND strpos(search_name, normalise_search_text(@search::text)) > 0
+    AND (search_name, id) > (@cursor_name::text, @cursor_id::uuid)
 ORDER BY sort_name, id
 LIMIT @row_limit::integer;
 

@@ -103,5 +103,8 @@ WHERE corrections.run_id = @run_id
 ORDER BY corrections.created_at, corrections.id;
 
 -- name: InsertCorrection :exec
-INSERT INTO corrections (id, org_id, run_id, step_id, value, na, reason, author_id, created_at)
-VALUES (@id, @org_id, @run_id, @step_id, @value, @na, @reason, @author_id, @now);
+INSERT INTO corrections (id, org_id, run_id, step_id, value, na, reason, author_id, created_at, site_id, local_date)
+VALUES (
+    @id, @org_id, @run_id, @step_id, @value, @na, @reason, @author_id, @now,
+    (SELECT runs.site_id FROM runs WHERE runs.id = @run_id), (SELECT runs.local_date FROM runs WHERE runs.id = @run_id)
+);

@@ -34,7 +34,7 @@ LEFT JOIN training_reads AS reads ON reads.member_id = members.id
     AND reads.template_id = @template_id AND reads.training_item_id = @training_item_id
 WHERE members.id = ANY(@member_ids::uuid[])
     AND (sqlc.narg(has_read)::boolean IS NULL OR sqlc.narg(has_read)::boolean = (reads.read_at IS NOT NULL))
-    AND (@search::text = '' OR strpos(normalise_search_text(members.name), normalise_search_text(@search::text)) > 0)
+    AND (@search::text = '' OR strpos(members.search_name, normalise_search_text(@search::text)) > 0)
     AND (lower(members.name), members.id) > (@after_name::text, @after_id::uuid)
 ORDER BY lower(members.name), members.id
 LIMIT @row_limit::integer;
