@@ -19,6 +19,8 @@ const sharedOptions = {
     // Tests talk to real servers, which needs the Node builds.
     "^axios$": require.resolve("axios"),
     "^uuid$": require.resolve("uuid"),
+    // The package's "react-native" entry, as in Metro. Its "main" has an outdated JSX transform.
+    "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
   },
 };
 

@@ -4,6 +4,10 @@ import { BROWSER_OPTIONS } from "./e2e/support/browser";
 
 export default defineConfig({
   testDir: "e2e",
+  projects: [
+    { name: "tests", testMatch: "*.spec.ts" },
+    { name: "screenshots", testMatch: "tools/screenshots.ts", timeout: 600_000 },
+  ],
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,

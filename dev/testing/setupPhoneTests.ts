@@ -1,5 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 
+import { runInThisContext } from "node:vm";
+
 import { configure } from "@testing-library/react-native";
 
 jest.mock("react-native-keyboard-controller", () =>
@@ -12,3 +14,6 @@ jest.mock(
 
 // Screens wait for a real server.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Expo's versions of these need native modules, and the in-memory file service relies on them.
+Object.assign(globalThis, runInThisContext("({ fetch, FormData, URL })"));

@@ -28,11 +28,7 @@ export class TestOrganisation {
   ) {}
 
   static async create(serverUrl: string): Promise<TestOrganisation> {
-    const { data: session } = await api.createOrganisation({
-      client: await signIn(serverUrl, createEmail()),
-      body: { requestId: createId(), name: "Fernhill Foods", memberName: DEFAULT_NAMES.admin },
-    });
-    const admin = toTestMember(serverUrl, session);
+    const admin = await createAdmin(serverUrl);
     const body = { name: "Site A", code: "A", timeZone: "Europe/London" };
     const { data: site } = await api.createSite({ client: admin.client, body });
     return new TestOrganisation(serverUrl, admin, site);
@@ -114,11 +110,24 @@ export function createEmail(): string {
 }
 
 async function signIn(baseUrl: string, email: string): Promise<api.Client> {
+  return api.createConnection({ baseUrl, session: await createUserSession(baseUrl, email) }).client;
+}
+
+/** Returns the admin of a new organisation that has nothing else. */
+export async function createAdmin(baseUrl: string): Promise<TestMember> {
+  const { data: session } = await api.createOrganisation({
+    client: await signIn(baseUrl, createEmail()),
+    body: { requestId: createId(), name: "Fernhill Foods", memberName: DEFAULT_NAMES.admin },
+  });
+  return toTestMember(baseUrl, session);
+}
+
+export async function createUserSession(baseUrl: string, email: string): Promise<api.Session> {
   const { client } = api.createConnection({ baseUrl });
   await api.requestSignInCode({ client, body: { email } });
   const code = await findSignInCode(baseUrl, email);
   const { data: session } = await api.verifySignInCode({ client, body: { email, code } });
-  return api.createConnection({ baseUrl, session }).client;
+  return session;
 }
 
 export function toTestMember(baseUrl: string, session: api.Session): TestMember {

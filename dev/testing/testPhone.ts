@@ -60,15 +60,15 @@ export class TestPhone {
     return sync.saveStepEdit(this.workspace, runId, stepId, { answer });
   }
 
-  async addPhoto(runId: string, stepId: string): Promise<PhotoInput> {
-    const photo = await this.takePhoto();
+  async addPhoto(runId: string, stepId: string, jpeg?: BlobPart): Promise<PhotoInput> {
+    const photo = await this.takePhoto(jpeg);
     await sync.saveStepEdit(this.workspace, runId, stepId, { addedPhotos: [photo] });
     return photo;
   }
 
   /** Stores a unique image. Its temporary file is gone afterwards, as when the cache is emptied. */
-  async takePhoto(): Promise<PhotoInput> {
-    const uri = URL.createObjectURL(new Blob([JPEG_SIGNATURE, createId()]));
+  async takePhoto(jpeg: BlobPart = JPEG_SIGNATURE): Promise<PhotoInput> {
+    const uri = URL.createObjectURL(new Blob([jpeg, createId()]));
     const photo = await sync.storePhotoFile(this.workspace, {
       uri,
       width: 1600,

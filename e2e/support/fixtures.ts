@@ -22,7 +22,11 @@ interface TestFixtures {
   serverUrl: string;
   organisation: TestOrganisation;
   /** Opens the app at `path` on a new phone, signed in if `member` is given. */
-  openPhone: (member?: TestMember, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+  openPhone: (
+    member?: Pick<TestMember, "session">,
+    path?: string,
+    options?: BrowserContextOptions
+  ) => Promise<Page>;
 }
 
 export const test = base.extend<TestFixtures, { workerServerUrl: string }>({
