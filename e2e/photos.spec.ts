@@ -5,7 +5,7 @@ import { getRun, type Photo, type Step } from "@/api";
 
 import { pickFiles } from "./support/filePicker";
 import { expect, test as base } from "./support/fixtures";
-import { drawSignature, takePhotos } from "./support/photos";
+import { drawSignature, openCamera, takePhotos } from "./support/photos";
 
 /** A JPEG segment whose EXIF orientation, 6, rotates the image 90 degrees clockwise. */
 const EXIF_ROTATION = Buffer.from(
@@ -85,8 +85,7 @@ test("the camera starts when the worker returns from allowing it", async ({ open
 test("the camera stops at ten photos for a step", async ({ openStep }) => {
   const { page } = await openStep("photo");
   await takePhotos(page, 9);
-  await page.getByRole("button", { name: "Add photo" }).click();
-  const shutter = page.getByRole("dialog").getByRole("button", { name: "Take photo" });
+  const shutter = (await openCamera(page)).getByRole("button", { name: "Take photo" });
 
   await shutter.click();
 

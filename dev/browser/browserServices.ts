@@ -24,6 +24,7 @@ export function createBrowserServices(apiUrl: string): Services {
     billing: fakeBilling,
     camera: {
       ...deviceCamera,
+      deletePicture: () => undefined,
       openSettings: async () => alert("Allow the camera in this browser's site settings."),
     },
     crashReports: consoleCrashReports,

@@ -13,6 +13,7 @@ export function createTestServices(apiUrl: string, overrides: Partial<Services> 
     backgroundTask: { registerTask: () => Promise.resolve() },
     billing: storelessBilling,
     camera: {
+      deletePicture: () => undefined,
       hasPermission: () => Promise.resolve(true),
       requestPermission: () => Promise.resolve(true),
       openSettings: () => Promise.resolve(),

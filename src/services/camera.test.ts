@@ -1,4 +1,5 @@
 import { Camera, type PermissionResponse } from "expo-camera";
+import { File, Paths } from "expo-file-system";
 import { openSettings } from "expo-linking";
 
 import { deviceCamera } from "./camera";
@@ -26,4 +27,13 @@ test("openSettings opens the app's system settings", async () => {
   await deviceCamera.openSettings();
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("deletePicture removes the file from the cache", () => {
+  const picture = new File(Paths.cache, "picture.jpg");
+  picture.write("abc");
+
+  deviceCamera.deletePicture(picture.uri);
+
+  expect(picture.exists).toBe(false);
 });

@@ -1,4 +1,5 @@
 import { Camera } from "expo-camera";
+import { File } from "expo-file-system";
 import { openSettings } from "expo-linking";
 
 export interface CameraService {
@@ -8,10 +9,16 @@ export interface CameraService {
   requestPermission: () => Promise<boolean>;
   /** Opens the app's page in the system settings. */
   openSettings: () => Promise<void>;
+  /** Deletes the full-size file that the camera wrote to the cache. */
+  deletePicture: (uri: string) => void;
 }
 
 export const deviceCamera: CameraService = {
   hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
   openSettings,
+  deletePicture: (uri) => {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
 };

@@ -3,7 +3,7 @@ import { ActivityIndicator } from "react-native";
 import { View, XStack } from "tamagui";
 
 import type { PhotoSource } from "@/api";
-import { Button, Chip, ConfirmSheet, IconButton } from "@/components";
+import { Button, Chip, IconButton } from "@/components";
 import { useNowMs } from "@/domains/session";
 import type { PhotoView } from "@/sync";
 import { COLUMN_STYLE, SIZE, useColors } from "@/theme";
@@ -11,6 +11,7 @@ import { formatAge } from "@/utils/dates";
 
 import { usePhotoUri } from "../hooks/usePhotoUri";
 import { UPLOAD_STATE_CHIPS } from "../uploadStates";
+import { DeletionPrompt } from "./DeletionPrompt";
 import { FullScreenMessage } from "./FullScreenMessage";
 import { FullScreenModal } from "./FullScreenModal";
 import { ZoomableImage } from "./ZoomableImage";
@@ -42,20 +43,14 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
   const [requestedIndex, setRequestedIndex] = useState(() =>
     photos.findIndex(({ id }) => id === initialPhotoId)
   );
-  const [deletion, setDeletion] = useState<{ photo: PhotoView; errorMessage?: string }>();
+  const [photoIdToDelete, setPhotoIdToDelete] = useState<string>();
   const index = Math.max(0, Math.min(requestedIndex, photos.length - 1));
   const photo = photos[index];
   if (!photo) return null;
 
-  async function confirmDeletion(): Promise<void> {
-    if (!deletion) return;
-    try {
-      await onDelete?.(deletion.photo);
-      setDeletion(undefined);
-      if (photos.length === 1) onClose();
-    } catch {
-      setDeletion({ ...deletion, errorMessage: "The photo couldn't be deleted. Try again." });
-    }
+  async function deletePhoto(deletedPhoto: PhotoView): Promise<void> {
+    await onDelete?.(deletedPhoto);
+    if (photos.length === 1) onClose();
   }
 
   const title =
@@ -72,7 +67,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
             icon="trash-outline"
             label="Delete photo"
             color="on-fill"
-            onPress={() => setDeletion({ photo })}
+            onPress={() => setPhotoIdToDelete(photo.id)}
           />
         )
       }
@@ -112,17 +107,12 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
           />
         )}
       </XStack>
-      <ConfirmSheet
-        isOpen={deletion !== undefined}
-        title="Delete this photo?"
-        message="This can't be undone."
-        cancelLabel="Keep"
-        confirmLabel="Delete"
-        isDestructive
-        errorMessage={deletion?.errorMessage}
-        onConfirm={confirmDeletion}
-        onClose={() => setDeletion(undefined)}
-      />
+      {photoIdToDelete === photo.id && (
+        <DeletionPrompt
+          onConfirm={() => deletePhoto(photo)}
+          onCancel={() => setPhotoIdToDelete(undefined)}
+        />
+      )}
     </FullScreenModal>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { View, YStack } from "tamagui";
 
 import type { PhotoInput } from "@/api";
-import { Button, ConfirmSheet, FieldError, Sheet, Text, TextField } from "@/components";
+import { Button, FieldError, Sheet, Text, TextField, useAnnouncement } from "@/components";
 import { useWorkspace } from "@/domains/session";
 import { useServices } from "@/services";
 import type { SignaturePadHandle } from "@/services/DeviceSignaturePad";
@@ -11,6 +11,7 @@ import { lightColors } from "@/theme";
 
 const MAX_SIGNER_NAME_LENGTH = 200;
 const MAX_PAD_HEIGHT = 260;
+const DISCARD_QUESTION = "Discard this signature? It hasn't been saved.";
 
 export interface Signature {
   signerName: string;
@@ -41,6 +42,7 @@ function OpenSignatureSheet({
   const [hasDrawing, setHasDrawing] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const [errors, setErrors] = useState<{ name?: string; drawing?: string }>({});
+  useAnnouncement(isDiscarding ? DISCARD_QUESTION : undefined);
 
   async function saveSignature(): Promise<void> {
     const signerName = name.trim();
@@ -65,7 +67,21 @@ function OpenSignatureSheet({
     setHasDrawing(false);
   }
 
-  const footer = (
+  // A second sheet cannot ask this: iOS does not dismiss a modal that is presenting another.
+  const footer = isDiscarding ? (
+    <>
+      <Text variant="strong" width="100%">
+        {DISCARD_QUESTION}
+      </Text>
+      <Button
+        label="Keep signing"
+        variant="secondary"
+        flex={1}
+        onPress={() => setIsDiscarding(false)}
+      />
+      <Button label="Discard" variant="danger" flex={1} onPress={onClose} />
+    </>
+  ) : (
     <>
       <Button label="Clear" variant="secondary" isDisabled={!hasDrawing} onPress={clearDrawing} />
       <Button label="Save signature" flex={1} onPress={saveSignature} />
@@ -122,16 +138,6 @@ function OpenSignatureSheet({
           <FieldError message={errors.drawing} />
         </YStack>
       </YStack>
-      <ConfirmSheet
-        isOpen={isDiscarding}
-        title="Discard this signature?"
-        message="It hasn't been saved."
-        cancelLabel="Keep signing"
-        confirmLabel="Discard"
-        isDestructive
-        onConfirm={onClose}
-        onClose={() => setIsDiscarding(false)}
-      />
     </Sheet>
   );
 }

@@ -35,7 +35,7 @@ export interface CaptureSession {
 /** The state of one visit to the camera. */
 export function useCaptureSession(onPhoto: CaptureOptions["onPhoto"]): CaptureSession {
   const workspace = useWorkspace();
-  const { images } = useServices();
+  const { camera, images } = useServices();
   const [addedPhotos, setAddedPhotos] = useState<PhotoInput[]>([]);
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -48,6 +48,7 @@ export function useCaptureSession(onPhoto: CaptureOptions["onPhoto"]): CaptureSe
 
   async function savePhoto(source: CaptureSource, sourceUri: string): Promise<void> {
     const { uri, width, height } = await images.resizeImage(sourceUri, PHOTO_RESIZE_OPTIONS);
+    if (source === "camera") camera.deletePicture(sourceUri);
     const photo = await storePhotoFile(workspace, { uri, width, height, source });
     await latestOnPhoto.current(photo);
     setAddedPhotos((photos) => [...photos, photo]);
