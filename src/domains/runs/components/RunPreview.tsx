@@ -93,6 +93,7 @@ function PreviewChecklist({ content, onClose }: RunPreviewProps): ReactNode {
 function PreviewResult({ result }: { result: Evaluation }): ReactNode {
   const { steps, scoreTenths, verdict } = result;
   const failedCount = steps.filter(({ outcome }) => outcome === "fail").length;
+  const issues = failedCount > 0 ? formatCount(failedCount, "issue") : "no issues";
   return (
     <YStack alignItems="center" gap="md">
       <ProgressRing
@@ -109,7 +110,7 @@ function PreviewResult({ result }: { result: Evaluation }): ReactNode {
       </ProgressRing>
       <VerdictChip verdict={verdict} />
       <Text color="secondary" textAlign="center">
-        {`These answers would raise ${formatCount(failedCount, "issue")}. Nothing was saved.`}
+        {`These answers would raise ${issues}. Nothing was saved.`}
       </Text>
     </YStack>
   );
