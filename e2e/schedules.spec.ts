@@ -5,10 +5,42 @@ import { listUpcomingAssignments } from "@/api";
 
 import { expect, test } from "./support/fixtures";
 import { ScheduleFormPage, selectDateValue, selectOption } from "./support/schedules";
+import { openBlankTemplate, publishDraft, typeTemplate } from "./support/templateEditor";
 
 async function fetchUpcoming({ client }: TestMember) {
   return (await listUpcomingAssignments({ client })).data.items.map((item) => item.assignment);
 }
+
+test(
+  "a checklist published and scheduled for today is on the worker's Home",
+  { tag: "@acceptance-02" },
+  async ({ organisation, openPhone }) => {
+    const worker = await organisation.createMember("worker");
+    const page = await openPhone(await organisation.createMember("manager"), "/manager/templates");
+    const prompts = ["Alarm is unset", "Fire exits are clear", "Floors are dry"];
+    await openBlankTemplate(page);
+    await typeTemplate(page, {
+      name: "Store opening",
+      sections: [{ title: "Shop floor", steps: prompts.map((prompt) => ({ prompt })) }],
+    });
+    await publishDraft(page);
+
+    await page.getByRole("button", { name: "Schedule", exact: true }).click();
+    const form = new ScheduleFormPage(page);
+    await form.fillFields({
+      checklist: "Store opening",
+      sites: ["Site A"],
+      assignees: ["Alex Morgan"],
+      recurrence: "Once",
+    });
+    await form.saveSchedule();
+
+    const workerPage = await openPhone(worker);
+    await expect(workerPage.getByRole("button", { name: "Store opening" })).toContainText(
+      "Not started"
+    );
+  }
+);
 
 test("the preview follows the form and names a site without an assignee", async ({
   organisation,

@@ -3,7 +3,10 @@ import { buildLiveRow, buildLiveSite } from "@dev/testing/liveStatus";
 import { buildListItems } from "./listItems";
 
 test("expands only the first site by default", () => {
-  const sites = [buildLiveSite({ rows: [buildLiveRow()] }), buildLiveSite({ rows: [buildLiveRow()] })];
+  const sites = [
+    buildLiveSite({ rows: [buildLiveRow()] }),
+    buildLiveSite({ rows: [buildLiveRow()] }),
+  ];
 
   expect(buildListItems(sites, {}).map(({ kind }) => kind)).toEqual(["site", "row", "site"]);
 });
@@ -12,7 +15,10 @@ test("applies the user's expansion over the default", () => {
   const firstSite = buildLiveSite({ rows: [buildLiveRow()] });
   const secondSite = buildLiveSite({ rows: [buildLiveRow()] });
 
-  const items = buildListItems([firstSite, secondSite], { [firstSite.id]: false, [secondSite.id]: true });
+  const items = buildListItems([firstSite, secondSite], {
+    [firstSite.id]: false,
+    [secondSite.id]: true,
+  });
 
   expect(items.map(({ kind }) => kind)).toEqual(["site", "site", "row"]);
 });

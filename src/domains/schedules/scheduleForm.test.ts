@@ -8,7 +8,10 @@ const CONTEXT = {
 };
 
 test("preselects a sole template and site", () => {
-  expect(buildDefaultValues(CONTEXT)).toMatchObject({ templateId: "template-1", siteIds: ["site-1"] });
+  expect(buildDefaultValues(CONTEXT)).toMatchObject({
+    templateId: "template-1",
+    siteIds: ["site-1"],
+  });
 });
 
 test("preselects nothing among several templates and sites", () => {
