@@ -14,7 +14,6 @@ import {
 import type { Workspace } from "@/sync";
 import { createTaskQueue } from "@/utils/taskQueue";
 
-import { mergeContent } from "./merge";
 import {
   createBlankContent,
   type DraftContent,
@@ -22,6 +21,7 @@ import {
   isBlankContent,
   toTemplateContent,
 } from "./content";
+import { mergeContent } from "./merge";
 import {
   deleteStoredDraft,
   INITIAL_REVISION,

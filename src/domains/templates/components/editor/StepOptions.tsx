@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { type Control, Controller, useController } from "react-hook-form";
+import { YStack } from "tamagui";
 
 import { type StepType, zStep } from "@/api";
 import { Field, PillGroup, SwitchRow, TextField } from "@/components";
-import { YStack } from "tamagui";
 
 import { type DraftStep, getMaxLength } from "../../draft/content";
 import { STEP_TYPES } from "../../labels";

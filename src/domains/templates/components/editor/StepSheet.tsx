@@ -1,11 +1,11 @@
 import { type ReactNode, useRef } from "react";
 import { ScrollView } from "react-native";
 import { XStack } from "tamagui";
-import { SPACE } from "@/theme";
-import { isBlankStep } from "../../draft/content";
 
 import { Button, Divider, Sheet } from "@/components";
+import { SPACE } from "@/theme";
 
+import { isBlankStep } from "../../draft/content";
 import { findStepEntry, getOutline, getPositionAfter } from "../../draft/outline";
 import { useDraftState, useEditor } from "../../hooks/editorContext";
 import { useOutlineActions } from "../../hooks/useOutlineActions";

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { useStore } from "zustand";
 
+import type { TemplateContent } from "@/api";
 import { Button, IconButton, Screen } from "@/components";
 import { RunPreview } from "@/domains/runs";
 
@@ -14,7 +15,6 @@ import { usePublishing } from "../../hooks/usePublishing";
 import { EditorBanners } from "./EditorBanners";
 import { EditorSheets } from "./EditorSheets";
 import { OutlineList, type OutlineListHandle } from "./OutlineList";
-import type { TemplateContent } from "@/api";
 
 export function TemplateEditor({ session }: { session: DraftSession }): ReactNode {
   const listRef = useRef<OutlineListHandle>(null);
