@@ -14,7 +14,7 @@ export function TemplateCard({ template }: { template: TemplateSummary }): React
   const details = [
     CATEGORY_LABELS[category],
     formatCount(stepCount, "step"),
-    publishedVersion !== undefined && `Version ${publishedVersion}`,
+    publishedVersion !== undefined && `Version\u00A0${publishedVersion}`,
   ];
   const editedChip = hasDraft ? <Chip {...STATUS_CHIPS.draft} label="Edited" /> : undefined;
   return (

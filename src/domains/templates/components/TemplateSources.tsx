@@ -3,7 +3,15 @@ import type { ReactNode } from "react";
 import { YStack } from "tamagui";
 
 import type { StarterKey } from "@/api";
-import { type IconName, ListRow, QueryPlaceholder, RowGroup, SectionLabel } from "@/components";
+import {
+  type IconName,
+  ListRow,
+  QueryPlaceholder,
+  RowGroup,
+  SectionLabel,
+  Text,
+} from "@/components";
+import { CATEGORY_LABELS } from "@/domains/assignments";
 import { formatCount } from "@/utils/numbers";
 
 import { createBlankContent, type DraftContent, toDraftContent } from "../draft/content";
@@ -50,10 +58,14 @@ export function TemplateSources({
             <ListRow
               key={key}
               title={content.name}
-              subtitle={`${formatCount(stepCount, "step")} · ${description}`}
+              subtitle={`${CATEGORY_LABELS[content.category]} · ${formatCount(stepCount, "step")}`}
               icon={STARTER_ICONS[key]}
               onPress={() => onStart(toDraftContent(content))}
-            />
+            >
+              <Text variant="small" color="secondary">
+                {description}
+              </Text>
+            </ListRow>
           ))}
         </RowGroup>
       ) : (

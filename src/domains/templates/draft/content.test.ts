@@ -1,6 +1,12 @@
 import { buildContent, buildStep } from "@dev/testing/builders";
 
-import { createStep, parsePassMarkTenths, toDraftContent, toStep, toTemplateContent } from "./content";
+import {
+  createStep,
+  parsePassMarkTenths,
+  toDraftContent,
+  toStep,
+  toTemplateContent,
+} from "./content";
 
 test("converting to a draft and back changes nothing", () => {
   const source = buildStep({ type: "number", min: 0, max: 4.1, unit: "°C" });

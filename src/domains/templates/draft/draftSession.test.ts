@@ -26,11 +26,20 @@ beforeEach(async () => {
 /** Passing the files of an earlier workspace restarts that phone. */
 function startPhone(files = createBlobFiles(new Map())) {
   const connection = createConnection({ baseUrl: server.url, session: admin.session });
-  return openWorkspace({ profile: admin.profile, connection, storage: createMemoryStorage(), files });
+  return openWorkspace({
+    profile: admin.profile,
+    connection,
+    storage: createMemoryStorage(),
+    files,
+  });
 }
 
 function openSession(workspace: Workspace, id = templateId) {
-  return openDraftSession(workspace, id, async () => (await getTemplate({ client: admin.client, path: { id } })).data);
+  return openDraftSession(
+    workspace,
+    id,
+    async () => (await getTemplate({ client: admin.client, path: { id } })).data
+  );
 }
 
 function saveChanges(session: DraftSession, changes: Partial<DraftContent>) {
@@ -40,7 +49,9 @@ function saveChanges(session: DraftSession, changes: Partial<DraftContent>) {
 
 /** Makes each request fail before it is sent, or after the server has handled it. */
 function dropTraffic({ connection }: Workspace, direction: "request" | "response") {
-  connection.client.instance.interceptors[direction].use(() => Promise.reject(new AxiosError("Network Error")));
+  connection.client.instance.interceptors[direction].use(() =>
+    Promise.reject<never>(new AxiosError("Network Error"))
+  );
 }
 
 test("a draft that the server holds is not kept on the phone", async () => {
@@ -86,7 +97,9 @@ test("a new template that stays blank is not created", async () => {
 
   await session.saveToServer();
 
-  expect((await listTemplates({ client: admin.client })).data.items).toMatchObject([{ id: templateId }]);
+  expect((await listTemplates({ client: admin.client })).data.items).toMatchObject([
+    { id: templateId },
+  ]);
 });
 
 test("a conflict can be merged after a restart", async () => {
@@ -96,10 +109,15 @@ test("a conflict can be merged after a restart", async () => {
   await saveChanges(staleSession, { name: "Yard walk" });
   const session = await openSession(await startPhone(phone.files));
 
-  await session.mergeServerDraft((await getTemplate({ client: admin.client, path: { id: templateId } })).data);
+  await session.mergeServerDraft(
+    (await getTemplate({ client: admin.client, path: { id: templateId } })).data
+  );
   await session.saveToServer();
 
-  expect(await fetchNewestContent(admin, templateId)).toMatchObject({ name: "Yard walk", category: "safety" });
+  expect(await fetchNewestContent(admin, templateId)).toMatchObject({
+    name: "Yard walk",
+    category: "safety",
+  });
 });
 
 test("publishing another editor's unseen changes is a conflict", async () => {
@@ -108,11 +126,17 @@ test("publishing another editor's unseen changes is a conflict", async () => {
 
   await expect(session.publishDraft()).rejects.toThrow("409");
 
-  expect(session.store.getState().conflict?.summary).toMatchObject({ name: "Yard walk", status: "draft" });
+  expect(session.store.getState().conflict?.summary).toMatchObject({
+    name: "Yard walk",
+    status: "draft",
+  });
 });
 
 test("a failed write to the phone is reported", async () => {
-  const phone = await startPhone({ ...createBlobFiles(new Map()), writeText: () => Promise.reject(new Error("disk is full")) });
+  const phone = await startPhone({
+    ...createBlobFiles(new Map()),
+    writeText: () => Promise.reject(new Error("disk is full")),
+  });
   dropTraffic(phone, "request");
   const session = await openSession(phone);
 

@@ -73,6 +73,7 @@ export class DraftSession {
   private readonly requestOptions: { client: Client; path: { id: string } };
   private readonly enqueueRequest = createTaskQueue();
   private readonly enqueueWrite = createTaskQueue();
+  private queuedSave: Promise<void> | undefined;
   private writeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -94,7 +95,9 @@ export class DraftSession {
 
   /** Sends what the server lacks. A failure is recorded in the state, not thrown. */
   saveToServer(): Promise<void> {
-    return this.enqueueRequest(async () => {
+    // Calls made during a slow request share one save after it.
+    this.queuedSave ??= this.enqueueRequest(async () => {
+      this.queuedSave = undefined;
       try {
         // The server accepts a repeated request, which is how a lost revision is recovered.
         const { unconfirmedContent } = this.store.getState();
@@ -105,6 +108,7 @@ export class DraftSession {
       }
       await this.saveToPhone();
     });
+    return this.queuedSave;
   }
 
   async publishDraft(): Promise<TemplateDetail> {

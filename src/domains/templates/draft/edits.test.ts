@@ -12,7 +12,9 @@ const steps = {
   B: buildStep({ prompt: "B" }),
   C: buildStep({ prompt: "C" }),
 };
-const content = toDraftContent(buildSectionedContent({ Front: [steps.A, steps.B], Back: [steps.C] }));
+const content = toDraftContent(
+  buildSectionedContent({ Front: [steps.A, steps.B], Back: [steps.C] })
+);
 
 test.each([
   ["A", 1, [["B", "A"], ["C"]]],
@@ -30,7 +32,11 @@ test("editing one step keeps the identity of the others, so their rows do not re
   const editedContent = replaceStep(content, toDraftStep({ ...steps.A, prompt: "Changed" }));
 
   const originalSteps = getOutline(content).steps;
-  expect(getOutline(editedContent).steps.map((step) => originalSteps.includes(step))).toEqual([false, true, true]);
+  expect(getOutline(editedContent).steps.map((step) => originalSteps.includes(step))).toEqual([
+    false,
+    true,
+    true,
+  ]);
 });
 
 test("a step with nothing entered is removed", () => {

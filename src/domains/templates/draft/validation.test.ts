@@ -22,7 +22,10 @@ test.each<[Partial<DraftStep>, string | undefined]>([
   [{ type: "choice", options: buildOptions("Good", "good ") }, "Two options have the same name"],
 ])("step case %# gives its expected error", (changes, expectedMessage) => {
   const step = buildStep();
-  const content = replaceStep(toDraftContent(buildContent([step])), { ...toDraftStep(step), ...changes });
+  const content = replaceStep(toDraftContent(buildContent([step])), {
+    ...toDraftStep(step),
+    ...changes,
+  });
 
   expect(findEntryError(content, step.id)).toBe(expectedMessage);
 });
@@ -50,9 +53,13 @@ test("a section cannot depend on one of its own steps", () => {
   const content = toDraftContent(buildContent([step]));
   const sectionId = content.sections[0]?.id ?? "";
 
-  const editedContent = updateSection(content, sectionId, () => ({ condition: { stepId: step.id, outcome: "fail" } }));
+  const editedContent = updateSection(content, sectionId, () => ({
+    condition: { stepId: step.id, outcome: "fail" },
+  }));
 
-  expect(findConditionError(editedContent, sectionId)).toBe("This depends on a step that comes later");
+  expect(findConditionError(editedContent, sectionId)).toBe(
+    "This depends on a step that comes later"
+  );
 });
 
 describe("a server error", () => {

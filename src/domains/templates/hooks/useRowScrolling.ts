@@ -7,6 +7,7 @@ interface RowScrolling<Item> {
   listRef: RefObject<FlatList<Item> | null>;
   /** Scrolls to the row at `index`, or to the top if the list has no such row. */
   scrollToRow: (index: number) => void;
+  cancelScroll: () => void;
   handleScrollFailure: (failure: { index: number; averageItemLength: number }) => void;
 }
 
@@ -27,6 +28,7 @@ export function useRowScrolling<Item>(): RowScrolling<Item> {
   return {
     listRef,
     scrollToRow,
+    cancelScroll: () => clearTimeout(retryTimer.current),
     handleScrollFailure: ({ index, averageItemLength }) => {
       listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
       retryTimer.current = setTimeout(() => scrollToRow(index), RETRY_DELAY_MS);

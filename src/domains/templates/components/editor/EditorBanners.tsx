@@ -1,16 +1,16 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { YStack } from "tamagui";
 
-import { describeError, isRefusal, type TemplateDetail } from "@/api";
-import { ActionSheet, Banner, type SheetAction } from "@/components";
+import { isRefusal } from "@/api";
+import { Banner, UnsavedChangesGuard } from "@/components";
 import { formatCount } from "@/utils/numbers";
 
-import { copyContent } from "../../draft/content";
+import { hasUnsentChanges } from "../../draft/draftSession";
 import { getOutline } from "../../draft/outline";
 import { listInvalidIds } from "../../draft/validation";
 import { useDraftState, useEditor } from "../../hooks/editorContext";
-import { useStartDraft } from "../../hooks/useStartDraft";
-import { SAVE_ERROR_MESSAGES, STORAGE_ERROR_MESSAGE } from "../../labels";
+import { STORAGE_ERROR_MESSAGE } from "../../labels";
+import { RefusalBanner } from "./RefusalBanner";
 
 interface EditorBannersProps {
   /** Called after the draft's content was replaced as a whole. */
@@ -32,7 +32,7 @@ export function EditorBanners({ onContentReplaced }: EditorBannersProps): ReactN
   if (!isRefused && !hasStorageError && invalidIds.length === 0) return null;
   return (
     <YStack gap="sm" paddingHorizontal="gutter" paddingVertical="sm">
-      {hasStorageError && <Banner tone="danger" message={STORAGE_ERROR_MESSAGE} />}
+      {hasStorageError && <StorageErrorBanner />}
       {isRefused && <RefusalBanner onContentReplaced={onContentReplaced} />}
       <InvalidRowsBanner invalidIds={invalidIds} />
     </YStack>
@@ -47,7 +47,8 @@ function InvalidRowsBanner({ invalidIds }: { invalidIds: string[] }): ReactNode 
   const subject =
     entry.kind === "step" ? `step ${entry.stepIndex + 1}` : `section ${entry.sectionIndex + 1}`;
   const remainder = otherIds.length > 0 ? ` and ${formatCount(otherIds.length, "other")}` : "";
-  const kind = entry.kind === "step" ? "step" : "sectionMenu";
+  const isEmptySection = entry.kind === "section" && entry.section.steps.length === 0;
+  const kind = isEmptySection ? "sectionMenu" : entry.kind;
   return (
     <Banner
       tone="danger"
@@ -57,68 +58,11 @@ function InvalidRowsBanner({ invalidIds }: { invalidIds: string[] }): ReactNode 
   );
 }
 
-function RefusalBanner({ onContentReplaced }: EditorBannersProps): ReactNode {
-  const { session } = useEditor();
-  const { conflict, saveError } = useDraftState((state) => ({
-    conflict: state.conflict,
-    saveError: state.saveError,
-  }));
-  const startDraft = useStartDraft("replace");
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-
-  async function saveAsCopy(): Promise<void> {
-    if (await startDraft(copyContent(session.getContent()))) await session.discardLocalChanges();
-  }
-
-  const copyAction: SheetAction = {
-    label: "Save mine as a copy",
-    description: "Your draft becomes a new template.",
-    icon: "copy-outline",
-    onPress: () => void saveAsCopy(),
-  };
-
-  function listConflictActions(detail: TemplateDetail): SheetAction[] {
-    return [
-      {
-        label: "Combine both",
-        description:
-          "Keeps their changes and yours. Where you both changed the same setting, yours is used.",
-        icon: "git-merge-outline",
-        onPress: () => void session.mergeServerDraft(detail).then(onContentReplaced),
-      },
-      copyAction,
-      {
-        label: "Discard mine",
-        description: "Your changes since the last save are deleted.",
-        icon: "trash-outline",
-        isDestructive: true,
-        onPress: () => void session.adoptServerDraft(detail).then(onContentReplaced),
-      },
-    ];
-  }
-
-  const retryAction: SheetAction = {
-    label: "Try again",
-    icon: "refresh",
-    onPress: () => void session.saveToServer(),
-  };
-  const reason = conflict
-    ? `${conflict.summary.updatedByName} also changed this draft.`
-    : describeError(saveError, SAVE_ERROR_MESSAGES);
+function StorageErrorBanner(): ReactNode {
   return (
     <>
-      <Banner
-        tone="warning"
-        title={reason}
-        message="Your changes are kept on this phone."
-        action={{ label: "Resolve", onPress: () => setIsMenuOpen(true) }}
-      />
-      <ActionSheet
-        isOpen={isMenuOpen}
-        title="What should happen to your changes?"
-        actions={conflict ? listConflictActions(conflict) : [retryAction, copyAction]}
-        onClose={() => setIsMenuOpen(false)}
-      />
+      <Banner tone="danger" message={STORAGE_ERROR_MESSAGE} />
+      <UnsavedChangesGuard isDirty={useDraftState(hasUnsentChanges)} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { removeIfBlank } from "../../draft/edits";
 import { findSectionEntry, findStepEntry } from "../../draft/outline";
@@ -7,7 +7,12 @@ import { SectionMenu, StepMenu, StepPositionSheet } from "./OutlineMenus";
 import { SectionSheet } from "./SectionSheet";
 import { StepSheet } from "./StepSheet";
 
-export function EditorSheets({ sheet }: { sheet: EditorSheet | undefined }): ReactNode {
+/** Memoised, so that a change of the save status does not render the form being typed in. */
+export const EditorSheets = memo(function EditorSheets({
+  sheet,
+}: {
+  sheet: EditorSheet | undefined;
+}): ReactNode {
   const { session, setSheet } = useEditor();
   const { kind, id = "", isNew = false } = sheet ?? {};
   const stepEntry = findStepEntry(session.getContent(), id);
@@ -31,4 +36,4 @@ export function EditorSheets({ sheet }: { sheet: EditorSheet | undefined }): Rea
       <SectionMenu entry={kind === "sectionMenu" ? sectionEntry : undefined} onClose={closeSheet} />
     </>
   );
-}
+});

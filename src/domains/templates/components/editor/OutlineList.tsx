@@ -33,7 +33,7 @@ export const OutlineList = memo(function OutlineList({
   ref: Ref<OutlineListHandle>;
 }): ReactNode {
   const { moveStep } = useOutlineActions();
-  const { listRef, scrollToRow, handleScrollFailure } = useRowScrolling<string>();
+  const { listRef, scrollToRow, cancelScroll, handleScrollFailure } = useRowScrolling<string>();
   const [isDragging, setIsDragging] = useState(false);
   // The first heading is part of the list's header, so that no step can be dropped above it.
   const rowIds = useDraftState(({ content }) => getOutline(content).ids.slice(1));
@@ -59,6 +59,7 @@ export const OutlineList = memo(function OutlineList({
         if (stepId && from !== to) moveStep(stepId, to - from);
       }}
       onScrollToIndexFailed={handleScrollFailure}
+      onScrollBeginDrag={cancelScroll}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

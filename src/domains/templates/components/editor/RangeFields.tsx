@@ -39,7 +39,9 @@ function BoundField({ control, name, label }: BoundFieldProps): ReactNode {
         value={value}
         onChangeText={onChange}
         errorMessage={fieldState.error?.message}
-        trailing={<SignKey label={`Change sign of ${label}`} text={value} onChangeText={onChange} />}
+        trailing={
+          <SignKey label={`Change sign of ${label}`} text={value} onChangeText={onChange} />
+        }
       />
     </View>
   );
