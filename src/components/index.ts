@@ -8,6 +8,7 @@ export { useAnnouncement } from "./feedback/useAnnouncement";
 export { DateField, DatePickerDialog } from "./forms/DateField";
 export { DateRangeField } from "./forms/DateRangeField";
 export { Field, FieldError } from "./forms/Field";
+export { MoreOptions } from "./forms/MoreOptions";
 export {
   FilterPill,
   MultiSelectField,
@@ -31,7 +32,7 @@ export { goBack } from "./navigation/Header";
 export { TabBar, type Tab } from "./navigation/TabBar";
 export { UnsavedChangesGuard } from "./navigation/UnsavedChangesGuard";
 export { Button } from "./ui/Button";
-export { Card, Divider, RowGroup } from "./ui/Card";
+export { Card, CardSegment, Divider, RowGroup } from "./ui/Card";
 export { Chip, type ChipProps } from "./ui/Chip";
 export { FigureStrip } from "./ui/FigureStrip";
 export { Icon, type IconName } from "./ui/Icon";
@@ -42,6 +43,7 @@ export { Logo } from "./ui/Logo";
 export { Pill, PillGroup, PillRow } from "./ui/Pill";
 export { ProgressBar } from "./ui/ProgressBar";
 export { ProgressRing } from "./ui/ProgressRing";
+export { PropertyRow } from "./ui/PropertyRow";
 export { SectionLabel } from "./ui/SectionLabel";
 export { Text } from "./ui/Text";
 export { Touchable } from "./ui/Touchable";

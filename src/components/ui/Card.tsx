@@ -30,3 +30,33 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
     </Card>
   );
 }
+
+interface CardSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row of a card whose rows are virtualised separately. */
+export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
+  const topRadius = isFirst ? "card" : 0;
+  const bottomRadius = isLast ? "card" : 0;
+  return (
+    <YStack
+      marginBottom={isLast ? "md" : 0}
+      paddingHorizontal="gutter"
+      backgroundColor="card"
+      borderColor="border"
+      borderLeftWidth={1}
+      borderRightWidth={1}
+      borderTopWidth={isFirst ? 1 : 0}
+      borderBottomWidth={isLast ? 1 : 0}
+      borderTopLeftRadius={topRadius}
+      borderTopRightRadius={topRadius}
+      borderBottomLeftRadius={bottomRadius}
+      borderBottomRightRadius={bottomRadius}
+    >
+      {children}
+    </YStack>
+  );
+}

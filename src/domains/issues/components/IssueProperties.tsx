@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { describeError, type Issue, type IssueUpdate } from "@/api";
-import { RowGroup, SelectSheet, showToast } from "@/components";
+import { PropertyRow, RowGroup, SelectSheet, showToast } from "@/components";
 import { MANAGER_ROLES, useHasRole, useNowMs } from "@/domains/session";
 import { formatDay, getLocalDate } from "@/utils/dates";
 
@@ -10,7 +10,6 @@ import { useUpdateIssue } from "../queries";
 import { isPastDue } from "../statusRules";
 import { DueDateSheet } from "./DueDateSheet";
 import { OwnerSheet } from "./OwnerSheet";
-import { PropertyRow } from "./PropertyRow";
 
 const ERROR_MESSAGES = {
   issue_owner_invalid: "That person no longer has access to this site.",

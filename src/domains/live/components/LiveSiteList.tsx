@@ -1,12 +1,12 @@
 import { type ReactNode, useMemo, useState } from "react";
+import { View } from "tamagui";
 
-import { Button, List, QueryPlaceholder, Skeleton } from "@/components";
+import { Button, CardSegment, List, QueryPlaceholder, Skeleton } from "@/components";
 import { useNowMs } from "@/domains/session";
 import { getLocalDate } from "@/utils/dates";
 
 import { buildListItems, type LiveListItem } from "../listItems";
 import type { LiveStatusQuery } from "../queries";
-import { CardSegment } from "./CardSegment";
 import { SiteSummary } from "./SiteSummary";
 import { WorkRow } from "./WorkRow";
 
@@ -62,7 +62,7 @@ export function LiveSiteList({ query, header, empty, onSelectSite }: LiveSiteLis
       getItemType={(item) => item.kind}
       renderItem={(item) => (
         <CardSegment isFirst={item.kind === "site"} isLast={item.isLastOfSite}>
-          {renderContent(item)}
+          <View paddingBottom={item.isLastOfSite ? "sm" : 0}>{renderContent(item)}</View>
         </CardSegment>
       )}
       rowGap={0}

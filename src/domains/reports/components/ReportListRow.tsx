@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { View, YStack } from "tamagui";
+import { View } from "tamagui";
 
-import { Divider, SectionLabel } from "@/components";
+import { CardSegment, Divider, SectionLabel } from "@/components";
 
 import type { Report, ReportStep } from "../report";
-import type { GroupPosition, ReportRow } from "../reportRows";
+import type { ReportRow } from "../reportRows";
 import { AnswerRow } from "./AnswerRow";
 import { CorrectionCard } from "./CorrectionCard";
 import { NonConformityCard } from "./NonConformityCard";
@@ -44,32 +44,4 @@ export function ReportListRow({ row, report, onCorrect }: ReportListRowProps): R
         </CardSegment>
       );
   }
-}
-
-/** One row of a card whose rows are virtualised separately. */
-function CardSegment({
-  isFirst,
-  isLast,
-  children,
-}: GroupPosition & { children: ReactNode }): ReactNode {
-  const topRadius = isFirst ? "card" : 0;
-  const bottomRadius = isLast ? "card" : 0;
-  return (
-    <YStack
-      marginBottom={isLast ? "md" : 0}
-      paddingHorizontal="gutter"
-      backgroundColor="card"
-      borderColor="border"
-      borderLeftWidth={1}
-      borderRightWidth={1}
-      borderTopWidth={isFirst ? 1 : 0}
-      borderBottomWidth={isLast ? 1 : 0}
-      borderTopLeftRadius={topRadius}
-      borderTopRightRadius={topRadius}
-      borderBottomLeftRadius={bottomRadius}
-      borderBottomRightRadius={bottomRadius}
-    >
-      {children}
-    </YStack>
-  );
 }

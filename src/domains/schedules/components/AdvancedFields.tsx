@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { XStack, YStack } from "tamagui";
+import { useFormState } from "react-hook-form";
 
 import {
   Button,
@@ -8,16 +8,14 @@ import {
   DatePickerDialog,
   Divider,
   Field,
-  Icon,
+  MoreOptions,
   PillGroup,
   SelectField,
-  Text,
-  Touchable,
 } from "@/components";
 
 import { describeWindowEnd, describeWindowStart } from "../descriptions";
 import { useScheduleField } from "../hooks/useScheduleField";
-import { MAX_DUE_TIME_COUNT } from "../scheduleForm";
+import { MAX_DUE_TIME_COUNT, type ScheduleFormValues } from "../scheduleForm";
 
 const SHARING_OPTIONS = [
   { value: false, label: "Each person" },
@@ -35,55 +33,40 @@ export function AdvancedFields({
 }: {
   isInitiallyExpanded: boolean;
 }): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const shared = useScheduleField("shared", ["assigneeIds"]);
+  const { errors } = useFormState<ScheduleFormValues>();
   return (
-    <Card paddingVertical={0} gap={0}>
-      <Touchable
-        aria-label="More options"
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+    <Card paddingVertical="xs">
+      <MoreOptions
+        isRequired={errors.windowAfterMinutes !== undefined}
+        isInitiallyExpanded={isInitiallyExpanded}
       >
-        <XStack alignItems="center" gap="md" paddingVertical="md">
-          <YStack flex={1}>
-            <Text variant="strong">More options</Text>
-            <Text variant="small" color="secondary">
-              Shared work, more times, time window
-            </Text>
-          </YStack>
-          <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="secondary" />
-        </XStack>
-      </Touchable>
-      {isExpanded && (
-        <YStack gap="gutter" paddingBottom="gutter">
-          <Divider />
-          <Field
-            label="Who completes it"
-            hint={
-              shared.value
-                ? "Each site gets one assignment that any assignee can start or continue."
-                : "Every assignee gets an assignment of their own."
-            }
-          >
-            <PillGroup {...shared} label="Who completes it" options={SHARING_OPTIONS} />
-          </Field>
-          <Divider />
-          <ExtraDueTimeFields />
-          <Divider />
-          <WindowField
-            name="windowBeforeMinutes"
-            label="Opens"
-            hint="It can't be started any earlier."
-            describeMinutes={describeWindowStart}
-          />
-          <WindowField
-            name="windowAfterMinutes"
-            label="Closes"
-            hint="If it isn't done by then, it is recorded as missed."
-            describeMinutes={describeWindowEnd}
-          />
-        </YStack>
-      )}
+        <Field
+          label="Who completes it"
+          hint={
+            shared.value
+              ? "Each site gets one assignment that any assignee can start or continue."
+              : "Every assignee gets an assignment of their own."
+          }
+        >
+          <PillGroup {...shared} label="Who completes it" options={SHARING_OPTIONS} />
+        </Field>
+        <Divider />
+        <ExtraDueTimeFields />
+        <Divider />
+        <WindowField
+          name="windowBeforeMinutes"
+          label="Opens"
+          hint="It can't be started any earlier."
+          describeMinutes={describeWindowStart}
+        />
+        <WindowField
+          name="windowAfterMinutes"
+          label="Closes"
+          hint="If it isn't done by then, it is recorded as missed."
+          describeMinutes={describeWindowEnd}
+        />
+      </MoreOptions>
     </Card>
   );
 }

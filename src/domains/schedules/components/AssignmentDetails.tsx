@@ -2,14 +2,13 @@ import type { ReactNode } from "react";
 import { XStack } from "tamagui";
 
 import type { Assignment, AssignmentDetail, CancelCause } from "@/api";
-import { Banner, type IconName, ListCard, RowGroup } from "@/components";
+import { Banner, type IconName, ListCard, PropertyRow, RowGroup } from "@/components";
 import { CATEGORY_ICONS, CATEGORY_LABELS, StatusChip } from "@/domains/assignments";
 import { useNowMs } from "@/domains/session";
 import { formatAge } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
 
 import { formatDueTime } from "../descriptions";
-import { DetailRow } from "./DetailRow";
 
 const CANCEL_CAUSE_MESSAGES: Record<CancelCause, string> = {
   manual: "A manager cancelled this.",
@@ -48,13 +47,17 @@ export function AssignmentDetails({ detail }: { detail: AssignmentDetail }): Rea
         message={describeStatus(detail, nowMs)}
       />
       <RowGroup>
-        <DetailRow icon="storefront-outline" label="Site" value={detail.siteName} />
-        <DetailRow icon="person-outline" label="Assignee" value={detail.assigneeName ?? "Shared"} />
+        <PropertyRow icon="storefront-outline" label="Site" value={detail.siteName} />
+        <PropertyRow
+          icon="person-outline"
+          label="Assignee"
+          value={detail.assigneeName ?? "Shared"}
+        />
         {TIME_ROWS.map(({ key, label, icon }) => {
           const time = assignment[key];
           return (
             time && (
-              <DetailRow
+              <PropertyRow
                 key={key}
                 icon={icon}
                 label={label}

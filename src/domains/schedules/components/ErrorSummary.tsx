@@ -16,7 +16,7 @@ const FIELD_LABELS: [keyof ScheduleFormValues, string][] = [
   ["dueTimes", "due times"],
   ["startDate", "start date"],
   ["endDate", "end date"],
-  ["windowAfterMinutes", "time window under More options"],
+  ["windowAfterMinutes", "time window"],
 ];
 
 /** Says beside the Save button why a save failed, as the field at fault may be out of view. */

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import type { Schedule } from "@/api";
-import { RowGroup } from "@/components";
+import { PropertyRow, RowGroup } from "@/components";
 import { useNowMs } from "@/domains/session";
 import { formatDate } from "@/utils/dates";
 
@@ -12,7 +12,6 @@ import {
   describeWindowStart,
   formatDueTime,
 } from "../descriptions";
-import { DetailRow } from "./DetailRow";
 import { NameListSheet } from "./NameListSheet";
 
 export function ScheduleDetails({ schedule }: { schedule: Schedule }): ReactNode {
@@ -25,19 +24,19 @@ export function ScheduleDetails({ schedule }: { schedule: Schedule }): ReactNode
     <>
       <RowGroup>
         {nextDueAt && (
-          <DetailRow
+          <PropertyRow
             icon="time-outline"
             label="Next due"
             value={formatDueTime(nextDueAt, summary.firstSite.timeZone, nowMs)}
           />
         )}
-        <DetailRow
+        <PropertyRow
           icon="storefront-outline"
           label="Sites"
           value={describeSites(summary)}
           onPress={summary.siteCount > 1 ? () => setOpenList("sites") : undefined}
         />
-        <DetailRow
+        <PropertyRow
           icon="people-outline"
           label="Assignees"
           value={describeAssignees(summary)}
@@ -48,22 +47,24 @@ export function ScheduleDetails({ schedule }: { schedule: Schedule }): ReactNode
           }
         />
         {summary.recurrence !== "once" && (
-          <DetailRow
+          <PropertyRow
             icon="calendar-outline"
             label="Start date"
             value={formatDate(summary.startDate)}
           />
         )}
-        {endDate && <DetailRow icon="flag-outline" label="End date" value={formatDate(endDate)} />}
+        {endDate && (
+          <PropertyRow icon="flag-outline" label="End date" value={formatDate(endDate)} />
+        )}
         {windowBeforeMinutes !== undefined && (
-          <DetailRow
+          <PropertyRow
             icon="lock-open-outline"
             label="Opens"
             value={describeWindowStart(windowBeforeMinutes)}
           />
         )}
         {windowAfterMinutes !== undefined && (
-          <DetailRow
+          <PropertyRow
             icon="lock-closed-outline"
             label="Closes"
             value={describeWindowEnd(windowAfterMinutes)}

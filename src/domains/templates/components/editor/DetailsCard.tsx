@@ -3,14 +3,13 @@ import { Controller } from "react-hook-form";
 import { View } from "tamagui";
 
 import { zCategory, zTemplateContent } from "@/api";
-import { Card, FormTextField, PillGroup } from "@/components";
+import { Card, FormTextField, MoreOptions, PillGroup } from "@/components";
 import { CATEGORY_LABELS } from "@/domains/assignments";
 
 import { type DraftContent, getMaxLength } from "../../draft/content";
 import { detailsFormSchema, type DraftDetails } from "../../draft/validation";
 import { useEditor } from "../../hooks/editorContext";
 import { useDraftForm } from "../../hooks/useDraftForm";
-import { MoreOptions } from "./MoreOptions";
 
 const CATEGORY_OPTIONS = zCategory.options.map((value) => ({
   value,

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 
 import { zSection } from "@/api";
-import { Button, FormTextField, Sheet } from "@/components";
+import { Button, FormTextField, MoreOptions, Sheet } from "@/components";
 
 import {
   type DraftContent,
@@ -13,7 +13,6 @@ import {
 import { updateSection } from "../../draft/edits";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { ConditionField } from "./ConditionField";
-import { MoreOptions } from "./MoreOptions";
 
 const sectionFormSchema = draftSectionSchema.omit({ steps: true });
 

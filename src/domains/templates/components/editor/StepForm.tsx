@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useImperativeHandle, useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
 
 import { type StepType, zStep, zStepType } from "@/api";
-import { Banner, Field, FormTextField, PillGroup, SwitchRow } from "@/components";
+import { Banner, Field, FormTextField, MoreOptions, PillGroup, SwitchRow } from "@/components";
 import { TrainingEditor } from "@/domains/training";
 
 import { createOption, type DraftStep, getMaxLength } from "../../draft/content";
@@ -13,7 +13,6 @@ import { useDraftState, useEditor } from "../../hooks/editorContext";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { STEP_TYPES } from "../../labels";
 import { ConditionField } from "./ConditionField";
-import { MoreOptions } from "./MoreOptions";
 import { RangeFields } from "./RangeFields";
 import { StepOptions } from "./StepOptions";
 import { WeightField } from "./WeightField";

@@ -2,8 +2,11 @@ import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 import { XStack } from "tamagui";
 
-import { Icon, type IconName, Text, Touchable } from "@/components";
 import { type ColorName, SIZE, useColors } from "@/theme";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 interface PropertyRowProps {
   icon: IconName;
@@ -15,6 +18,7 @@ interface PropertyRowProps {
   onPress?: () => void;
 }
 
+/** A labelled value for a `RowGroup`. */
 export function PropertyRow(props: PropertyRowProps): ReactNode {
   const { icon, label, value, valueColor, isSaving, onPress } = props;
   const colors = useColors();

@@ -1,17 +1,25 @@
 import { type ReactNode, useState } from "react";
 import { XStack, YStack } from "tamagui";
 
-import { Icon, Text, Touchable } from "@/components";
 import { SIZE } from "@/theme";
+
+import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 
 interface MoreOptionsProps {
   /** Opens the options, because one of them needs attention. */
   isRequired: boolean;
+  isInitiallyExpanded?: boolean;
   children: ReactNode;
 }
 
-export function MoreOptions({ isRequired, children }: MoreOptionsProps): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(isRequired);
+export function MoreOptions({
+  isRequired,
+  isInitiallyExpanded = false,
+  children,
+}: MoreOptionsProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(isRequired || isInitiallyExpanded);
   if (isRequired && !isExpanded) setIsExpanded(true);
   return (
     <YStack>
