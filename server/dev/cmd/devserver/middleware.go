@@ -59,6 +59,8 @@ func serveWebPreview(directory string, next http.Handler) http.Handler {
 		name := strings.TrimPrefix(r.URL.Path, "/")
 		if strings.HasPrefix(r.Header.Get("Accept"), "text/html") {
 			name = "index.html"
+			// A page such as /issues/{id} shares its URL with an API route, so it must not be cached.
+			w.Header().Set("Cache-Control", "no-store")
 		}
 		if info, err := fs.Stat(files, name); err == nil && !info.IsDir() {
 			http.ServeFileFS(w, r, files, name)

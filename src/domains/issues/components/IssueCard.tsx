@@ -6,6 +6,7 @@ import type { Issue } from "@/api";
 import { Chip, ListCard } from "@/components";
 import { useNowMs } from "@/domains/session";
 import { formatDay, getLocalDate } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
 
 import { ANSWER_CHANGED_CHIP, ISSUE_STATUS_CHIPS, PAST_DUE_CHIP, SEVERITY_CHIPS } from "../labels";
 import { isPastDue, isUnresolved } from "../statusRules";
@@ -23,10 +24,14 @@ export function IssueCard({ issue, children }: IssueCardProps): ReactNode {
   const nowMs = useNowMs(CLOCK_INTERVAL_MS);
   const today = getLocalDate(nowMs, issue.siteTimeZone);
   const createdDay = formatDay(getLocalDate(issue.createdAt, issue.siteTimeZone), today);
+  const ownerText = joinDetails([
+    issue.ownerName ?? "No owner",
+    issue.dueDate && isUnresolved(issue) && `Due: ${formatDay(issue.dueDate, today)}`,
+  ]);
   return (
     <ListCard
       title={issue.title}
-      subtitle={`${issue.siteName} · ${createdDay} · ${issue.ownerName ?? "No owner"}`}
+      subtitle={`${issue.siteName} · ${createdDay}\n${ownerText}`}
       icon={issue.source ? "clipboard-outline" : "megaphone-outline"}
       tone={isUnresolved(issue) ? SEVERITY_CHIPS[issue.severity].tone : "success"}
       onPress={() => router.navigate(`/issues/${issue.id}`)}
@@ -35,9 +40,6 @@ export function IssueCard({ issue, children }: IssueCardProps): ReactNode {
         <Chip {...SEVERITY_CHIPS[issue.severity]} />
         <Chip {...ISSUE_STATUS_CHIPS[issue.status]} />
         {isPastDue(issue, nowMs) && <Chip {...PAST_DUE_CHIP} />}
-        {issue.dueDate && isUnresolved(issue) && !isPastDue(issue, nowMs) ? (
-          <Chip label={`Due: ${formatDay(issue.dueDate, today)}`} icon="calendar-outline" />
-        ) : null}
         {issue.source?.answerChanged && <Chip {...ANSWER_CHANGED_CHIP} />}
         {children}
       </XStack>

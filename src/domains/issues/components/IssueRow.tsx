@@ -17,7 +17,7 @@ export function IssueRow({
 }): ReactNode {
   return (
     <IssueCard issue={issue}>
-      {issueCount > 1 && <Chip label={`Failed ${issueCount} times`} tone="warning" icon="repeat" />}
+      {issueCount > 1 && <Chip label={`${issueCount} failures`} tone="warning" icon="repeat" />}
       <QueueChip actions={useIssueActions(issue.id)} />
     </IssueCard>
   );

@@ -19,7 +19,7 @@ export function StatusSteps({ status }: { status: IssueStatus }): ReactNode {
       gap={6}
     >
       {STATUS_ORDER.map((step, index) => (
-        <YStack key={step} flexGrow={1} flexShrink={1} minWidth="20%" gap="xs">
+        <YStack key={step} flexGrow={1} flexShrink={1} minWidth="22%" gap="xs">
           <View
             height={8}
             borderRadius="full"

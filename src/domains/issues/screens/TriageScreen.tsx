@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Banner, EmptyState } from "@/components";
 import { TabScreen } from "@/domains/session";
@@ -11,6 +12,9 @@ import { useLocalActions, useOwnIssues } from "../hooks/useOverlaidIssues";
 import { groupRepeats, type IssueFilter, matchesFilter } from "../issueLists";
 import { UNRESOLVED_STATUSES } from "../statusRules";
 
+/** On a narrower screen the full title does not fit beside the sync chip. */
+const MIN_FULL_TITLE_WIDTH = 360;
+
 const DEFAULT_FILTER: IssueFilter = {
   mine: false,
   sites: [],
@@ -21,6 +25,7 @@ const DEFAULT_FILTER: IssueFilter = {
 /** The manager's list of the issues at their sites. */
 export function TriageScreen(): ReactNode {
   const [filter, setFilter] = useState(DEFAULT_FILTER);
+  const title = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH ? "Issues" : "Issues & Actions";
   const ownIssues = useOwnIssues();
   const unsentCount = useLocalActions().filter(({ item, pending }) => item.issue && pending).length;
   const isInWorkingSet =
@@ -36,7 +41,7 @@ export function TriageScreen(): ReactNode {
   );
 
   return (
-    <TabScreen title="Issues & Actions" footer={<ReportIssueButton />}>
+    <TabScreen title={title} footer={<ReportIssueButton />}>
       <IssueFilterBar filter={filter} onChange={setFilter} />
       {isInWorkingSet ? (
         <LocalIssueList
