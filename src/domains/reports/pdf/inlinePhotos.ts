@@ -6,6 +6,8 @@ import type { Report } from "../report";
 
 const MAX_LONG_EDGE = 1000;
 const JPEG_QUALITY = 0.6;
+/** How many photos are downloaded and decoded at once. */
+const BATCH_SIZE = 4;
 /** Shared by all images, so that the HTML stays near 10 MB however many photos a report has. */
 const MAX_TOTAL_PIXEL_COUNT = 40_000_000;
 
@@ -27,13 +29,18 @@ export async function inlinePhotos(report: Report, options: InlineOptions): Prom
     Math.floor(Math.sqrt(MAX_TOTAL_PIXEL_COUNT / photos.length))
   );
   const photoUris = new Map<string, string | undefined>();
-  for (const [index, photo] of photos.entries()) {
-    options.reportProgress({
-      label: `Adding photo ${index + 1} of ${photos.length}`,
-      fraction: index / photos.length,
-    });
+
+  async function addPhoto(photo: PhotoView): Promise<void> {
     // The export must work offline, so the document marks a photo that cannot be loaded.
     photoUris.set(photo.id, await encodePhoto(photo, longEdge, options).catch(() => undefined));
+    options.reportProgress({
+      label: `Photo ${photoUris.size} of ${photos.length}`,
+      fraction: photoUris.size / photos.length,
+    });
+  }
+
+  for (let index = 0; index < photos.length; index += BATCH_SIZE) {
+    await Promise.all(photos.slice(index, index + BATCH_SIZE).map(addPhoto));
   }
   return photoUris;
 }
