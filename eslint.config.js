@@ -89,7 +89,10 @@ module.exports = defineConfig([
   {
     files: ["src/sync/**", "src/scoring/**"],
     rules: {
-      "no-restricted-imports": ["error", { patterns: ["react", "react-native*", "expo*"] }],
+      "no-restricted-imports": [
+        "error",
+        { patterns: ["react", "react-native*", "expo", "expo-*"] },
+      ],
     },
   },
 ]);
