@@ -16,6 +16,8 @@ import { useApiClient, useWorkspace, useWorkspaceState } from "@/domains/session
 import { downloadRun, loadRun } from "@/sync";
 
 const PROGRESS_POLL_INTERVAL_MS = 15_000;
+/** The server reads every photo of the run. */
+const VERIFICATION_TIMEOUT_MS = 120_000;
 
 /** Loads the run into the workspace store, from the phone if it is there. */
 export function useReportTemplate(runId: string): UseQueryResult<TemplateVersion> {
@@ -46,7 +48,10 @@ export function useRunVerification(runId: string): UseQueryResult<RunVerificatio
   const summary = useWorkspaceState(({ serverRuns }) => serverRuns[runId]?.summary);
   return useQuery({
     queryKey: ["runVerification", runId, summary?.revision],
-    queryFn: async () => (await getRunVerification({ client, path: { id: runId } })).data,
+    queryFn: async ({ signal }) => {
+      const options = { client, signal, timeout: VERIFICATION_TIMEOUT_MS };
+      return (await getRunVerification({ ...options, path: { id: runId } })).data;
+    },
     enabled: summary?.completedAt !== undefined,
     persister: undefined,
   });
