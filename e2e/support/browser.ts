@@ -4,6 +4,15 @@ import path from "node:path";
 import type { PlaywrightTestConfig } from "@playwright/test";
 
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+/** Each of these starts a renderer for every window, which doubles the cost of opening a phone. */
+const TOOLBAR_FEATURES = [
+  "InitialWebUI",
+  "PreloadTopChromeWebUI",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxFullPopup",
+  "WebUIOmniboxPopup",
+  "WebUIReloadButton",
+];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? "").split(path.delimiter);
@@ -23,6 +32,10 @@ export const BROWSER_OPTIONS = {
   timezoneId: "Europe/London",
   launchOptions: {
     executablePath: findChromium(),
-    args: ["--use-fake-device-for-media-stream", "--disable-gpu"],
+    args: [
+      "--use-fake-device-for-media-stream",
+      "--disable-gpu",
+      `--disable-features=${TOOLBAR_FEATURES.join()}`,
+    ],
   },
 } satisfies PlaywrightTestConfig["use"];
