@@ -26,7 +26,10 @@ export async function pullChanges(workspace: Workspace): Promise<void> {
   if (data.cursor !== previous.cursor || hasOffsetMoved) {
     await workspace.documents.writeDocument("workingSet", workingSet);
   }
-  workspace.store.setState({ workingSet });
+  workspace.store.setState((state) => ({
+    workingSet,
+    areDocumentsDownloaded: state.areDocumentsDownloaded && data.cursor === previous.cursor,
+  }));
 }
 
 /** Downloads the template versions and run revisions that the phone needs and lacks. */
@@ -54,6 +57,7 @@ export async function downloadMissingDocuments(workspace: Workspace): Promise<vo
     }
   }
   if (errors.length > 0) throw errors[0];
+  workspace.store.setState({ areDocumentsDownloaded: true });
 }
 
 export function listNeededVersionIds({ workingSet, runs }: WorkspaceState): Set<string> {

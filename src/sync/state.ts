@@ -33,6 +33,8 @@ export interface WorkspaceState {
   serverRuns: ById<Run>;
   /** Read on this phone. The working set may not reflect that yet. */
   readNotificationIds: readonly string[];
+  /** The phone has what it needs to open everything in the working set offline. */
+  areDocumentsDownloaded: boolean;
   unreadableKeys: readonly string[];
   syncStatus: SyncStatus;
 }

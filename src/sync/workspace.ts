@@ -73,6 +73,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
       actions: {},
       serverRuns: {},
       readNotificationIds,
+      areDocumentsDownloaded: false,
       unreadableKeys: [],
       syncStatus: { isRunning: false },
     })),

@@ -26,12 +26,10 @@ export function describeSyncState(state: WorkspaceState): Required<ChipProps> {
   const entries = listQueueEntries(state);
   const rejectedCount =
     entries.filter((entry) => entry.rejectionCode).length + state.unreadableKeys.length;
-  const { isRunning, failure } = state.syncStatus;
-  const isUnchecked =
-    state.workingSet.cursor === "" || Object.keys(state.runs).some((id) => !state.answers[id]);
+  const { failure } = state.syncStatus;
   if (rejectedCount > 0)
     return { label: `${rejectedCount} not sent`, tone: "danger", icon: "alert-circle" };
-  if (!failure && (entries.length > 0 || (isRunning && isUnchecked))) {
+  if (!failure && (entries.length > 0 || !state.areDocumentsDownloaded)) {
     return { label: "Syncing", tone: "primary", icon: "sync" };
   }
   if (entries.length > 0)
