@@ -1,6 +1,6 @@
 import { useEventListener } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 
 export interface VideoPlayerProps {
   uri: string;
@@ -10,7 +10,10 @@ export interface VideoPlayerProps {
 
 /** Plays the video at `uri` with the system's controls, filling its parent. */
 export function DeviceVideoPlayer({ uri, label, onError }: VideoPlayerProps): ReactNode {
-  const player = useVideoPlayer(uri, (newPlayer) => newPlayer.play());
+  const player = useVideoPlayer(uri);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   useEventListener(player, "statusChange", ({ status }) => {
     if (status === "error") onError();
   });

@@ -71,7 +71,7 @@ const SKIP_REASONS: Record<SkipReason, string> = {
   no_prompt: "Has no step text",
   empty_section: "A heading with no steps",
   value_invalid: "Not understood, so the step is kept without it",
-  value_ambiguous: "The comma could mark thousands or decimals, so the step is kept without it",
+  value_ambiguous: "Unclear comma, so the step is kept without it",
   value_too_long: "Too long, so it is shortened",
 };
 

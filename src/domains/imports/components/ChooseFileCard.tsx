@@ -43,7 +43,7 @@ export function ChooseFileCard({
           variant="small"
           color="secondary"
           textAlign="center"
-        >{`${formatNames}, up to 10 MB`}</Text>
+        >{`${formatNames}\nUp to 10 MB`}</Text>
       </YStack>
     </Touchable>
   );

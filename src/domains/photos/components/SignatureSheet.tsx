@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { View, YStack } from "tamagui";
 
 import type { PhotoInput } from "@/api";
-import { Button, FieldError, Sheet, Text, TextField, useAnnouncement } from "@/components";
+import { Button, Divider, FieldError, Sheet, Text, TextField, useAnnouncement } from "@/components";
 import { useWorkspace } from "@/domains/session";
 import { useServices } from "@/services";
 import type { SignaturePadHandle } from "@/services/DeviceSignaturePad";
@@ -133,6 +133,14 @@ function OpenSignatureSheet({
                 setHasDrawing(true);
                 setErrors({});
               }}
+            />
+            <Divider
+              position="absolute"
+              left="lg"
+              right="lg"
+              bottom="xxl"
+              backgroundColor="neutral-fill"
+              pointerEvents="none"
             />
           </View>
           <FieldError message={errors.drawing} />

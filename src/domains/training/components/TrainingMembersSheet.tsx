@@ -11,11 +11,13 @@ import {
   PillGroup,
   SearchField,
   Sheet,
+  Text,
 } from "@/components";
 import { ROLE_LABELS, useNowMs } from "@/domains/session";
 import { formatAge } from "@/utils/dates";
 
 import { type CoverageScope, useTrainingMembers } from "../queries";
+import { getItemAppearance } from "../trainingItems";
 
 const SEARCH_DELAY_MS = 250;
 
@@ -42,6 +44,9 @@ export function TrainingMembersSheet({
   return (
     <Sheet isOpen isFullHeight title={item.stepPrompt} onClose={onClose}>
       <YStack gap="xs" paddingHorizontal="gutter" paddingTop="xs">
+        <Text variant="small" color="secondary" numberOfLines={2} marginBottom="sm">
+          {item.excerpt || getItemAppearance(item).label}
+        </Text>
         <SearchField label="Search people" value={searchText} onChangeText={setSearchText} />
         <PillGroup
           label="Show"
