@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { StaleDataBanner } from "@/components";
+import { useIsOnline } from "@/services";
 
 import { LiveEmptyState } from "../components/LiveEmptyState";
 import { LiveFilters } from "../components/LiveFilters";
@@ -14,6 +15,8 @@ export function LiveStatusScreen(): ReactNode {
   const [filter, updateFilter] = useLiveFilter();
   const query = useLiveStatus(filter);
   const firstPage = query.data?.pages[0];
+  // Offline, the screen's own banner and its subtitle already give the cause and the age.
+  const hasStaleBanner = useIsOnline() && query.isRefetchError;
   return (
     <LiveScreenFrame generatedAt={firstPage?.generatedAt} hasError={query.isError}>
       <LiveSiteList
@@ -22,7 +25,7 @@ export function LiveStatusScreen(): ReactNode {
         query={query}
         header={
           <>
-            {query.isRefetchError && <StaleDataBanner query={query} />}
+            {hasStaleBanner && <StaleDataBanner query={query} />}
             {firstPage && <LiveTotals totals={firstPage.totals} />}
             <LiveFilters filter={filter} onChange={updateFilter} />
           </>

@@ -1,4 +1,4 @@
-import { type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
 
 import { describeError, isRefusal, type SchedulePreview } from "@/api";

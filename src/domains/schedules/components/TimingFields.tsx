@@ -2,7 +2,17 @@ import type { ReactNode } from "react";
 import { XStack } from "tamagui";
 
 import type { Recurrence } from "@/api";
-import { Card, DateField, Field, type Option, Pill, PillGroup, SelectField } from "@/components";
+import {
+  Card,
+  DateField,
+  Field,
+  type Option,
+  Pill,
+  PillGroup,
+  PillRow,
+  SectionLabel,
+  SelectField,
+} from "@/components";
 
 import { formatMonthDay, WEEKDAYS } from "../descriptions";
 import { useScheduleField } from "../hooks/useScheduleField";
@@ -25,33 +35,36 @@ export function TimingFields(): ReactNode {
   const isRecurring = recurrence.value !== "once";
   const [firstDueTime, ...otherDueTimes] = dueTimes.value;
   return (
-    <Card gap="gutter">
-      <Field label="Repeat">
+    <>
+      <SectionLabel>Repeat</SectionLabel>
+      <PillRow>
         <PillGroup {...recurrence} label="Repeat" options={RECURRENCE_OPTIONS} />
-      </Field>
-      {recurrence.value === "weekly" && <WeekdaysField />}
-      {recurrence.value === "monthly" && <MonthDayField />}
-      <DateField
-        label="Due time"
-        mode="time"
-        hint="In each site's own time zone."
-        value={firstDueTime}
-        onChange={(time) => dueTimes.onChange([time, ...otherDueTimes])}
-        errorMessage={dueTimes.errorMessage}
-      />
-      <DateField {...startDate} label={isRecurring ? "Start date" : "Due date"} mode="date" />
-      {isRecurring && (
+      </PillRow>
+      <Card gap="gutter">
+        {recurrence.value === "weekly" && <WeekdaysField />}
+        {recurrence.value === "monthly" && <MonthDayField />}
         <DateField
-          {...endDate}
-          label="End date"
-          mode="date"
-          placeholder="No end date"
-          value={endDate.value ?? undefined}
-          minimumDate={startDate.value}
-          onClear={() => endDate.onChange(null)}
+          label="Due time"
+          mode="time"
+          hint="In each site's own time zone."
+          value={firstDueTime}
+          onChange={(time) => dueTimes.onChange([time, ...otherDueTimes])}
+          errorMessage={dueTimes.errorMessage}
         />
-      )}
-    </Card>
+        <DateField {...startDate} label={isRecurring ? "Start date" : "Due date"} mode="date" />
+        {isRecurring && (
+          <DateField
+            {...endDate}
+            label="End date"
+            mode="date"
+            placeholder="No end date"
+            value={endDate.value ?? undefined}
+            minimumDate={startDate.value}
+            onClear={() => endDate.onChange(null)}
+          />
+        )}
+      </Card>
+    </>
   );
 }
 

@@ -21,7 +21,7 @@ export function AssignmentScreen(): ReactNode {
   const footer = canChange && (
     <>
       <Button
-        label="Cancel assignment"
+        label="Cancel work"
         variant="secondary"
         flex={1}
         onPress={() => setOpenSheet("cancel")}

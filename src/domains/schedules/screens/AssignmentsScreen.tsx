@@ -55,13 +55,8 @@ export function AssignmentsScreen(): ReactNode {
   // A range covers every schedule, so it is not offered while the list shows only one.
   const footer = !filter.scheduleId && (
     <>
-      <Button
-        label="Cancel dates"
-        variant="secondary"
-        flex={1}
-        onPress={() => setOpenSheet("cancel")}
-      />
-      <Button label="Reassign dates" flex={1} onPress={() => setOpenSheet("reassign")} />
+      <Button label="Cancel…" variant="secondary" flex={1} onPress={() => setOpenSheet("cancel")} />
+      <Button label="Reassign…" flex={1} onPress={() => setOpenSheet("reassign")} />
     </>
   );
   return (
