@@ -128,12 +128,12 @@ const SCHEDULE_SCREENS: ScreenEntry[] = [
     name: "assignments",
     path: "/manager/assignments",
     hasEmptyState: true,
-    sheets: { reassign: ["Reassign dates"], cancel: ["Cancel dates"] },
+    sheets: { reassign: ["Reassign…"], cancel: ["Cancel…"] },
   },
   {
     name: "assignment",
     path: "/oversight/assignments/{overdueAssignment}",
-    sheets: { reassign: ["Reassign"], cancel: ["Cancel assignment"] },
+    sheets: { reassign: ["Reassign"], cancel: ["Cancel work"] },
   },
 ];
 
