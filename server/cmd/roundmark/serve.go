@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"runtime"
 
 	"gocloud.dev/blob"
 	_ "gocloud.dev/blob/fileblob" // Registers file:// for MEDIA_URL.
@@ -21,8 +22,14 @@ import (
 	"roundmark/server/internal/notifications"
 )
 
+// heapBallastBytes of unused memory raise the garbage collector's goal. The live heap is only about
+// 5 MB, so it would otherwise collect every few requests. Unlike a higher GOGC, the ballast does
+// not multiply the memory of a large request.
+const heapBallastBytes = 8 << 20
+
 // runServer migrates the database, then serves the API and runs the jobs until ctx is cancelled.
 func runServer(ctx context.Context) error {
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	settings, err := config.LoadServer()
 	if err != nil {
 		return err

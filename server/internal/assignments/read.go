@@ -76,7 +76,7 @@ func (h Handler) ListUpcomingAssignments(
 	if filter.To != nil {
 		params.LastDate = &filter.To.Time
 	}
-	rows, err := queries.ListUpcomingAssignmentDetails(ctx, params)
+	rows, err := database.QueryWithCustomPlan(ctx, h.Pool, (*database.Queries).ListUpcomingAssignmentDetails, params)
 	if err != nil {
 		return nil, fmt.Errorf("list upcoming assignments: %w", err)
 	}

@@ -4,8 +4,10 @@ package auditlog
 
 import (
 	"crypto/sha256"
-	"fmt"
+	"encoding/hex"
 	"reflect"
+	"strconv"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -95,8 +97,10 @@ func CalculateHash(previousHash []byte, row database.AuditLog) []byte {
 	if row.ActorID != nil {
 		actorID = row.ActorID.String()
 	}
-	hash := sha256.Sum256(fmt.Appendf(nil, "%x\n%s\n%s\n%d\n%s\n%s\n%s\n%s\n%s\n%d\n%d\n%s",
-		previousHash, row.OrgID, row.ChainID, row.Sequence, row.Entity, row.EntityID, row.SubjectID,
-		row.Action, actorID, row.OccurredAt.UnixMicro(), row.ReceivedAt.UnixMicro(), row.Diff))
+	hash := sha256.Sum256([]byte(strings.Join([]string{
+		hex.EncodeToString(previousHash), row.OrgID.String(), row.ChainID.String(), strconv.FormatInt(row.Sequence, 10),
+		row.Entity, row.EntityID.String(), row.SubjectID.String(), row.Action, actorID,
+		strconv.FormatInt(row.OccurredAt.UnixMicro(), 10), strconv.FormatInt(row.ReceivedAt.UnixMicro(), 10), row.Diff,
+	}, "\n")))
 	return hash[:]
 }

@@ -21,8 +21,11 @@ func registerUUIDCodec(typeMap *pgtype.Map) {
 
 // PlanEncode implements pgtype.Codec.
 func (c uuidCodec) PlanEncode(typeMap *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
-	if _, isUUID := value.(uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
-		return binaryUUIDPlan{}
+	switch value.(type) {
+	case uuid.UUID, *uuid.UUID:
+		if format == pgtype.BinaryFormatCode {
+			return binaryUUIDPlan{}
+		}
 	}
 	return c.UUIDCodec.PlanEncode(typeMap, oid, format, value)
 }
@@ -37,8 +40,14 @@ func (c uuidCodec) PlanScan(typeMap *pgtype.Map, oid uint32, format int16, targe
 
 type binaryUUIDPlan struct{}
 
-// Encode implements pgtype.EncodePlan.
+// Encode implements pgtype.EncodePlan. A nil result is NULL.
 func (binaryUUIDPlan) Encode(value any, buffer []byte) ([]byte, error) {
+	if pointer, isPointer := value.(*uuid.UUID); isPointer {
+		if pointer == nil {
+			return nil, nil
+		}
+		return append(buffer, pointer[:]...), nil
+	}
 	id := value.(uuid.UUID)
 	return append(buffer, id[:]...), nil
 }

@@ -84,7 +84,7 @@ func (h Handler) ListTrainingMembers(
 	if request.Params.Search != nil {
 		params.Search = strings.TrimSpace(*request.Params.Search)
 	}
-	rows, err := queries.ListTrainingItemMembers(ctx, params)
+	rows, err := database.QueryWithCustomPlan(ctx, h.Pool, (*database.Queries).ListTrainingItemMembers, params)
 	if err != nil {
 		return nil, fmt.Errorf("list members for training item %s: %w", request.TrainingItemID, err)
 	}

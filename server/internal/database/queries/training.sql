@@ -32,7 +32,7 @@ SELECT members.id, members.name, lower(members.name) AS sort_name, members.role,
 FROM members
 LEFT JOIN training_reads AS reads ON reads.member_id = members.id
     AND reads.template_id = @template_id AND reads.training_item_id = @training_item_id
-WHERE members.id = ANY(@member_ids::uuid[])
+WHERE members.id IN (SELECT unnest(@member_ids::uuid[]))
     AND (sqlc.narg(has_read)::boolean IS NULL OR sqlc.narg(has_read)::boolean = (reads.read_at IS NOT NULL))
     AND (@search::text = '' OR strpos(members.search_name, normalise_search_text(@search::text)) > 0)
     AND (lower(members.name), members.id) > (@after_name::text, @after_id::uuid)
