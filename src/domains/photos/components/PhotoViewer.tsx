@@ -16,9 +16,9 @@ import { FullScreenMessage } from "./FullScreenMessage";
 import { FullScreenModal } from "./FullScreenModal";
 import { ZoomableImage } from "./ZoomableImage";
 
-const SOURCE_VERBS: Record<PhotoSource, string> = {
+const SOURCE_PREFIXES: Record<PhotoSource, string> = {
   camera: "Taken",
-  gallery: "Added from the gallery",
+  gallery: "From gallery,",
   signature: "Signed",
 };
 
@@ -59,7 +59,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
   return (
     <FullScreenModal
       title={title}
-      subtitle={`${SOURCE_VERBS[photo.source]} ${formatAge(photo.takenAt, nowMs)}`}
+      subtitle={`${SOURCE_PREFIXES[photo.source]} ${formatAge(photo.takenAt, nowMs)}`}
       headerRight={
         onDelete &&
         canDelete(photo) && (
