@@ -10,7 +10,7 @@ const MIN_FIELD_WIDTH = 150;
 const DAY_COUNT_OPTIONS = [
   { value: 7, label: "7 days" },
   { value: 30, label: "30 days" },
-  { value: 365, label: "12 months" },
+  { value: 365, label: "1 year" },
 ];
 
 interface DateRangeFieldProps {

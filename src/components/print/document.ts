@@ -1,7 +1,7 @@
 import { lightColors } from "@/theme/colors";
 
 import { html, type HtmlContent } from "./html";
-import { STYLE_ELEMENT } from "./styles";
+import { renderStyles } from "./styles";
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
@@ -15,18 +15,26 @@ interface PrintDocument {
   organisationName: string;
   title: string;
   subtitle: string;
+  /** Identifies a page that is separated from the others. */
+  footer: string;
   body: HtmlContent;
 }
 
 /** Returns a self-contained HTML document for `PrintService`. */
-export function renderDocument({ organisationName, title, subtitle, body }: PrintDocument): string {
+export function renderDocument({
+  organisationName,
+  title,
+  subtitle,
+  footer,
+  body,
+}: PrintDocument): string {
   return html`<!doctype html>
     <html lang="en-GB">
       <head>
         <meta charset="utf-8" />
         <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />
         <title>${title}</title>
-        ${STYLE_ELEMENT}
+        ${renderStyles(footer)}
       </head>
       <body>
         <header><b>${organisationName}</b><span>${LOGO} Roundmark</span></header>

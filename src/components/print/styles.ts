@@ -52,11 +52,22 @@ table { width: 100%; margin-top: 6px; border-spacing: 0; table-layout: fixed; fo
 th, td { padding: 5px 6px; border-bottom: 1px solid ${colors.border}; text-align: left; vertical-align: top; }
 th { font-size: 10px; color: ${colors.secondary}; background: ${colors.nested}; }
 article { margin-top: 8px; padding: 10px 12px; border: 1px solid ${colors.border}; border-radius: 8px; }
+.two-columns { display: flex; gap: 16px; }
+.two-columns > div { flex: 1; }
+.two-columns figure { padding: 0; }
 figure { display: inline-block; padding: 8px 6px 0 0; vertical-align: top; }
 img, .missing { display: block; max-width: 200px; max-height: 170px; border-radius: 4px; }
 td img, td .missing { max-width: 150px; max-height: 130px; }
-.signature img { max-width: 260px; max-height: 90px; border: 1px solid ${colors.border}; }
+.signature img { max-width: 260px; max-height: 72px; border: 1px solid ${colors.border}; }
 .missing { width: 150px; line-height: 72px; text-align: center; color: ${colors.secondary}; background: ${colors.nested}; }
 `;
 
-export const STYLE_ELEMENT: Html = { markup: `<style>${RULES}${TONE_RULES}</style>` };
+/** Chromium repeats `footer` on every page. WebKit ignores it. */
+export function renderStyles(footer: string): Html {
+  const footerRule = `@page { @bottom-left { content: "${escapeCssString(footer)}"; font: 7pt sans-serif; } }`;
+  return { markup: `<style>${RULES}${TONE_RULES}${footerRule}</style>` };
+}
+
+function escapeCssString(text: string): string {
+  return text.replace(/["\\<\n\r\f]/g, (character) => `\\${character.charCodeAt(0).toString(16)} `);
+}

@@ -21,7 +21,7 @@ export const FORMAT_OPTIONS: FormatOption[] = [
   {
     format: "complianceLog",
     title: "Compliance log (PDF)",
-    description: "Every due check, issue and correction",
+    description: "Checks, issues and corrections",
     icon: "document-text-outline",
   },
   {

@@ -14,6 +14,7 @@ import { groupBy } from "@/utils/collections";
 import type { DateRange } from "@/utils/dateRanges";
 import { formatDate, getZoneCity } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
 import { CHECK_COLUMNS, CORRECTION_COLUMNS, ISSUE_COLUMNS } from "./entriesHtml";
 import type { ComplianceLog, LogRow } from "./loadComplianceLog";
@@ -36,10 +37,12 @@ export function renderLogHtml(log: ComplianceLog, scope: LogScope): string {
   const issues = groupBySiteId(log.issues);
   const corrections = groupBySiteId(log.corrections);
   const onlySite = findOnlySite(scope);
+  const period = `${formatDate(range.from, "d MMMM yyyy")} to ${formatDate(range.to, "d MMMM yyyy")}`;
   return renderDocument({
     organisationName: profile.organisationName,
     title: "Compliance log",
-    subtitle: `${formatDate(range.from, "d MMMM yyyy")} to ${formatDate(range.to, "d MMMM yyyy")}`,
+    subtitle: period,
+    footer: joinDetails(["Compliance log", onlySite?.name ?? profile.organisationName, period]),
     body: [
       renderDetails([
         { label: "Sites", value: onlySite?.name ?? formatCount(sites.length, "site") },

@@ -28,7 +28,10 @@ export function AnswerRow({ reportStep, isShared, onCorrect }: AnswerRowProps): 
       <YStack flex={1} gap="sm">
         <YStack>
           <Text variant="small">{step.prompt}</Text>
-          <Text variant="strong" color={outcome === "recorded" ? "text" : tone}>
+          <Text
+            variant={step.type === "text" ? "body" : "strong"}
+            color={outcome === "recorded" ? "text" : tone}
+          >
             {describeAnswer(step, answer)}
           </Text>
           {correction && (

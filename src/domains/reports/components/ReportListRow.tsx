@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "tamagui";
 
 import { CardSegment, Divider, SectionLabel } from "@/components";
@@ -16,7 +16,11 @@ interface ReportListRowProps {
   onCorrect: ((step: ReportStep) => void) | undefined;
 }
 
-export function ReportListRow({ row, report, onCorrect }: ReportListRowProps): ReactNode {
+export const ReportListRow = memo(function ReportListRow({
+  row,
+  report,
+  onCorrect,
+}: ReportListRowProps): ReactNode {
   switch (row.type) {
     case "heading":
       return (
@@ -44,4 +48,4 @@ export function ReportListRow({ row, report, onCorrect }: ReportListRowProps): R
         </CardSegment>
       );
   }
-}
+});

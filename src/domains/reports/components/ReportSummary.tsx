@@ -62,5 +62,5 @@ export function ReportSummary({ report, syncState, isVerified }: ReportSummaryPr
 
 function describeResult({ scoreTenths, verdict }: RunResult): string {
   const score = formatScore(scoreTenths);
-  return verdict ? `${score} · ${VERDICT_CHIPS[verdict].label}` : score;
+  return verdict ? `${score} ${VERDICT_CHIPS[verdict].label}` : score;
 }

@@ -13,6 +13,7 @@ import {
 import { describeAnswer } from "@/scoring";
 import { formatDateTime, formatTime, getLocalDate } from "@/utils/dates";
 import { formatCount, formatScore } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
 import { describeCorrectionAuthor, RUN_FLAG_LABELS } from "../labels";
 import type { Report, RunResult } from "../report";
@@ -30,6 +31,11 @@ export function renderReportHtml(report: Report, photoUris: PhotoUris, nowMs: nu
     organisationName: report.organisationName,
     title: report.templateName,
     subtitle: `Checklist report · Version ${report.templateVersion} · Exported ${formatDateTime(nowMs, report.siteTimeZone)}`,
+    footer: joinDetails([
+      report.templateName,
+      report.siteName,
+      formatDateTime(report.completedAt ?? report.startedAt, report.siteTimeZone),
+    ]),
     body: [
       renderDetails(details),
       renderFigures(listFigures(report)),

@@ -42,15 +42,17 @@ function renderNonConformity(
   photoUris: PhotoUris
 ): HtmlContent {
   const { number, section, step, answer, photos } = reportStep;
-  return html`<article>
-    <h4>
-      ${number}. ${step.prompt}
-      ${step.critical && renderBadge({ label: "Critical step", tone: "danger" })}
-    </h4>
-    ${renderNote(section.title)}
-    <p class="danger"><b>${describeFailure(reportStep)}</b></p>
-    ${renderCorrectedValue(reportStep)}
-    <p>${renderLines(answer?.note ?? "")}</p>
+  return html`<article class="${photos.length === 1 && "two-columns"}">
+    <div>
+      <h4>
+        ${number}. ${step.prompt}
+        ${step.critical && renderBadge({ label: "Critical step", tone: "danger" })}
+      </h4>
+      ${renderNote(section.title)}
+      <p class="danger"><b>${describeFailure(reportStep)}</b></p>
+      ${renderCorrectedValue(reportStep)}
+      <p>${renderLines(answer?.note ?? "")}</p>
+    </div>
     ${photos.map((photo) => renderPhoto(photo, report, photoUris))}
   </article>`;
 }
