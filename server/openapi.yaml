@@ -7,8 +7,10 @@ info:
     []`. Errors are RFC 9457 problem documents with a stable `code`. A request
     body is limited to 512 KB and a request to 30 seconds, unless the operation
     sets `x-max-body-bytes` or `x-timeout-seconds`. With
-    `x-handler-validates-body` the handler, not the middleware, checks the
-    body."
+    `x-handler-validates-body` the handler, not the middleware, checks the body.
+    Requests past a user's concurrency limit, which `x-concurrency-group`
+    selects, wait and then get 429 `server_busy` with Retry-After. Any operation
+    can give 503 `database_unavailable`."
 security:
   - bearerAuth: []
 paths:
@@ -470,6 +472,7 @@ paths:
       description: "Streamed without `Content-Length`. A failure after the first byte
         aborts the connection. Problem code: `export_too_large` (400, over
         1,000,000 runs or issues)."
+      x-concurrency-group: export
       x-timeout-seconds: 3600
       parameters:
         - name: table
@@ -499,6 +502,7 @@ paths:
       description: "Streamed without `Content-Length`. A failure after the first byte
         aborts the connection. Problem code: `export_too_large` (400, over
         100,000 runs or issues, or 50,000 photos)."
+      x-concurrency-group: export
       x-timeout-seconds: 14400
       parameters:
         - $ref: "#/components/parameters/ExportFrom"
@@ -523,6 +527,18 @@ paths:
       responses:
         "204":
           description: The process is serving requests.
+        default:
+          $ref: "#/components/responses/Problem"
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Readiness check for load balancers. Anyone may call it.
+      description: "Problems: `database_unavailable` (503)."
+      security: []
+      x-timeout-seconds: 5
+      responses:
+        "204":
+          description: The database answers.
         default:
           $ref: "#/components/responses/Problem"
   /history:
@@ -651,6 +667,7 @@ paths:
         `import_unzipped_too_large` (100 MB), `import_too_many_rows` (20,000),
         `import_too_many_columns` (200) or `import_too_complex` (too much text
         or formatting).
+      x-concurrency-group: import
       x-handler-validates-body: true
       x-max-body-bytes: 10551296
       x-timeout-seconds: 120
@@ -678,6 +695,7 @@ paths:
       operationId: previewSiteImport
       summary: Show what importing a CSV or XLSX file of sites would do. Admins only.
       description: Has the problem codes of `previewProcedureImport`.
+      x-concurrency-group: import
       x-handler-validates-body: true
       x-max-body-bytes: 10551296
       x-timeout-seconds: 120
@@ -708,6 +726,7 @@ paths:
         Admins only.
       description: Takes the file and parameters of the preview. Adds the problem code
         `import_column_missing`.
+      x-concurrency-group: import
       x-handler-validates-body: true
       x-max-body-bytes: 10551296
       x-timeout-seconds: 120
@@ -749,6 +768,7 @@ paths:
       operationId: previewMemberImport
       summary: Show what importing a CSV or XLSX file of members would do. Admins only.
       description: Has the problem codes of `previewProcedureImport`.
+      x-concurrency-group: import
       x-handler-validates-body: true
       x-max-body-bytes: 10551296
       x-timeout-seconds: 120
@@ -776,8 +796,9 @@ paths:
       operationId: applyMemberImport
       summary: Invite people, or update them by email, leaving out rows with errors.
         Admins only.
-      description: Takes the file and parameters of the preview. Adds the problem code
-        `import_column_missing`.
+      description: Takes the file and parameters of the preview. Adds the problem
+        codes `import_column_missing` and `invite_limit_exceeded` (429).
+      x-concurrency-group: import
       x-handler-validates-body: true
       x-max-body-bytes: 10551296
       x-timeout-seconds: 120
@@ -842,7 +863,9 @@ paths:
       description: "The invite lasts 14 days and replaces an expired one for the same
         address. Problems, each 400 at `email`: `email_invalid`,
         `invite_pending` (already invited), `member_exists`,
-        `member_exists_deactivated` (reactivate them instead)."
+        `member_exists_deactivated` (reactivate them instead). Also
+        `invite_limit_exceeded` (429, after 25,000 invite emails by the
+        organisation in a week)."
       requestBody:
         required: true
         content:
@@ -921,7 +944,8 @@ paths:
       summary: Email a new code that lasts 14 days and replaces the previous one.
         Admins only.
       description: "Problems: `invite_accepted` and `invite_revoked` (409),
-        `rate_limited` (429, after 5 resends of one invite in an hour)."
+        `rate_limited` (429, after 5 resends of one invite in an hour),
+        `invite_limit_exceeded` (429)."
       parameters:
         - $ref: "#/components/parameters/PathId"
       responses:
@@ -1091,6 +1115,7 @@ paths:
         `media_too_large` and `body_too_large` (413), `media_id_taken` (409, the
         ID holds another file), `multipart_invalid` (400), and two to retry:
         `upload_incomplete` (408) and `media_store_unavailable` (503)."
+      x-concurrency-group: upload
       x-handler-validates-body: true
       x-max-body-bytes: 209780736
       x-timeout-seconds: 1800
@@ -1116,6 +1141,7 @@ paths:
       description: "Supports `Range`, `If-Range` and `If-None-Match`. A photo that is
         deleted or not yet uploaded gives 404. Problem code:
         `media_store_unavailable` (503)."
+      x-concurrency-group: download
       x-timeout-seconds: 1800
       parameters:
         - $ref: "#/components/parameters/PathId"
@@ -1372,8 +1398,9 @@ paths:
     post:
       operationId: createOrganisation
       summary: Create an organisation with the caller as its admin. Any signed-in user.
-      description: Repeating a `requestId` creates nothing and returns a session on
-        the organisation that it first created.
+      description: "Repeating a `requestId` creates nothing and returns a session on
+        the organisation that it first created. Problems:
+        `organisation_limit_exceeded` (429, after 10 by one user in a year)."
       requestBody:
         required: true
         content:

@@ -6,7 +6,9 @@ info:
     Every operation needs a bearer token unless it declares `security: []`. Errors are RFC 9457
     problem documents with a stable `code`. A request body is limited to 512 KB and a request to
     30 seconds, unless the operation sets `x-max-body-bytes` or `x-timeout-seconds`. With
-    `x-handler-validates-body` the handler, not the middleware, checks the body.
+    `x-handler-validates-body` the handler, not the middleware, checks the body. Requests past a
+    user's concurrency limit, which `x-concurrency-group` selects, wait and then get 429
+    `server_busy` with Retry-After. Any operation can give 503 `database_unavailable`.
 security:
   - bearerAuth: []
 components:

@@ -81,6 +81,7 @@ paths:
       description: >-
         Streamed without `Content-Length`. A failure after the first byte aborts the connection.
         Problem code: `export_too_large` (400, over 1,000,000 runs or issues).
+      x-concurrency-group: export
       x-timeout-seconds: 3600
       parameters:
         - name: table
@@ -105,6 +106,7 @@ paths:
       description: >-
         Streamed without `Content-Length`. A failure after the first byte aborts the connection.
         Problem code: `export_too_large` (400, over 100,000 runs or issues, or 50,000 photos).
+      x-concurrency-group: export
       x-timeout-seconds: 14400
       parameters:
         - $ref: "#/components/parameters/ExportFrom"

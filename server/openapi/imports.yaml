@@ -11,6 +11,7 @@ paths:
         `import_encoding_unsupported`, `body_too_large` (10 MB), `import_unzipped_too_large`
         (100 MB), `import_too_many_rows` (20,000), `import_too_many_columns` (200) or
         `import_too_complex` (too much text or formatting).
+      x-concurrency-group: import
       x-handler-validates-body: true
       x-max-body-bytes: 10551296
       x-timeout-seconds: 120
@@ -36,6 +37,7 @@ paths:
       summary: Show what importing a CSV or XLSX file of sites would do. Admins only.
       description: >-
         Has the problem codes of `previewProcedureImport`.
+      x-concurrency-group: import
       x-handler-validates-body: true
       x-max-body-bytes: 10551296
       x-timeout-seconds: 120
@@ -62,6 +64,7 @@ paths:
       summary: Create sites, or update them by code, leaving out rows with errors. Admins only.
       description: >-
         Takes the file and parameters of the preview. Adds the problem code `import_column_missing`.
+      x-concurrency-group: import
       x-handler-validates-body: true
       x-max-body-bytes: 10551296
       x-timeout-seconds: 120
@@ -99,6 +102,7 @@ paths:
       summary: Show what importing a CSV or XLSX file of members would do. Admins only.
       description: >-
         Has the problem codes of `previewProcedureImport`.
+      x-concurrency-group: import
       x-handler-validates-body: true
       x-max-body-bytes: 10551296
       x-timeout-seconds: 120
@@ -123,7 +127,9 @@ paths:
       operationId: applyMemberImport
       summary: Invite people, or update them by email, leaving out rows with errors. Admins only.
       description: >-
-        Takes the file and parameters of the preview. Adds the problem code `import_column_missing`.
+        Takes the file and parameters of the preview. Adds the problem codes `import_column_missing`
+        and `invite_limit_exceeded` (429).
+      x-concurrency-group: import
       x-handler-validates-body: true
       x-max-body-bytes: 10551296
       x-timeout-seconds: 120

@@ -23,7 +23,8 @@ paths:
       description: >-
         The invite lasts 14 days and replaces an expired one for the same address. Problems, each
         400 at `email`: `email_invalid`, `invite_pending` (already invited), `member_exists`,
-        `member_exists_deactivated` (reactivate them instead).
+        `member_exists_deactivated` (reactivate them instead). Also `invite_limit_exceeded` (429,
+        after 25,000 invite emails by the organisation in a week).
       requestBody:
         required: true
         content:
@@ -92,7 +93,7 @@ paths:
       summary: Email a new code that lasts 14 days and replaces the previous one. Admins only.
       description: >-
         Problems: `invite_accepted` and `invite_revoked` (409), `rate_limited` (429, after 5 resends
-        of one invite in an hour).
+        of one invite in an hour), `invite_limit_exceeded` (429).
       parameters:
         - $ref: "#/components/parameters/PathId"
       responses:

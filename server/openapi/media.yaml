@@ -13,6 +13,7 @@ paths:
         `body_too_large` (413), `media_id_taken` (409, the ID holds another file),
         `multipart_invalid` (400), and two to retry: `upload_incomplete` (408) and
         `media_store_unavailable` (503).
+      x-concurrency-group: upload
       x-handler-validates-body: true
       x-max-body-bytes: 209780736 # 200 MB, and 64 KB for the multipart framing
       x-timeout-seconds: 1800
@@ -35,6 +36,7 @@ paths:
       description: >-
         Supports `Range`, `If-Range` and `If-None-Match`. A photo that is deleted or not yet
         uploaded gives 404. Problem code: `media_store_unavailable` (503).
+      x-concurrency-group: download
       x-timeout-seconds: 1800
       parameters:
         - $ref: "#/components/parameters/PathId"

@@ -32,7 +32,7 @@ paths:
       summary: Create an organisation with the caller as its admin. Any signed-in user.
       description: >-
         Repeating a `requestId` creates nothing and returns a session on the organisation that it
-        first created.
+        first created. Problems: `organisation_limit_exceeded` (429, after 10 by one user in a year).
       requestBody:
         required: true
         content:

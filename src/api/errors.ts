@@ -13,7 +13,7 @@ const MESSAGES_BY_STATUS: Readonly<Record<number, string>> = {
   404: "This no longer exists.",
   409: "This has changed since you opened it. Refresh and try again.",
   413: "This is too large to send.",
-  429: "Too many attempts. Wait a moment and try again.",
+  429: "Roundmark is busy. Wait a moment and try again.",
 };
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
 

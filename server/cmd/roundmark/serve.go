@@ -5,9 +5,12 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/http"
 	"os"
 	"runtime"
 
+	"github.com/prometheus/client_golang/prometheus"
+	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"gocloud.dev/blob"
 	_ "gocloud.dev/blob/fileblob" // Registers file:// for MEDIA_URL.
 	_ "gocloud.dev/blob/s3blob"   // Registers s3:// for MEDIA_URL.
@@ -34,7 +37,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	logger := httpserver.NewLogger(os.Stdout, settings.LogLevel)
 	mailSender, err := mail.NewSMTPSender(settings.SMTP)
 	if err != nil {
 		return err
@@ -59,6 +62,7 @@ func runServer(ctx context.Context) error {
 	}
 	defer pool.Close()
 
+	metrics := httpserver.NewMetricsRegistry(pool)
 	apiConfig := httpserver.Config{Secret: []byte(settings.Secret), TrustedProxies: settings.TrustedProxies}
 	dependencies := httpserver.Dependencies{
 		Pool:        pool,
@@ -67,6 +71,7 @@ func runServer(ctx context.Context) error {
 		MailSender:  mailSender,
 		PushSender:  pushSender,
 		MediaBucket: bucket,
+		Metrics:     metrics,
 	}
 	handler, err := httpserver.New(apiConfig, dependencies)
 	if err != nil {
@@ -83,5 +88,19 @@ func runServer(ctx context.Context) error {
 	group.Go(func() error {
 		return jobs.RunScheduler(ctx, pool, logger, httpserver.ListJobs(apiConfig, dependencies))
 	})
+	if settings.MetricsAddress != "" {
+		group.Go(func() error { return serveMetrics(ctx, settings.MetricsAddress, metrics, logger) })
+	}
 	return group.Wait()
+}
+
+func serveMetrics(ctx context.Context, address string, metrics prometheus.Gatherer, logger *slog.Logger) error {
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+	}
+	logger.Info("serving metrics", "address", listener.Addr().String())
+	router := http.NewServeMux()
+	router.Handle("GET /metrics", promhttp.HandlerFor(metrics, promhttp.HandlerOpts{}))
+	return httpserver.Serve(ctx, listener, router)
 }

@@ -55,11 +55,11 @@ func (s Sessions) insertSession(
 func (s Sessions) AuthenticateToken(
 	ctx context.Context, queries *database.Queries, accessToken string,
 ) (access.Session, error) {
-	sessionID, err := s.parseAccessToken(accessToken)
+	claims, err := s.parseAccessToken(accessToken)
 	if err != nil {
 		return access.Session{}, err
 	}
-	return loadSession(ctx, queries, sessionID)
+	return loadSession(ctx, queries, claims.SessionID)
 }
 
 func (s Sessions) issueAccessToken(

@@ -32,8 +32,13 @@ func (s Sessions) signAccessToken(session access.Session) (string, error) {
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.Secret)
 }
 
-// parseAccessToken returns the ID of the session that a valid token names.
-func (s Sessions) parseAccessToken(token string) (uuid.UUID, error) {
+// ParseUserID returns the user that a valid token names, without checking that its session lasts.
+func (s Sessions) ParseUserID(accessToken string) (string, error) {
+	claims, err := s.parseAccessToken(accessToken)
+	return claims.Subject, err
+}
+
+func (s Sessions) parseAccessToken(token string) (accessClaims, error) {
 	var claims accessClaims
 	_, err := jwt.ParseWithClaims(token, &claims,
 		func(*jwt.Token) (any, error) { return s.Secret, nil },
@@ -42,10 +47,10 @@ func (s Sessions) parseAccessToken(token string) (uuid.UUID, error) {
 		jwt.WithTimeFunc(s.Clock.Now),
 	)
 	if err != nil {
-		return uuid.Nil, apperror.NewUnauthenticatedError("token_invalid",
+		return accessClaims{}, apperror.NewUnauthenticatedError("token_invalid",
 			"access token is missing, invalid or expired")
 	}
-	return claims.SessionID, nil
+	return claims, nil
 }
 
 func hashRefreshToken(refreshToken string) []byte {

@@ -30,6 +30,7 @@ type Storage struct {
 type Server struct {
 	Storage
 	ListenAddress  string          `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	MetricsAddress string          `env:"METRICS_ADDRESS"`
 	Secret         string          `env:"SERVER_SECRET,notEmpty"`
 	LogLevel       slog.Level      `env:"LOG_LEVEL" envDefault:"info"`
 	TrustedProxies Networks        `env:"TRUSTED_PROXIES"`

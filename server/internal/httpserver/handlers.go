@@ -1,8 +1,6 @@
 package httpserver
 
 import (
-	"context"
-
 	"roundmark/server/internal/api"
 	"roundmark/server/internal/assignments"
 	"roundmark/server/internal/auth"
@@ -47,6 +45,7 @@ type handlers struct {
 	dashboardHandler
 	datasyncHandler
 	exportsHandler
+	healthHandler
 	historyHandler
 	importsHandler
 	issuesHandler
@@ -68,6 +67,7 @@ func newHandlers(sessions auth.Sessions, dependencies Dependencies) api.StrictSe
 		dashboardHandler:     dashboard.Handler{Pool: pool, Clock: clock},
 		datasyncHandler:      datasync.Handler{Pool: pool, Clock: clock, Logger: dependencies.Logger},
 		exportsHandler:       exports.Handler{Pool: pool, Clock: clock, MediaBucket: bucket},
+		healthHandler:        healthHandler{pool: pool},
 		historyHandler:       history.Handler{Pool: pool, Clock: clock},
 		importsHandler:       imports.Handler{Pool: pool, Clock: clock},
 		issuesHandler:        issues.Handler{Pool: pool, Clock: clock},
@@ -79,9 +79,4 @@ func newHandlers(sessions auth.Sessions, dependencies Dependencies) api.StrictSe
 		templatesHandler:     templates.Handler{Pool: pool, Clock: clock},
 		verificationHandler:  verification.Handler{Pool: pool, Clock: clock, MediaBucket: bucket},
 	}
-}
-
-// GetHealth reports that the process is serving requests.
-func (*handlers) GetHealth(context.Context, api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
-	return api.GetHealth204Response{}, nil
 }

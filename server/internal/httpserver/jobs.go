@@ -15,13 +15,14 @@ func ListJobs(config Config, dependencies Dependencies) []jobs.Job {
 	dispatcher := notifications.Dispatcher{
 		Pool: pool, Clock: clock, Logger: dependencies.Logger, Sender: dependencies.PushSender,
 	}
-	return []jobs.Job{
+	return measureJobs(dependencies.Metrics, []jobs.Job{
 		auth.NewCleanupJob(pool, clock),
+		notifications.NewCleanupJob(pool, clock),
 		mail.NewDeliveryJob(pool, clock, dependencies.MailSender),
 		schedules.NewGenerationJob(pool, clock),
 		assignments.NewDueReminderJob(pool, clock),
 		assignments.NewOverdueJob(pool, clock),
 		// Last, so that running the jobs in order also delivers the notifications that they create.
 		{Name: "dispatch_pushes", Schedule: "@every 2s", Run: dispatcher.DispatchPushes},
-	}
+	})
 }

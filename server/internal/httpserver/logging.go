@@ -4,14 +4,29 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"log/slog"
 	"net/http"
 	"runtime/debug"
 
 	"github.com/felixge/httpsnoop"
 
+	"roundmark/server/internal/database"
 	"roundmark/server/internal/ids"
 )
+
+// NewLogger returns a logger that writes JSON lines, without the values that database errors quote.
+func NewLogger(output io.Writer, level slog.Level) *slog.Logger {
+	return slog.New(slog.NewJSONHandler(output, &slog.HandlerOptions{
+		Level: level,
+		ReplaceAttr: func(_ []string, attribute slog.Attr) slog.Attr {
+			if err, isError := attribute.Value.Any().(error); isError {
+				return slog.String(attribute.Key, database.RedactError(err))
+			}
+			return attribute
+		},
+	}))
+}
 
 type loggerKey struct{}
 

@@ -98,3 +98,20 @@ func TestLogsHoldNoRecordContentsOrSearchText(t *testing.T) {
 	require.Contains(t, logs.String(), "GET /invites")
 	require.NotContains(t, strings.ToLower(logs.String()), "silva")
 }
+
+func TestLoggedDatabaseErrorHoldsNoValue(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	for expectedState, statement := range map[string]string{
+		"22P02": "SELECT $1::text::uuid",
+		"23502": "INSERT INTO organisations (name) VALUES ($1)",
+	} {
+		_, err := server.Pool.Exec(t.Context(), statement, "Ana Silva")
+		var logs strings.Builder
+
+		httpserver.NewLogger(&logs, slog.LevelInfo).Error("request failed", "error", err)
+
+		require.Contains(t, logs.String(), "SQLSTATE "+expectedState)
+		require.NotContains(t, logs.String(), "Silva")
+	}
+}

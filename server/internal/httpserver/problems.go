@@ -15,6 +15,9 @@ import (
 	"roundmark/server/internal/database"
 )
 
+var errDatabaseUnavailable = apperror.New(http.StatusServiceUnavailable, "database_unavailable",
+	"database is unavailable; retry later")
+
 // writeProblem sends err as an RFC 9457 problem document.
 func writeProblem(w http.ResponseWriter, r *http.Request, err error) {
 	abortStartedResponse(r, err)
@@ -58,6 +61,8 @@ func classifyError(err error) *apperror.Error {
 		return apperror.New(http.StatusRequestTimeout, "request_cancelled", "request was cancelled")
 	case errors.Is(err, context.DeadlineExceeded):
 		return apperror.New(http.StatusServiceUnavailable, "timeout", "request exceeded its timeout")
+	case database.IsUnavailable(err):
+		return errDatabaseUnavailable
 	default:
 		return apperror.New(http.StatusInternalServerError, "internal_error", "internal server error")
 	}

@@ -26,12 +26,13 @@ const (
 )
 
 // contractRouter is a ServeMux that enforces what openapi.yaml declares for each route: timeout,
-// authentication, body size and schemas.
+// concurrency, authentication, body size and schemas.
 type contractRouter struct {
 	*http.ServeMux
 	contract *openapi3.T
 	sessions auth.Sessions
 	queries  *database.Queries
+	limiters concurrencyLimiters
 }
 
 // HandleFunc registers next for the operation that pattern ("METHOD /path") names.
@@ -44,7 +45,7 @@ func (c *contractRouter) HandleFunc(pattern string, next func(http.ResponseWrite
 	handler := validateRequest(route, http.HandlerFunc(next))
 	handler = limitBodySize(getIntExtension(operation, "x-max-body-bytes", defaultMaxBodyBytes), handler)
 	if isPublic := operation.Security != nil && len(*operation.Security) == 0; !isPublic {
-		handler = c.requireToken(handler)
+		handler = c.limitConcurrency(operation, c.requireToken(handler))
 	}
 	timeoutSeconds := getIntExtension(operation, "x-timeout-seconds", defaultTimeoutSeconds)
 	c.Handle(pattern, limitDuration(time.Duration(timeoutSeconds)*time.Second, handler))
@@ -57,10 +58,13 @@ func getIntExtension(operation *openapi3.Operation, name string, defaultValue in
 	return defaultValue
 }
 
+func getAccessToken(r *http.Request) string {
+	return strings.TrimPrefix(r.Header.Get("Authorization"), "Bearer ")
+}
+
 func (c *contractRouter) requireToken(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		accessToken := strings.TrimPrefix(r.Header.Get("Authorization"), "Bearer ")
-		session, err := c.sessions.AuthenticateToken(r.Context(), c.queries, accessToken)
+		session, err := c.sessions.AuthenticateToken(r.Context(), c.queries, getAccessToken(r))
 		if err != nil {
 			writeProblem(w, r, err)
 			return

@@ -8,6 +8,7 @@ import (
 	"net/netip"
 
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/prometheus/client_golang/prometheus"
 	"gocloud.dev/blob"
 
 	"roundmark/server"
@@ -37,6 +38,8 @@ type Dependencies struct {
 	// PushSender is nil when no push gateway is configured.
 	PushSender  notifications.PushSender
 	MediaBucket *blob.Bucket
+	// Metrics is nil when no metrics are served.
+	Metrics prometheus.Registerer
 }
 
 // New returns the handler for every operation in openapi.yaml.
@@ -51,6 +54,7 @@ func New(config Config, dependencies Dependencies) (http.Handler, error) {
 		contract: contract,
 		sessions: sessions,
 		queries:  database.New(dependencies.Pool),
+		limiters: newConcurrencyLimiters(),
 	}
 	router.ServeMux.HandleFunc("/", writeRouteNotFound)
 
@@ -64,7 +68,8 @@ func New(config Config, dependencies Dependencies) (http.Handler, error) {
 		BaseRouter:       router,
 		ErrorHandlerFunc: writeDecodingProblem,
 	})
-	handler, err := compressResponses(trackBodyStart(logRequests(dependencies.Logger, recoverPanics(router))))
+	handler := logRequests(dependencies.Logger, measureRequests(dependencies.Metrics, recoverPanics(router)))
+	handler, err = compressResponses(trackBodyStart(handler))
 	if err != nil {
 		return nil, err
 	}

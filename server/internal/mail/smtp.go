@@ -2,6 +2,7 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -61,9 +62,18 @@ func (s *SMTPSender) SendMail(ctx context.Context, message Message) error {
 		return fmt.Errorf("set sender: %w", err)
 	}
 	if err := email.To(message.To); err != nil {
-		return fmt.Errorf("set recipient: %w", err)
+		// err quotes the address, which must not reach the log.
+		return errors.New("recipient is not a valid address")
 	}
 	email.Subject(message.Subject)
 	email.SetBodyString(gomail.TypeTextPlain, message.Body)
-	return s.client.DialAndSendWithContext(ctx, email)
+	return redactSendError(s.client.DialAndSendWithContext(ctx, email))
+}
+
+// redactSendError keeps only the status of a refusal, whose text can quote the recipient or message.
+func redactSendError(err error) error {
+	if sendErr, ok := errors.AsType[*gomail.SendError](err); ok {
+		return fmt.Errorf("%s: SMTP status %d %s", sendErr.Reason, sendErr.ErrorCode(), sendErr.EnhancedStatusCode())
+	}
+	return err
 }

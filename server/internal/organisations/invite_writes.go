@@ -53,7 +53,7 @@ func CreateInvites(
 	if err := insertInvites(ctx, tx, admin, invites); err != nil {
 		return nil, err
 	}
-	return invites, mail.EnqueueMessages(ctx, tx.Queries, tx.OrgID, tx.Now, messages)
+	return invites, enqueueInviteEmails(ctx, tx, messages...)
 }
 
 // UpdateInvites applies changes, which name distinct invites. It sends no email and keeps each

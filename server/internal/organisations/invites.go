@@ -11,12 +11,8 @@ import (
 	"roundmark/server/internal/api"
 	"roundmark/server/internal/auditlog"
 	"roundmark/server/internal/database"
-	"roundmark/server/internal/mail"
 	"roundmark/server/internal/paging"
-	"roundmark/server/internal/ratelimit"
 )
-
-var resendsPerInvite = ratelimit.Limit{Name: "resends_per_invite", MaxRequestCount: 5, Window: time.Hour}
 
 // ListInvites returns one page of the organisation's pending invites.
 func (h Handler) ListInvites(
@@ -177,8 +173,7 @@ func renewInvite(
 		return invite, fmt.Errorf("cancel emails of invite %s: %w", invite.ID, err)
 	}
 	recordInviteUpdate(tx, invite.ID, auditlog.Diff{"expiresAt": {From: previous.ExpiresAt, To: invite.ExpiresAt}})
-	messages := []mail.QueuedMessage{buildInviteEmail(admin, invite, code)}
-	return invite, mail.EnqueueMessages(ctx, tx.Queries, tx.OrgID, tx.Now, messages)
+	return invite, enqueueInviteEmails(ctx, tx, buildInviteEmail(admin, invite, code))
 }
 
 func revokeInvite(ctx context.Context, tx *auditlog.Transaction, invite database.Invite) error {

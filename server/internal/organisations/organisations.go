@@ -108,6 +108,9 @@ func insertOrganisation(
 		}
 		return member, err
 	}
+	if err := organisationsPerUser.CountRequest(ctx, tx.Queries, userID.String(), tx.Now); err != nil {
+		return database.Member{}, err
+	}
 	tx.RecordChange(auditlog.Entry{
 		Entity:   auditlog.EntityOrganisation,
 		EntityID: organisation.ID,

@@ -3,6 +3,7 @@
 package ratelimit
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -17,19 +18,30 @@ type Limit struct {
 	Name            string
 	MaxRequestCount int
 	Window          time.Duration
+	// ProblemCode, if set, replaces the code "rate_limited".
+	ProblemCode string
 }
 
 // CountRequest counts one request by subject, and returns a 429 error if it exceeds the limit.
 func (l Limit) CountRequest(ctx context.Context, queries *database.Queries, subject string, now time.Time) error {
+	return l.CountRequests(ctx, queries, subject, 1, now)
+}
+
+// CountRequests is CountRequest for requestCount requests at once.
+func (l Limit) CountRequests(
+	ctx context.Context, queries *database.Queries, subject string, requestCount int, now time.Time,
+) error {
 	row, err := queries.IncrementRateLimit(ctx, database.IncrementRateLimitParams{
-		Key: l.buildKey(subject), WindowEndsAt: now.Add(l.Window), Now: now,
+		Key: l.buildKey(subject), RequestCount: requestCount, WindowEndsAt: now.Add(l.Window), Now: now,
 	})
 	if err != nil {
 		return fmt.Errorf("increment rate limit %s: %w", l.Name, err)
 	}
 	if row.RequestCount > l.MaxRequestCount {
-		return apperror.NewRateLimitError(row.WindowEndsAt.Sub(now),
+		problem := apperror.NewRateLimitError(row.WindowEndsAt.Sub(now),
 			"%s exceeds maximum %d requests in %s", l.Name, l.MaxRequestCount, l.Window)
+		problem.Code = cmp.Or(l.ProblemCode, problem.Code)
+		return problem
 	}
 	return nil
 }

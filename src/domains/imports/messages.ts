@@ -29,6 +29,8 @@ export const IMPORT_ERROR_MESSAGES = {
     "This has too much text or formatting to read. Copy what you need into a new file.",
   import_columns_invalid: "Two columns have the same meaning. Give each meaning to one column.",
   import_column_missing: "A column that is needed hasn't been chosen. Choose it under Columns.",
+  invite_limit_exceeded:
+    "An organisation can send 25,000 invites a week. Import fewer people, or try again in a few days.",
   time_zone_unknown: "That time zone isn't recognised. Choose another city in the same zone.",
 } satisfies ErrorMessages;
 

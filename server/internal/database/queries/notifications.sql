@@ -38,3 +38,6 @@ WHERE id = ANY(@ids::uuid[]) AND member_id = @member_id AND read_at IS NULL;
 
 -- name: MarkAllNotificationsRead :exec
 UPDATE notifications SET read_at = @now::timestamptz WHERE member_id = @member_id AND read_at IS NULL;
+
+-- name: DeleteOldNotifications :exec
+DELETE FROM notifications WHERE created_at < @created_before::timestamptz;

@@ -1,9 +1,10 @@
 -- name: IncrementRateLimit :one
--- Counts one request in the key's current window, or starts a window if the last one has ended.
-INSERT INTO rate_limits AS limits (key, request_count, window_ends_at) VALUES (@key, 1, @window_ends_at)
+-- Counts requests in the key's current window, or starts a window if the last one has ended.
+INSERT INTO rate_limits AS limits (key, request_count, window_ends_at)
+VALUES (@key, @request_count, @window_ends_at)
 ON CONFLICT (key) DO UPDATE SET
     request_count = CASE WHEN limits.window_ends_at > @now::timestamptz
-        THEN limits.request_count + 1 ELSE 1 END,
+        THEN limits.request_count + excluded.request_count ELSE excluded.request_count END,
     window_ends_at = CASE WHEN limits.window_ends_at > @now::timestamptz
         THEN limits.window_ends_at ELSE excluded.window_ends_at END
 RETURNING *;

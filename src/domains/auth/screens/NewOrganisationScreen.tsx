@@ -21,7 +21,9 @@ export function NewOrganisationScreen(): ReactNode {
     try {
       await createOrganisation.mutateAsync(input);
     } catch (error) {
-      showServerError(form, error);
+      showServerError(form, error, {
+        organisation_limit_exceeded: "You can create up to 10 organisations a year.",
+      });
     }
   });
 
