@@ -6,14 +6,20 @@ import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { parseISO } from "date-fns/parseISO";
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 
+import { resolveTimeZone } from "./timeZones";
+
 /** An ISO 8601 timestamp, or milliseconds since the epoch. */
 export type Instant = string | number;
 
 const ISO_DATE_PATTERN = "yyyy-MM-dd";
 
+function formatInstant(instant: Instant, timeZone: string, pattern: string): string {
+  return formatInTimeZone(new Date(instant), resolveTimeZone(timeZone), pattern);
+}
+
 /** Returns "09:00". */
 export function formatTime(instant: Instant, timeZone: string): string {
-  return formatInTimeZone(new Date(instant), timeZone, "HH:mm");
+  return formatInstant(instant, timeZone, "HH:mm");
 }
 
 /** Returns "09:00", or "09:00 Berlin time" when `timeZone` differs from the phone's. */
@@ -24,7 +30,7 @@ export function formatSiteTime(instant: Instant, timeZone: string): string {
 
 /** Returns "9 Jan 2027, 10:31". */
 export function formatDateTime(instant: Instant, timeZone: string): string {
-  return formatInTimeZone(new Date(instant), timeZone, "d MMM yyyy, HH:mm");
+  return formatInstant(instant, timeZone, "d MMM yyyy, HH:mm");
 }
 
 /** Returns "10:31", with the date too if `instant` is not on `isoDate` in `timeZone`. */
@@ -62,7 +68,7 @@ export function formatAge(instant: Instant, nowMs: number): string {
 /** Returns the calendar date of `instant` in `timeZone`, or in the phone's zone. */
 export function getLocalDate(instant: Instant, timeZone?: string): string {
   return timeZone
-    ? formatInTimeZone(new Date(instant), timeZone, ISO_DATE_PATTERN)
+    ? formatInstant(instant, timeZone, ISO_DATE_PATTERN)
     : format(instant, ISO_DATE_PATTERN);
 }
 
