@@ -7,19 +7,20 @@ import { deviceImages } from "@/services/images";
 import type { NetworkService } from "@/services/network";
 import type { SecureStorage } from "@/services/secureStorage";
 
+import { devPush } from "../devPush";
 import { consoleCrashReports } from "../fakes/consoleCrashReports";
 import { fakeBilling } from "../fakes/fakeBilling";
-import { devPush } from "../devPush";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { createBrowserFiles } from "./browserFiles";
-import { BrowserSignaturePad } from "./BrowserSignaturePad";
 import { browserPrint, browserShare } from "./browserPrint";
+import { BrowserSignaturePad } from "./BrowserSignaturePad";
 import { browserStorage } from "./browserStorage";
 
 /** Stand-ins for the device capabilities that a browser lacks. */
 export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
+    appearance: { setTheme: () => undefined },
     backgroundTask: { registerTask: () => Promise.resolve() },
     billing: fakeBilling,
     camera: {

@@ -10,6 +10,7 @@ import { createMemoryStorage } from "../fakes/memoryStorage";
 export function createTestServices(apiUrl: string, overrides: Partial<Services> = {}): Services {
   return {
     apiUrl,
+    appearance: { setTheme: () => undefined },
     backgroundTask: { registerTask: () => Promise.resolve() },
     billing: storelessBilling,
     camera: {

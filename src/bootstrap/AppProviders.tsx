@@ -29,6 +29,7 @@ export function AppProviders({ services, sessionManager, children }: AppProvider
   const [preferences] = useState(() => createPreferencesStore(services.storage));
   const theme = useStore(preferences, (state) => state.theme);
   const systemTheme = useColorScheme() === "dark" ? "dark" : "light";
+  useEffect(() => services.appearance.setTheme(theme), [services, theme]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

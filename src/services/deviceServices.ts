@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { deviceAppearance } from "./appearance";
 import { deviceBackgroundTask } from "./backgroundTask";
 import { storelessBilling } from "./billing";
 import { deviceCamera } from "./camera";
@@ -9,8 +10,8 @@ import { DeviceSignaturePad } from "./DeviceSignaturePad";
 import { DeviceVideoPlayer } from "./DeviceVideoPlayer";
 import { deviceDocumentPicker } from "./documentPicker";
 import { deviceFiles } from "./files";
-import { deviceHaptics } from "./haptics";
 import { deviceGallery } from "./gallery";
+import { deviceHaptics } from "./haptics";
 import { deviceImages } from "./images";
 import { createDeviceNetwork } from "./network";
 import { devicePrint } from "./print";
@@ -22,6 +23,7 @@ import { deviceShare } from "./share";
 export function createDeviceServices(apiUrl: string): Omit<Services, "push"> {
   return {
     apiUrl,
+    appearance: deviceAppearance,
     backgroundTask: deviceBackgroundTask,
     billing: storelessBilling,
     camera: deviceCamera,

@@ -2,7 +2,10 @@ import { type ImagePickerAsset, launchImageLibraryAsync } from "expo-image-picke
 
 import { deviceGallery } from "./gallery";
 
-jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual("expo-image-picker"),
+  launchImageLibraryAsync: jest.fn(),
+}));
 const launchPicker = jest.mocked(launchImageLibraryAsync);
 
 function mockSelection(...assets: Partial<ImagePickerAsset>[]) {
@@ -33,6 +36,16 @@ test("pickImages returns nothing when the user cancels", async () => {
   launchPicker.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await deviceGallery.pickImages(2)).toEqual([]);
+});
+
+test("pickVideo asks for the most compatible encoding", async () => {
+  mockSelection();
+
+  await deviceGallery.pickVideo();
+
+  expect(launchPicker).toHaveBeenLastCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: "compatible" })
+  );
 });
 
 test("pickVideo returns the file with its size", async () => {

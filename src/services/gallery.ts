@@ -1,4 +1,7 @@
-import { launchImageLibraryAsync } from "expo-image-picker";
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from "expo-image-picker";
 
 import type { PickedDocument } from "./documentPicker";
 
@@ -22,7 +25,12 @@ export const deviceGallery: GalleryService = {
     return (assets ?? []).slice(0, maxCount).map(({ uri }) => uri);
   },
   pickVideo: async () => {
-    const asset = (await launchImageLibraryAsync({ mediaTypes: "videos" })).assets?.[0];
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: "videos",
+      // An iPhone records HEVC, which many Android phones cannot play. This asks for H.264.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    const asset = assets?.[0];
     if (!asset) return undefined;
     const { uri, fileName, fileSize, mimeType = "video/mp4" } = asset;
     return { uri, name: fileName ?? "video", mimeType, byteSize: fileSize };

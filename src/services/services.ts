@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { AppearanceService } from "./appearance";
 import type { BackgroundTaskService } from "./backgroundTask";
 import type { BillingService } from "./billing";
 import type { CameraService } from "./camera";
@@ -9,8 +10,8 @@ import type { SignaturePadProps } from "./DeviceSignaturePad";
 import type { VideoPlayerProps } from "./DeviceVideoPlayer";
 import type { DocumentPickerService } from "./documentPicker";
 import type { FileService } from "./files";
-import type { HapticsService } from "./haptics";
 import type { GalleryService } from "./gallery";
+import type { HapticsService } from "./haptics";
 import type { ImageService } from "./images";
 import type { NetworkService } from "./network";
 import type { PrintService } from "./print";
@@ -23,6 +24,7 @@ import type { KeyValueStorage } from "./storage";
 export interface Services {
   /** The server's address. Empty when the build has none. */
   apiUrl: string;
+  appearance: AppearanceService;
   backgroundTask: BackgroundTaskService;
   billing: BillingService;
   camera: CameraService;
