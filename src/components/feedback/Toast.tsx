@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from "react";
-import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { XStack } from "tamagui";
 import { create } from "zustand";
@@ -35,7 +35,7 @@ export function hideToast(): void {
 
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const bottomInset = useSafeAreaInsets().bottom;
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return undefined;
@@ -49,12 +49,13 @@ export function ToastHost(): ReactNode {
 
   const { message, isError, action } = toast;
   return (
-    <View
+    <KeyboardStickyView
+      offset={{ opened: bottomInset }}
       style={[
         COLUMN_STYLE,
         {
           position: "absolute",
-          bottom,
+          bottom: bottomInset + BOTTOM_OFFSET,
           paddingHorizontal: SPACE.gutter,
           pointerEvents: action ? "auto" : "none",
         },
@@ -92,6 +93,6 @@ export function ToastHost(): ReactNode {
           </Touchable>
         )}
       </XStack>
-    </View>
+    </KeyboardStickyView>
   );
 }

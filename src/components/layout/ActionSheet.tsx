@@ -35,7 +35,7 @@ export function ActionSheet({ isOpen, title, actions, onClose }: ActionSheetProp
   function chooseAction(action: SheetAction): void {
     chosenAction.current = action;
     onClose();
-    // iOS cannot present a modal until the previous one is dismissed.
+    // iOS cannot present a system picker until the sheet is dismissed.
     if (Platform.OS !== "ios") runChosenAction();
   }
 

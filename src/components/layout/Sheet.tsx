@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { Animated, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { Animated, Pressable, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +9,7 @@ import { COLUMN_STYLE, MOTION_DURATION_MS, RADIUS, SPACE, useColors } from "@/th
 
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
+import { AppModal } from "./AppModal";
 
 const SLIDE_DISTANCE = 64;
 
@@ -21,24 +22,20 @@ interface SheetProps {
   footer?: ReactNode;
   /** Fills the screen and leaves scrolling and padding to the children, such as a `List`. */
   isFullHeight?: boolean;
-  /** iOS only: the sheet has gone, so another modal can be presented. */
+  /** iOS only: the sheet has gone, so a system picker can be presented. */
   onDismiss?: () => void;
 }
 
 export function Sheet({ isOpen, onDismiss, ...panelProps }: SheetProps): ReactNode {
   return (
-    <Modal
-      visible={isOpen}
+    <AppModal
+      isOpen={isOpen}
       aria-label={panelProps.title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
       onRequestClose={panelProps.onClose}
       onDismiss={onDismiss}
     >
       <SheetPanel {...panelProps} />
-    </Modal>
+    </AppModal>
   );
 }
 
@@ -55,6 +52,8 @@ function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, for which the panel already has padding.
+      keyboardVerticalOffset={-insets.bottom}
       style={[
         styles.container,
         { paddingTop: insets.top + SPACE.lg, backgroundColor: colors.scrim },

@@ -1,13 +1,14 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
+import { useStackOptions } from "@/components";
 import { useSession } from "@/domains/session";
 
 /** The screens for a user who is signed out, or signed in without a membership. */
 export function AuthLayout(): ReactNode {
   const isSignedIn = useSession().session !== undefined;
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={useStackOptions()}>
       <Stack.Protected guard={!isSignedIn}>
         <Stack.Screen name="welcome" />
         <Stack.Screen name="sign-in" />

@@ -1,12 +1,11 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { View, XStack, YStack } from "tamagui";
 
-import { IconButton, Text } from "@/components";
+import { AppModal, IconButton, Text } from "@/components";
 import { SIZE } from "@/theme";
 
 interface FullScreenModalProps {
@@ -27,13 +26,10 @@ export function FullScreenModal(props: FullScreenModalProps): ReactNode {
     maxFontSizeMultiplier: 1.3,
   } as const;
   return (
-    <Modal
+    <AppModal
+      isOpen
       aria-label={title}
       animationType={useReducedMotion() ? "none" : "fade"}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
@@ -68,6 +64,6 @@ export function FullScreenModal(props: FullScreenModalProps): ReactNode {
           {children}
         </YStack>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }

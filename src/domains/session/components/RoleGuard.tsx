@@ -2,7 +2,7 @@ import { router, Stack } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
 
 import type { Role } from "@/api";
-import { EmptyState, Screen } from "@/components";
+import { EmptyState, Screen, useStackOptions } from "@/components";
 
 import { useHasRole, useSession } from "../hooks";
 
@@ -36,7 +36,7 @@ export function createGuardedLayout(roles: readonly Role[]): ComponentType {
   return function GuardedLayout(): ReactNode {
     return (
       <RoleGuard roles={roles}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={useStackOptions()} />
       </RoleGuard>
     );
   };

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import { YStack } from "tamagui";
 
-import { Text } from "@/components";
+import { KeyboardAvoidingBody, Text } from "@/components";
 import { SPACE } from "@/theme";
 
 import { getOutline } from "../../draft/outline";
@@ -43,30 +43,32 @@ export const OutlineList = memo(function OutlineList({
   }));
 
   return (
-    <DraggableFlatList
-      ref={listRef}
-      tabIndex={0}
-      data={rowIds}
-      keyExtractor={getRowKey}
-      renderItem={renderRow}
-      ListHeaderComponent={OutlineHeader}
-      ListFooterComponent={OutlineFooter}
-      activationDistance={isDragging ? DRAG_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE}
-      onDragBegin={() => setIsDragging(true)}
-      onDragEnd={({ from, to }) => {
-        setIsDragging(false);
-        const stepId = rowIds[from];
-        if (stepId && from !== to) moveStep(stepId, to - from);
-      }}
-      onScrollToIndexFailed={handleScrollFailure}
-      onScrollBeginDrag={cancelScroll}
-      windowSize={7}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      containerStyle={styles.container}
-      style={styles.container}
-      contentContainerStyle={styles.content}
-    />
+    <KeyboardAvoidingBody>
+      <DraggableFlatList
+        ref={listRef}
+        tabIndex={0}
+        data={rowIds}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        ListHeaderComponent={OutlineHeader}
+        ListFooterComponent={OutlineFooter}
+        activationDistance={isDragging ? DRAG_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE}
+        onDragBegin={() => setIsDragging(true)}
+        onDragEnd={({ from, to }) => {
+          setIsDragging(false);
+          const stepId = rowIds[from];
+          if (stepId && from !== to) moveStep(stepId, to - from);
+        }}
+        onScrollToIndexFailed={handleScrollFailure}
+        onScrollBeginDrag={cancelScroll}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        containerStyle={styles.container}
+        style={styles.container}
+        contentContainerStyle={styles.content}
+      />
+    </KeyboardAvoidingBody>
   );
 });
 
