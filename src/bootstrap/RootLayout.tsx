@@ -7,10 +7,11 @@ import {
 } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
 
-import { hideToast } from "@/components";
+import { hideToast, useStackOptions } from "@/components";
 import { IssueCacheUpdater } from "@/domains/issues";
 import { PushListener } from "@/domains/notifications";
 import { useSession } from "@/domains/session";
+import { SyncAnnouncer } from "@/domains/syncStatus";
 import { TrainingPrefetcher } from "@/domains/training";
 import { useColors, useThemeName } from "@/theme";
 
@@ -25,9 +26,10 @@ export function RootLayout(): ReactNode {
   useEffect(hideToast, [memberId]);
   const baseTheme = useThemeName() === "dark" ? DarkTheme : DefaultTheme;
   const background = useColors().page;
+  const stackOptions = useStackOptions();
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={isMember}>
           {MEMBER_ROUTES.map((name) => (
             <Stack.Screen key={name} name={name} />
@@ -39,6 +41,7 @@ export function RootLayout(): ReactNode {
       </Stack>
       <PushListener />
       {isMember && <IssueCacheUpdater />}
+      {isMember && <SyncAnnouncer key={memberId} />}
       <TrainingPrefetcher />
     </ThemeProvider>
   );

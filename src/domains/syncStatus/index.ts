@@ -1,2 +1,3 @@
+export { SyncAnnouncer } from "./components/SyncAnnouncer";
 export { describeRejection } from "./describeQueueEntry";
 export { SyncStatusScreen } from "./screens/SyncStatusScreen";
