@@ -5,6 +5,7 @@ module.exports = {
   slug: expo.slug,
   version: expo.version,
   scheme: expo.scheme,
+  orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ["ios", "android", "web"],
   web: { output: "single" },

@@ -16,7 +16,10 @@ const EXPECTED_CONTENTS = {
     /android:scheme="roundmark"/,
   ],
   "android/app/build.gradle": [/applicationId 'com\.roundmark\.app'/],
-  "android/app/src/main/res/values/strings.xml": [/"app_name">Roundmark</],
+  "android/app/src/main/res/values/strings.xml": [
+    /"app_name">Roundmark</,
+    /"ExpoLocalization_supportsRTL"[^>]*>false</,
+  ],
   "android/gradle.properties": [/^AsyncStorage_db_size_in_MB=512$/m],
   [INFO_PLIST]: [
     /CFBundleDisplayName<\/key>\s*<string>Roundmark</,
@@ -25,6 +28,7 @@ const EXPECTED_CONTENTS = {
     /<string>roundmark<\/string>/,
     /<string>processing<\/string>/,
   ],
+  "ios/Roundmark/Roundmark.entitlements": [/aps-environment/],
   "ios/Roundmark/AppDelegate.swift": [/isExcludedFromBackup = true/],
   "ios/Roundmark.xcodeproj/project.pbxproj": [/PRODUCT_BUNDLE_IDENTIFIER = "?com\.roundmark\.app/],
 };
