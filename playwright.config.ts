@@ -7,6 +7,7 @@ export default defineConfig({
   projects: [
     { name: "tests", testMatch: "*.spec.ts" },
     { name: "screenshots", testMatch: "tools/screenshots.ts", timeout: 600_000 },
+    { name: "benchmark", testMatch: "tools/benchmark/benchmark.ts", fullyParallel: false },
   ],
   fullyParallel: true,
   workers: 2,
