@@ -7,7 +7,6 @@ import (
 	"net"
 	"net/http"
 	"os"
-	"runtime"
 
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
@@ -25,14 +24,8 @@ import (
 	"roundmark/server/internal/notifications"
 )
 
-// heapBallastBytes of unused memory raise the garbage collector's goal. The live heap is only about
-// 5 MB, so it would otherwise collect every few requests. Unlike a higher GOGC, the ballast does
-// not multiply the memory of a large request.
-const heapBallastBytes = 8 << 20
-
 // runServer migrates the database, then serves the API and runs the jobs until ctx is cancelled.
 func runServer(ctx context.Context) error {
-	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	settings, err := config.LoadServer()
 	if err != nil {
 		return err

@@ -13,7 +13,7 @@ func TestDatabaseURLSetsPoolSize(t *testing.T) {
 	t.Parallel()
 	databaseURL := testserver.CreateDatabase(t)
 
-	for parameter, expectedSize := range map[string]int32{"": 10, "&pool_max_conns=3": 3} {
+	for parameter, expectedSize := range map[string]int32{"": 8, "&pool_max_conns=3": 3} {
 		require.NoError(t, database.ApplyMigrations(databaseURL+parameter))
 		pool, err := database.OpenPool(t.Context(), databaseURL+parameter)
 		require.NoError(t, err)

@@ -13,7 +13,7 @@ import (
 	"roundmark/server/internal/evidence"
 )
 
-// parallelBatchCount stays well below the default pool size, so other requests still run.
+// parallelBatchCount is half of the default pool size, so other requests still run.
 const parallelBatchCount = 4
 
 // DownloadCsv streams one table, site by site.

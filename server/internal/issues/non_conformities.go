@@ -21,6 +21,8 @@ type RunFailures struct {
 	Site       database.Site
 	RunID      uuid.UUID
 	TemplateID uuid.UUID
+	// IsNewRun marks a run that this transaction created, which has no issues yet.
+	IsNewRun bool
 	// Failures holds the failing answers that need an issue. Only the first one of a step counts.
 	Failures []Failure
 	// ClearedStepIDs holds the steps that no longer fail.
@@ -43,6 +45,9 @@ type Failure struct {
 func SyncNonConformities(ctx context.Context, tx *auditlog.Transaction, run RunFailures) error {
 	if len(run.Failures) == 0 && len(run.ClearedStepIDs) == 0 {
 		return nil
+	}
+	if run.IsNewRun {
+		return createNonConformities(ctx, tx, run, selectFailuresWithoutIssue(run.Failures, nil))
 	}
 	storedIssues, err := tx.ListIssuesOfRun(ctx, run.RunID)
 	if err != nil {

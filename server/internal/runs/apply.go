@@ -114,6 +114,7 @@ func (p *Push) writeIssues(ctx context.Context, tx *auditlog.Transaction, change
 	failed := issues.RunFailures{Site: p.Site, RunID: p.Input.ID, TemplateID: p.Version.TemplateID}
 	cleared := failed
 	failed.Failures, cleared.ClearedStepIDs = changes.Failures, changes.ClearedStepIDs
+	failed.IsNewRun = p.StoredRun == nil
 	if err := issues.SyncNonConformities(ctx, tx, failed); err != nil {
 		return err
 	}
