@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 
+import { useIsOnline } from "@/services";
 import { formatAge } from "@/utils/dates";
 
+import { Text } from "../ui/Text";
 import { Banner } from "./Banner";
 import { ErrorState } from "./EmptyState";
 import { Skeleton } from "./Skeleton";
@@ -42,12 +44,21 @@ export function QueryPlaceholder({
 }
 
 export function StaleDataBanner({ query }: { query: QueryState<unknown> }): ReactNode {
+  const isOnline = useIsOnline();
   if (!query.error || query.data === undefined) return null;
+  const ageText = `Last updated ${formatAge(query.dataUpdatedAt, query.errorUpdatedAt)}`;
+  // The offline banner already gives the cause, and reconnecting refreshes the query.
+  if (!isOnline)
+    return (
+      <Text variant="caption" color="secondary" textAlign="center">
+        {ageText}
+      </Text>
+    );
   return (
     <Banner
       tone="warning"
       icon="time"
-      message={`Couldn't refresh. Last updated ${formatAge(query.dataUpdatedAt, query.errorUpdatedAt)}.`}
+      message={`Couldn't refresh. ${ageText}.`}
       action={{ label: "Retry", onPress: query.refetch }}
     />
   );
