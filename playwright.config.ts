@@ -10,7 +10,7 @@ export default defineConfig({
     { name: "benchmark", testMatch: "tools/benchmark/benchmark.ts", fullyParallel: false },
   ],
   fullyParallel: true,
-  workers: 2,
+  workers: "100%",
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
