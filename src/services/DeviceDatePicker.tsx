@@ -1,4 +1,6 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
+import { max } from "date-fns/max";
+import { min } from "date-fns/min";
 import { type ReactNode, useCallback, useLayoutEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 
@@ -51,7 +53,8 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
 }
 
 function IosDatePicker(props: DatePickerProps): ReactNode {
-  const [value, setValue] = useState(props.initialValue);
+  // The picker shows a date outside its limits as the nearest limit, and reports no change.
+  const [value, setValue] = useState(() => clampInitialValue(props));
   const picker = (
     <DateTimePicker
       mode={props.mode}
@@ -65,4 +68,9 @@ function IosDatePicker(props: DatePickerProps): ReactNode {
     />
   );
   return props.renderSheet(picker, () => props.onConfirm(value));
+}
+
+function clampInitialValue({ initialValue, minimumDate, maximumDate }: DatePickerProps): Date {
+  const date = max([initialValue, minimumDate ?? initialValue]);
+  return min([date, maximumDate ?? date]);
 }
