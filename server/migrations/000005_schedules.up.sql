@@ -12,6 +12,7 @@ CREATE TABLE schedules (
     shared boolean NOT NULL,
     window_before_minutes integer,
     window_after_minutes integer,
+    revision integer NOT NULL DEFAULT 1, -- increases with each edit, but not with a change of status
     active boolean NOT NULL,
     created_by uuid NOT NULL,
     created_at timestamptz NOT NULL,

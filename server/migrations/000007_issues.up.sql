@@ -56,6 +56,10 @@ SELECT
     sites.time_zone AS site_time_zone,
     (SELECT members.name FROM members WHERE members.id = issues.reported_by)::text AS reporter_name,
     coalesce((SELECT members.name FROM members WHERE members.id = issues.owner_id), '')::text AS owner_name,
+    (issues.owner_id IS NOT NULL AND issues.status IN ('open', 'in_progress') AND (
+        SELECT count(*) FROM assignable_members
+        WHERE assignable_members.member_id = issues.owner_id AND assignable_members.site_id = issues.site_id
+    ) = 0)::boolean AS needs_new_owner,
     coalesce((
         SELECT template_versions.name FROM runs
         JOIN template_versions ON template_versions.id = runs.template_version_id

@@ -84,18 +84,6 @@ paths:
               schema: { $ref: "#/components/schemas/AssignmentCount" }
         default: { $ref: "#/components/responses/Problem" }
   /templates/{id}/reissue:
-    get:
-      operationId: countReissuableAssignments
-      summary: Count a template's unstarted future assignments on older versions. Managers.
-      parameters:
-        - $ref: "#/components/parameters/PathId"
-      responses:
-        "200":
-          description: How many assignments a reissue would replace.
-          content:
-            application/json:
-              schema: { $ref: "#/components/schemas/AssignmentCount" }
-        default: { $ref: "#/components/responses/Problem" }
     post:
       operationId: reissueAssignments
       summary: Replace them with ones on the published version. Managers of every site affected.

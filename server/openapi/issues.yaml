@@ -93,6 +93,9 @@ components:
       type: string
       enum: [open, in_progress, resolved, verified]
     IssuePhotos:
+      description: >-
+        The limit is per report or comment. An offline phone cannot know an issue's total, so the
+        server never refuses photos for it.
       type: array
       maxItems: 20
       items: { $ref: "#/components/schemas/PhotoInput" }
@@ -168,11 +171,14 @@ components:
         source: { $ref: "#/components/schemas/IssueSource" }
         ownerId: { type: string, format: uuid }
         ownerName: { type: string }
+        needsNewOwner:
+          description: Present if the issue is unresolved and its owner can no longer work at its site.
+          type: boolean
         dueDate: { type: string, format: date }
         reportedBy: { type: string, format: uuid }
         reporterName: { type: string }
         createdAt: { type: string, format: date-time }
-        updatedAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time, description: A comment changes it too. }
     PreviousFailure:
       description: A step that failed in the last completed run of its template at a site.
       type: object

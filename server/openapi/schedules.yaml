@@ -86,11 +86,17 @@ paths:
       operationId: updateSchedule
       summary: Edit a schedule and its unstarted future assignments. Managers of every site in it.
       description: >-
-        Gives the field errors of createSchedule, and `schedule_ended` (409). A paused schedule
-        stays paused.
+        Gives the field errors of createSchedule. Problems (409): `schedule_ended`, and
+        `schedule_conflict` if the edit would overwrite a later revision. A paused schedule stays
+        paused.
       x-timeout-seconds: 120
       parameters:
         - $ref: "#/components/parameters/PathId"
+        - name: revision
+          in: query
+          required: true
+          description: The revision that the edit is based on.
+          schema: { type: integer }
       requestBody:
         required: true
         content:
@@ -254,9 +260,10 @@ components:
     Schedule:
       description: Lists, by name, only the sites that the member can access and their assignees.
       type: object
-      required: [summary, sites, assignees]
+      required: [summary, revision, sites, assignees]
       properties:
         summary: { $ref: "#/components/schemas/ScheduleSummary" }
+        revision: { type: integer, description: Increases with each edit. }
         sites:
           type: array
           items: { $ref: "#/components/schemas/ScheduleSite" }

@@ -153,6 +153,7 @@ paths:
         Archive a template and cancel its unstarted future assignments. Managers with access to
         every site affected, and admins.
       description: "Codes: `site_forbidden`, `template_not_published` (delete it instead)."
+      x-timeout-seconds: 120
       parameters:
         - $ref: "#/components/parameters/PathId"
       responses:
@@ -169,6 +170,7 @@ paths:
         Restore an archived template, whose active schedules then issue assignments again. Managers
         with access to every site affected, and admins.
       description: "Codes: `site_forbidden`."
+      x-timeout-seconds: 120
       parameters:
         - $ref: "#/components/parameters/PathId"
       responses:

@@ -51,10 +51,13 @@ func (s *ScheduleScenario) SaveSchedule(t testing.TB) uuid.UUID {
 	return s.Manager.CreateTestSchedule(t, s.Input)
 }
 
-// UpdateSchedule replaces a schedule with Input as Manager.
+// UpdateSchedule replaces a schedule's current revision with Input as Manager.
 func (s *ScheduleScenario) UpdateSchedule(t testing.TB, scheduleID uuid.UUID) {
 	t.Helper()
-	response, err := s.Manager.UpdateScheduleWithResponse(t.Context(), scheduleID, s.Input)
+	stored, err := s.Queries.GetSchedule(t.Context(), scheduleID)
+	require.NoError(t, err)
+	params := &api.UpdateScheduleParams{Revision: stored.Revision}
+	response, err := s.Manager.UpdateScheduleWithResponse(t.Context(), scheduleID, params, s.Input)
 	require.NoError(t, err)
 	require.NotNil(t, response.JSON200, string(response.Body))
 }

@@ -13,21 +13,6 @@ import (
 	"roundmark/server/internal/database"
 )
 
-// CountReissuableAssignments returns how many assignments ReissueAssignments would replace.
-func (h Handler) CountReissuableAssignments(
-	ctx context.Context, request api.CountReissuableAssignmentsRequestObject,
-) (api.CountReissuableAssignmentsResponseObject, error) {
-	member, err := access.RequireMember(ctx, access.ManagerRoles)
-	if err != nil {
-		return nil, err
-	}
-	cancellations, err := planReissue(ctx, database.New(h.Pool), member, request.ID, h.Clock.Now())
-	if err != nil {
-		return nil, err
-	}
-	return api.CountReissuableAssignments200JSONResponse{AssignmentCount: len(cancellations)}, nil
-}
-
 // ReissueAssignments moves a template's unstarted future assignments to its published version.
 func (h Handler) ReissueAssignments(
 	ctx context.Context, request api.ReissueAssignmentsRequestObject,

@@ -55,6 +55,10 @@ func storeComment(
 	if rowCount == 0 {
 		return checkCommentReplay(ctx, tx, issue.ID, comment)
 	}
+	// A new updatedAt makes the owner's phone download the comment for offline use.
+	if err := tx.SetIssueUpdatedAt(ctx, database.SetIssueUpdatedAtParams{ID: issue.ID, Now: tx.Now}); err != nil {
+		return fmt.Errorf("set updatedAt of issue %s: %w", issue.ID, err)
+	}
 	edit.recordChange(tx, buildCommentEntry(issue, comment.id, comment.text))
 	owner := media.PhotoOwner{SiteID: issue.SiteID, IssueID: &issue.ID, CommentID: &comment.id}
 	_, err = media.StorePhotoRecords(ctx, tx, owner, comment.photos)

@@ -57,19 +57,33 @@ func formatNewIssueTitle(severity api.Severity, siteName string) string {
 	}
 }
 
-// notifyOwner tells the issue's new owner, unless they assigned it to themselves.
-func notifyOwner(ctx context.Context, tx *auditlog.Transaction, assigner access.Member, issue database.Issue) error {
-	if issue.OwnerID == nil || isOwner(issue, assigner) {
+// notifyOwner tells the owner that the issue needs their work, unless they are the actor.
+func notifyOwner(
+	ctx context.Context, tx *auditlog.Transaction, actor access.Member, issue database.Issue, title string,
+) error {
+	if issue.OwnerID == nil || isOwner(issue, actor) {
 		return nil
 	}
 	return notifications.Create(ctx, tx, []notifications.Notification{{
 		MemberID: *issue.OwnerID,
-		// Every change of owner is a new event: an issue can return to a former owner.
+		// Every call is a new event: an issue can return to the same owner.
 		DeduplicationKey: "issue_assigned:" + ids.New().String(),
 		Kind:             api.NotificationKindIssueAssigned,
-		Title:            assigner.Name + " assigned you an issue",
+		Title:            title,
 		Body:             issue.Title,
 		TargetID:         issue.ID,
 		SendPush:         true,
 	}})
+}
+
+// notifyReopening tells the owner of a reopened issue, if they can still work at its site.
+func notifyReopening(ctx context.Context, tx *auditlog.Transaction, actor access.Member, issue database.Issue) error {
+	summary, err := tx.GetIssueSummary(ctx, issue.ID)
+	if err != nil {
+		return fmt.Errorf("get issue %s: %w", issue.ID, err)
+	}
+	if summary.NeedsNewOwner {
+		return nil
+	}
+	return notifyOwner(ctx, tx, actor, issue, actor.Name+" reopened your issue")
 }

@@ -111,3 +111,24 @@ func TestManagerWhoTakesIssueIsNotNotified(t *testing.T) {
 
 	require.Zero(t, f.CountRows(t, "notifications WHERE kind = 'issue_assigned'"))
 }
+
+func TestOwnerIsNotifiedOfReopening(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	issueID := f.createOwnedIssue(t)
+
+	f.setStatus(t, issueID, api.IssueStatusResolved, api.IssueStatusOpen)
+
+	require.Equal(t, "Test manager reopened your issue", pullInbox(t, f.worker)[0].Title)
+}
+
+func TestOwnerWhoLeftSiteIsNotNotifiedOfReopening(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	issueID := f.createOwnedIssue(t)
+	f.SetMemberSites(t, f.worker.ID)
+
+	f.setStatus(t, issueID, api.IssueStatusResolved, api.IssueStatusOpen)
+
+	require.Zero(t, f.CountRows(t, "notifications WHERE title LIKE '%reopened%'"))
+}

@@ -154,6 +154,22 @@ func TestCommentPhotosAreListedUnderTheirComment(t *testing.T) {
 	require.Empty(t, detail.Photos)
 }
 
+func TestOfflineCommentKeepsItsPhotoWhenIssueHasTwenty(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	report := f.buildIssueItem(api.SeverityLow)
+	for range 20 {
+		report.Issue.Photos = append(report.Issue.Photos, f.buildPhoto())
+	}
+	applyItem(t, f.manager, report)
+	item := f.buildCommentItem(report.Issue.ID, "Chain removed")
+	item.Comment.Photos = []api.PhotoInput{f.buildPhoto()}
+
+	applyItem(t, f.worker, item)
+
+	require.Len(t, f.getDetail(t, report.Issue.ID).Comments[0].Photos, 1)
+}
+
 func TestCommentOnUnknownIssueIsRejected(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

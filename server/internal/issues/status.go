@@ -51,6 +51,9 @@ func ApplyStatusChange(
 	for _, entry := range buildStatusEntries(issue, statuses) {
 		edit.recordChange(tx, entry)
 	}
+	if input.Status == api.IssueStatusOpen {
+		return notifyReopening(ctx, tx, member, issue)
+	}
 	return nil
 }
 

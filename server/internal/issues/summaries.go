@@ -49,6 +49,9 @@ func toAPIIssue(row database.IssueSummary) api.Issue {
 	if row.OwnerID != nil {
 		issue.OwnerID, issue.OwnerName = row.OwnerID, &row.OwnerName
 	}
+	if row.NeedsNewOwner {
+		issue.NeedsNewOwner = new(true)
+	}
 	if row.DueDate != nil {
 		issue.DueDate = &types.Date{Time: *row.DueDate}
 	}

@@ -76,7 +76,7 @@ func updateIssue(
 		if diff["ownerName"], err = resolveOwnerChange(ctx, tx, stored, updated.OwnerID); err != nil {
 			return err
 		}
-		if err := notifyOwner(ctx, tx, member, updated); err != nil {
+		if err := notifyOwner(ctx, tx, member, updated, member.Name+" assigned you an issue"); err != nil {
 			return err
 		}
 		if stored.OwnerID != nil && !slices.Contains(stored.FormerOwnerIds, *stored.OwnerID) {
@@ -132,7 +132,7 @@ func resolveOwnerChange(
 		return change, nil
 	}
 	name, err := tx.GetEligibleIssueOwnerName(ctx, database.GetEligibleIssueOwnerNameParams{
-		MemberID: *newOwnerID, OrgID: issue.OrgID, SiteID: issue.SiteID,
+		MemberID: *newOwnerID, SiteID: issue.SiteID,
 	})
 	if errors.Is(err, pgx.ErrNoRows) {
 		return change, apperror.NewFieldError("ownerId", "issue_owner_invalid",

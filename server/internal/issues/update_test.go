@@ -104,6 +104,17 @@ func TestUpdateRejectsIneligibleOwner(t *testing.T) {
 	}
 }
 
+func TestIssueNeedsNewOwnerOnceOwnerLeavesSite(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	issueID := f.createOwnedIssue(t)
+	require.Nil(t, f.getDetail(t, issueID).Issue.NeedsNewOwner)
+
+	f.SetMemberSites(t, f.worker.ID)
+
+	require.Equal(t, new(true), f.getDetail(t, issueID).Issue.NeedsNewOwner)
+}
+
 func TestUpdateNeedsManagerOfIssuesSite(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

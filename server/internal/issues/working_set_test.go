@@ -2,6 +2,7 @@ package issues_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -30,6 +31,18 @@ func TestPullHoldsUnresolvedIssuesThatMemberOwnsOrReported(t *testing.T) {
 
 	require.Equal(t, []uuid.UUID{owned}, pullIssueIDs(t, f.manager))
 	require.Equal(t, []uuid.UUID{owned, unowned}, pullIssueIDs(t, f.worker))
+}
+
+func TestCommentMarksPulledIssueAsUpdated(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	issueID := f.createOwnedIssue(t)
+	f.Clock.AdvanceTime(time.Minute)
+
+	applyItem(t, f.manager, f.buildCommentItem(issueID, "The key is in the office"))
+
+	issues := *f.worker.PullSince(t, "").Issues
+	require.WithinDuration(t, f.Clock.Now(), issues[0].UpdatedAt, 0)
 }
 
 func TestPullOmitsIssuesOfFormerSite(t *testing.T) {

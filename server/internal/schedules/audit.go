@@ -6,8 +6,9 @@ import (
 	"roundmark/server/internal/auditlog"
 )
 
-// recordSave logs the fields in which current differs from previous.
-func recordSave(tx *auditlog.Transaction, previous, current definition) {
+// buildSaveEntry returns the audit entry for replacing previous with current. Its diff is empty if
+// they are equal.
+func buildSaveEntry(previous, current definition) auditlog.Entry {
 	action, previousFields := auditlog.ActionUpdated, previous.listAuditedFields()
 	if previous.schedule.CreatedAt.IsZero() {
 		action, previousFields = auditlog.ActionCreated, nil
@@ -19,11 +20,7 @@ func recordSave(tx *auditlog.Transaction, previous, current definition) {
 			diff.AddChange(field, previousFields[field], currentFields[field])
 		}
 	}
-	if len(diff) > 0 {
-		tx.RecordChange(auditlog.Entry{
-			Entity: auditlog.EntitySchedule, EntityID: current.schedule.ID, Action: action, Diff: diff,
-		})
-	}
+	return auditlog.Entry{Entity: auditlog.EntitySchedule, EntityID: previous.schedule.ID, Action: action, Diff: diff}
 }
 
 // listAuditedFields returns the fields that have a value, by API name.

@@ -130,7 +130,10 @@ func loadAPISchedule(
 		}
 	}
 	return api.Schedule{
-		Summary: summary, Sites: database.MapRows(sites, toAPISite), Assignees: database.MapRows(assignees, toAPIAssignee),
+		Summary:   summary,
+		Revision:  rows[0].Schedule.Revision,
+		Sites:     database.MapRows(sites, toAPISite),
+		Assignees: database.MapRows(assignees, toAPIAssignee),
 	}, nil
 }
 

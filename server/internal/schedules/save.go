@@ -38,7 +38,7 @@ func (h Handler) CreateSchedule(
 		} else if err != nil {
 			return err
 		}
-		saved, err = saveSchedule(ctx, tx, member, previous, *request.Body)
+		saved, err = saveSchedule(ctx, tx, member, previous, *request.Body, previous.schedule.Revision)
 		return err
 	})
 	if err != nil {
@@ -61,7 +61,7 @@ func (h Handler) UpdateSchedule(
 		if err != nil {
 			return err
 		}
-		saved, err = saveSchedule(ctx, tx, member, previous, *request.Body)
+		saved, err = saveSchedule(ctx, tx, member, previous, *request.Body, request.Params.Revision)
 		return err
 	})
 	if err != nil {
@@ -70,9 +70,11 @@ func (h Handler) UpdateSchedule(
 	return api.UpdateSchedule200JSONResponse(saved), nil
 }
 
-// saveSchedule replaces previous with input. For a new schedule, previous holds only the ID.
+// saveSchedule replaces previous with input, which is based on baseRevision. For a new schedule,
+// previous holds only the ID.
 func saveSchedule(
-	ctx context.Context, tx *auditlog.Transaction, member access.Member, previous definition, input api.ScheduleInput,
+	ctx context.Context, tx *auditlog.Transaction, member access.Member,
+	previous definition, input api.ScheduleInput, baseRevision int,
 ) (api.Schedule, error) {
 	if err := checkNotEnded(previous.schedule); err != nil {
 		return api.Schedule{}, err
@@ -85,10 +87,12 @@ func saveSchedule(
 		return api.Schedule{}, err
 	}
 	current.schedule.ID, current.previousSiteIDs = previous.schedule.ID, previous.listSiteIDs()
+	if current.schedule.Revision, err = recordRevision(tx, previous, current, baseRevision); err != nil {
+		return api.Schedule{}, err
+	}
 	if current.schedule, err = current.storeRows(ctx, tx, member.ID); err != nil {
 		return api.Schedule{}, err
 	}
-	recordSave(tx, previous, current)
 
 	if err := moveSlots(ctx, tx, previous.schedule, current.schedule); err != nil {
 		return api.Schedule{}, err
@@ -105,6 +109,21 @@ func saveSchedule(
 		return api.Schedule{}, err
 	}
 	return loadAPISchedule(ctx, tx.Queries, member, current.schedule.ID, tx.Now)
+}
+
+// recordRevision logs how current differs from previous and returns the revision to store.
+func recordRevision(tx *auditlog.Transaction, previous, current definition, baseRevision int) (int, error) {
+	entry, storedRevision := buildSaveEntry(previous, current), previous.schedule.Revision
+	// A retry after a lost response has an old baseRevision, but there is nothing to overwrite.
+	if len(entry.Diff) == 0 {
+		return storedRevision, nil
+	}
+	if baseRevision != storedRevision {
+		return 0, apperror.NewConflictError("schedule_conflict",
+			"revision %d is not the current revision %d", baseRevision, storedRevision)
+	}
+	tx.RecordChange(entry)
+	return storedRevision + 1, nil
 }
 
 // checkCoverage refuses a schedule that would generate nothing, or too much. One for everyone at the
@@ -145,6 +164,7 @@ func (d definition) storeRows(
 		WindowBeforeMinutes: d.schedule.WindowBeforeMinutes,
 		WindowAfterMinutes:  d.schedule.WindowAfterMinutes,
 		ExpiresAt:           d.schedule.ExpiresAt,
+		Revision:            d.schedule.Revision,
 		CreatedBy:           authorID,
 		Now:                 tx.Now,
 	})

@@ -12,6 +12,8 @@ import (
 	"roundmark/server/internal/api"
 )
 
+var firstRevision = &api.UpdateScheduleParams{Revision: 1}
+
 func TestEditingDueTimeReplacesUpcomingAssignments(t *testing.T) {
 	t.Parallel()
 	scenario := testserver.NewScheduleScenario(t)
@@ -90,6 +92,35 @@ func TestAddingAssigneeNotifiesOnlyThem(t *testing.T) {
 	}
 }
 
+func TestEditBasedOnOldRevisionIsRefused(t *testing.T) {
+	t.Parallel()
+	scenario := testserver.NewScheduleScenario(t)
+	scheduleID := scenario.SaveSchedule(t)
+	staleInput := scenario.Input
+	staleInput.Shared = true
+	scenario.Input.DueTimes = []string{"10:00"}
+	scenario.UpdateSchedule(t, scheduleID)
+
+	response, err := scenario.Manager.UpdateScheduleWithResponse(t.Context(), scheduleID, firstRevision, staleInput)
+
+	require.NoError(t, err)
+	testserver.RequireProblem(t, response.ApplicationProblemJSONDefault, http.StatusConflict, "schedule_conflict")
+}
+
+func TestRetriedEditIsAcceptedWithoutNewRevision(t *testing.T) {
+	t.Parallel()
+	scenario := testserver.NewScheduleScenario(t)
+	scheduleID := scenario.SaveSchedule(t)
+	scenario.Input.DueTimes = []string{"10:00"}
+	scenario.UpdateSchedule(t, scheduleID)
+
+	response, err := scenario.Manager.UpdateScheduleWithResponse(t.Context(), scheduleID, firstRevision, scenario.Input)
+
+	require.NoError(t, err)
+	require.NotNil(t, response.JSON200, string(response.Body))
+	require.Equal(t, 2, response.JSON200.Revision)
+}
+
 func TestEditingNeedsAccessToEverySite(t *testing.T) {
 	t.Parallel()
 	scenario := testserver.NewScheduleScenario(t)
@@ -98,7 +129,7 @@ func TestEditingNeedsAccessToEverySite(t *testing.T) {
 	scheduleID := scenario.SaveSchedule(t)
 	localManager := scenario.CreateMember(t, api.RoleManager)
 
-	response, err := localManager.UpdateScheduleWithResponse(t.Context(), scheduleID, ownSiteInput)
+	response, err := localManager.UpdateScheduleWithResponse(t.Context(), scheduleID, firstRevision, ownSiteInput)
 
 	require.NoError(t, err)
 	testserver.RequireProblem(t, response.ApplicationProblemJSONDefault, http.StatusForbidden, "site_forbidden")
@@ -163,7 +194,7 @@ func TestEndedScheduleCannotBeEdited(t *testing.T) {
 	scheduleID := scenario.SaveSchedule(t)
 	scenario.SetScheduleStatus(t, scheduleID, api.ScheduleStatusEnded)
 
-	response, err := scenario.Manager.UpdateScheduleWithResponse(t.Context(), scheduleID, scenario.Input)
+	response, err := scenario.Manager.UpdateScheduleWithResponse(t.Context(), scheduleID, firstRevision, scenario.Input)
 
 	require.NoError(t, err)
 	testserver.RequireProblem(t, response.ApplicationProblemJSONDefault, http.StatusConflict, "schedule_ended")

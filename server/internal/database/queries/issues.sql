@@ -53,6 +53,9 @@ SELECT
     unnest(@ids::uuid[]), unnest(@issue_ids::uuid[])
 ON CONFLICT DO NOTHING;
 
+-- name: SetIssueUpdatedAt :exec
+UPDATE issues SET updated_at = @now WHERE id = @id;
+
 -- name: GetIssueComment :one
 SELECT * FROM comments WHERE id = @id;
 
@@ -75,14 +78,9 @@ SET owner_id = sqlc.narg(owner_id), former_owner_ids = @former_owner_ids::uuid[]
 WHERE id = @id;
 
 -- name: GetEligibleIssueOwnerName :one
-SELECT members.name FROM members
-WHERE members.id = @member_id AND members.org_id = @org_id AND members.active
-    AND members.role <> 'executive'
-    AND (members.role = 'admin' OR EXISTS (
-        SELECT FROM member_sites
-        WHERE member_sites.member_id = members.id AND member_sites.site_id = @site_id
-            AND member_sites.removed_at IS NULL
-    ));
+SELECT members.name FROM assignable_members
+JOIN members ON members.id = assignable_members.member_id
+WHERE assignable_members.member_id = @member_id AND assignable_members.site_id = @site_id;
 
 -- name: LockIssueWithRepeats :many
 -- Locks the issue and those of repeat_ids that share its step and site, in ID order, which

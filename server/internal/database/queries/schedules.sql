@@ -4,17 +4,18 @@ SELECT * FROM schedules WHERE id = @id;
 -- name: UpsertSchedule :one
 INSERT INTO schedules (
     id, org_id, template_id, recurrence, weekdays, month_day, due_times, start_date, end_date,
-    shared, window_before_minutes, window_after_minutes, expires_at, active, created_by, created_at
+    shared, window_before_minutes, window_after_minutes, expires_at, revision, active, created_by, created_at
 ) VALUES (
     @id, @org_id, @template_id, @recurrence, @weekdays, @month_day, @due_times, @start_date, @end_date,
-    @shared, @window_before_minutes, @window_after_minutes, @expires_at, true, @created_by, @now
+    @shared, @window_before_minutes, @window_after_minutes, @expires_at, @revision, true, @created_by, @now
 )
 ON CONFLICT (org_id, id) DO UPDATE SET
     template_id = excluded.template_id, recurrence = excluded.recurrence, weekdays = excluded.weekdays,
     month_day = excluded.month_day, due_times = excluded.due_times, start_date = excluded.start_date,
     end_date = excluded.end_date, shared = excluded.shared, expires_at = excluded.expires_at,
     window_before_minutes = excluded.window_before_minutes,
-    window_after_minutes = excluded.window_after_minutes
+    window_after_minutes = excluded.window_after_minutes,
+    revision = excluded.revision
 RETURNING *;
 
 -- name: SetScheduleSites :exec
