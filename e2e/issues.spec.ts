@@ -28,6 +28,9 @@ test(
       buildStep({ prompt: "Floor is dry" }),
     ];
     await organisation.assignChecklist(buildContent(steps), worker);
+    const managerPage = await openPhone(manager, "/triage");
+    await expect(managerPage.getByText("No unresolved issues")).toBeVisible();
+    await managerPage.getByRole("tab", { name: "Home" }).click();
     const run = new RunPage(await openPhone(worker));
     await run.openFromHome("Chiller checks");
 
@@ -42,7 +45,8 @@ test(
     await run.pressButton("Next");
     await notePush;
 
-    const issue = new IssuePage(await openPhone(manager, "/triage"));
+    await managerPage.getByRole("tab", { name: "Issues" }).click();
+    const issue = new IssuePage(managerPage);
     await issue.getCard("Door seals are intact").click();
     await expect(issue.getText("Seal torn on door 3")).toBeVisible();
     await expect(issue.getText("From Chiller checks")).toBeVisible();

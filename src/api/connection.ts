@@ -5,6 +5,8 @@ import { refreshSession, type Session } from "./generated";
 import { type Client, createClient } from "./generated/client";
 
 const REQUEST_TIMEOUT_MS = 30_000;
+/** The server's timeout for operations that issue or cancel assignments in bulk. */
+export const BULK_TIMEOUT_MS = 120_000;
 /** Two thirds of an access token's lifetime. */
 const MAX_TOKEN_AGE_MS = 10 * 60_000;
 

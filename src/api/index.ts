@@ -1,4 +1,4 @@
-export { createConnection, type Connection } from "./connection";
+export { BULK_TIMEOUT_MS, createConnection, type Connection } from "./connection";
 export {
   describeError,
   getProblem,

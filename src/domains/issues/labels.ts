@@ -16,6 +16,11 @@ export const ISSUE_STATUS_CHIPS: Record<IssueStatus, Required<ChipProps>> = {
 };
 
 export const PAST_DUE_CHIP: ChipProps = { label: "Past due", tone: "danger", icon: "alarm" };
+export const NEW_OWNER_CHIP: ChipProps = {
+  label: "Needs a new owner",
+  tone: "warning",
+  icon: "person-remove",
+};
 export const ANSWER_CHANGED_CHIP: ChipProps = { label: "Answer changed", icon: "swap-horizontal" };
 
 export const SEVERITY_OPTIONS: Option<Severity>[] = zSeverity.options.map((value) => ({

@@ -27,6 +27,9 @@ import { useApiClient } from "@/domains/session";
 import type { IssueFilter } from "./issueLists";
 import { buildDetailQueryOptions, ISSUE_LISTS_KEY } from "./queryCache";
 
+/** A low or medium failure sends no notification, so only a poll brings it into an open list. */
+const POLL_INTERVAL_MS = 30_000;
+
 export function useIssueGroups(
   filter: IssueFilter
 ): UseInfiniteQueryResult<InfiniteData<IssueGroupPage>> {
@@ -44,6 +47,7 @@ export function useIssueGroups(
     ...PAGING_OPTIONS,
     // A tab stays mounted, so this makes each return to it refresh the list.
     enabled: useIsFocused(),
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 

@@ -12,6 +12,7 @@ import {
   type AssignmentDetail,
   type AssignmentDetailPage,
   type AssignmentRange,
+  BULK_TIMEOUT_MS,
   cancelAssignment,
   cancelAssignmentRange,
   getAssignment,
@@ -24,7 +25,6 @@ import {
 import { useApiClient } from "@/domains/session";
 
 import type { AssignmentChange, ChangeKind } from "./assignmentChange";
-import { BULK_TIMEOUT_MS } from "./queries";
 
 const RANGE_PREVIEW_LIMIT = 200;
 

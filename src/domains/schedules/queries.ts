@@ -11,6 +11,7 @@ import {
 } from "@tanstack/react-query";
 
 import {
+  BULK_TIMEOUT_MS,
   createSchedule,
   getSchedule,
   listMemberOptions,
@@ -29,9 +30,6 @@ import {
 } from "@/api";
 import { useApiClient } from "@/domains/session";
 
-/** The server's timeout for operations that issue or cancel assignments in bulk. */
-export const BULK_TIMEOUT_MS = 120_000;
-
 export function useSchedules(
   filter: ListSchedulesData["query"]
 ): UseInfiniteQueryResult<InfiniteData<SchedulePage>> {
@@ -49,6 +47,18 @@ export function useSchedule(id: string): UseQueryResult<Schedule> {
   return useQuery({
     queryKey: ["schedule", id],
     queryFn: async () => (await getSchedule({ client, path: { id } })).data,
+  });
+}
+
+/** Loads the schedule once, so that an edit's revision changes only through `refetch`. */
+export function useScheduleToEdit(id: string): UseQueryResult<Schedule> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ["scheduleToEdit", id],
+    queryFn: async () => (await getSchedule({ client, path: { id } })).data,
+    persister: undefined,
+    staleTime: "static",
+    gcTime: 0,
   });
 }
 
@@ -75,15 +85,20 @@ export function useAssignableMembers(): UseQueryResult<MemberOption[]> {
   });
 }
 
-/** Updates the schedule with `id`, or creates one when it is undefined. */
+/** Updates `schedule`, or creates one when it is undefined. */
 export function useSaveSchedule(
-  id: string | undefined
+  schedule: Schedule | undefined
 ): UseMutationResult<unknown, Error, ScheduleInput> {
   const options = { client: useApiClient(), timeout: BULK_TIMEOUT_MS };
   return useMutation({
     mutationFn: (body) =>
-      id
-        ? updateSchedule({ ...options, path: { id }, body })
+      schedule
+        ? updateSchedule({
+            ...options,
+            path: { id: schedule.summary.id },
+            query: { revision: schedule.revision },
+            body,
+          })
         : createSchedule({ ...options, body }),
   });
 }

@@ -41,6 +41,8 @@ export const SCHEDULE_ERROR_MESSAGES = {
   assignment_limit_exceeded:
     "This would issue over 150,000 assignments in 14 days. Split it into smaller schedules",
   window_empty: "Leave some time between opening and closing",
+  schedule_conflict:
+    "Someone else has changed this schedule. It now shows their changes, except where you made your own. Check it and save again.",
   schedule_ended: "This schedule has been ended, so it can't be changed.",
   site_forbidden: "This schedule covers a site that you don't manage.",
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { PhotoInput } from "@/api";
+import { Banner } from "@/components";
 import {
   deletePhotoFile,
   MAX_ISSUE_PHOTO_COUNT,
@@ -26,6 +27,14 @@ export function DraftPhotosField(props: DraftPhotosFieldProps): ReactNode {
     remainingCount: maxCount - photos.length,
     onPhoto: (photo) => onUpdate((current) => [...current, photo]),
   });
+  if (maxCount === 0 && photos.length === 0) {
+    return (
+      <Banner
+        tone="neutral"
+        message={`This issue has reached its limit of ${MAX_ISSUE_PHOTO_COUNT} photos.`}
+      />
+    );
+  }
   return (
     <>
       <PhotoStrip

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from "react";
 import { useWorkspace, useWorkspaceState } from "@/domains/session";
 
 import { prefetchOwnedIssues } from "../prefetch";
-import { subscribeToSyncedActions } from "../queryCache";
+import { ISSUE_LISTS_KEY, subscribeToSyncedActions } from "../queryCache";
 
 /** Keeps the cached issues in step with sync. Mount it once while a member is signed in. */
 export function IssueCacheUpdater(): ReactNode {
@@ -14,6 +14,11 @@ export function IssueCacheUpdater(): ReactNode {
   const isOffline = useWorkspaceState((state) => state.syncStatus.failure === "connection");
 
   useEffect(() => subscribeToSyncedActions(workspace, queryClient), [workspace, queryClient]);
+  // The server creates the issue of a failed step, so the phone first learns of it from a pull.
+  useEffect(() => {
+    void queryClient.invalidateQueries({ queryKey: ISSUE_LISTS_KEY });
+  }, [queryClient, issues]);
+
   useEffect(() => {
     if (isOffline) return undefined;
     const controller = new AbortController();

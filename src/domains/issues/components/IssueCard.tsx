@@ -8,7 +8,13 @@ import { useNowMs } from "@/domains/session";
 import { formatDay, getLocalDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
-import { ANSWER_CHANGED_CHIP, ISSUE_STATUS_CHIPS, PAST_DUE_CHIP, SEVERITY_CHIPS } from "../labels";
+import {
+  ANSWER_CHANGED_CHIP,
+  ISSUE_STATUS_CHIPS,
+  NEW_OWNER_CHIP,
+  PAST_DUE_CHIP,
+  SEVERITY_CHIPS,
+} from "../labels";
 import { isPastDue, isUnresolved } from "../statusRules";
 
 const CLOCK_INTERVAL_MS = 60_000;
@@ -40,6 +46,7 @@ export function IssueCard({ issue, children }: IssueCardProps): ReactNode {
         <Chip {...SEVERITY_CHIPS[issue.severity]} />
         <Chip {...ISSUE_STATUS_CHIPS[issue.status]} />
         {isPastDue(issue, nowMs) && <Chip {...PAST_DUE_CHIP} />}
+        {issue.needsNewOwner && isUnresolved(issue) && <Chip {...NEW_OWNER_CHIP} />}
         {issue.source?.answerChanged && <Chip {...ANSWER_CHANGED_CHIP} />}
         {children}
       </XStack>

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback } from "react";
 
 import type { IssueGroup } from "@/api";
 import { List, PagedList, SectionLabel, Text } from "@/components";
@@ -28,6 +29,7 @@ export function LocalIssueList({
   const { cursor, serverTime } = useWorkspaceState((state) => state.workingSet);
   const isStale = useWorkspaceState((state) => state.syncStatus.failure !== undefined);
   const hasSynced = cursor !== "";
+  useFocusEffect(useCallback(() => void syncLoop.requestSync(), [syncLoop]));
   return (
     <List
       items={rows}

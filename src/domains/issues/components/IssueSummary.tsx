@@ -6,8 +6,8 @@ import { Card, Chip, Text } from "@/components";
 import { useNowMs } from "@/domains/session";
 
 import { useIssueActions } from "../hooks/useOverlaidIssues";
-import { ANSWER_CHANGED_CHIP, PAST_DUE_CHIP, SEVERITY_CHIPS } from "../labels";
-import { isPastDue } from "../statusRules";
+import { ANSWER_CHANGED_CHIP, NEW_OWNER_CHIP, PAST_DUE_CHIP, SEVERITY_CHIPS } from "../labels";
+import { isPastDue, isUnresolved } from "../statusRules";
 import { IssuePhotos } from "./IssuePhotos";
 import { QueueChip } from "./QueueChip";
 import { StatusSteps } from "./StatusSteps";
@@ -23,6 +23,7 @@ export function IssueSummary({ detail }: { detail: IssueDetail }): ReactNode {
       <XStack flexWrap="wrap" gap="sm">
         <Chip {...SEVERITY_CHIPS[issue.severity]} />
         {isPastDue(issue, nowMs) && <Chip {...PAST_DUE_CHIP} />}
+        {issue.needsNewOwner && isUnresolved(issue) && <Chip {...NEW_OWNER_CHIP} />}
         {issue.source && <Chip label={`From ${issue.source.templateName}`} icon="list" />}
         {issue.source?.answerChanged && <Chip {...ANSWER_CHANGED_CHIP} />}
         <QueueChip actions={actions} />

@@ -7,6 +7,7 @@ import { getLocalDate } from "@/utils/dates";
 
 import { buildListItems, type LiveListItem } from "../listItems";
 import type { LiveStatusQuery } from "../queries";
+import { EarlierOverdueLink } from "./EarlierOverdueLink";
 import { SiteSummary } from "./SiteSummary";
 import { WorkRow } from "./WorkRow";
 
@@ -68,19 +69,21 @@ export function LiveSiteList({ query, header, empty, onSelectSite }: LiveSiteLis
       rowGap={0}
       header={header}
       empty={pages ? empty : <QueryPlaceholder query={query} />}
-      footer={
-        query.isFetchingNextPage ? (
-          <Skeleton rowCount={1} />
-        ) : (
-          query.hasNextPage && (
-            <Button label="Load more sites" variant="secondary" onPress={query.fetchNextPage} />
-          )
-        )
-      }
+      footer={pages && <ListFooter query={query} />}
       onRefresh={query.refetch}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
       }}
     />
   );
+}
+
+function ListFooter({ query }: { query: LiveStatusQuery }): ReactNode {
+  if (query.isFetchingNextPage) return <Skeleton rowCount={1} />;
+  if (query.hasNextPage) {
+    return <Button label="Load more sites" variant="secondary" onPress={query.fetchNextPage} />;
+  }
+  const page = query.data?.pages[0];
+  const onlySite = page?.siteCount === 1 ? page.items[0] : undefined;
+  return onlySite && <EarlierOverdueLink site={onlySite} />;
 }

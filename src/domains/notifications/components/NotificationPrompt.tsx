@@ -5,6 +5,7 @@ import { z } from "zod";
 
 import { Button, ListCard } from "@/components";
 import { useWorkspace, useWorkspaceState } from "@/domains/session";
+import type { WorkingSet } from "@/sync";
 
 import { usePushPermission } from "../hooks/usePushPermission";
 
@@ -14,9 +15,7 @@ const DISMISSAL_DOCUMENT = "notificationPromptDismissed";
 export function NotificationPrompt(): ReactNode {
   const { documents } = useWorkspace();
   const { permission, changePermission } = usePushPermission();
-  const hasWork = useWorkspaceState(
-    ({ workingSet }) => workingSet.assignments.length > 0 || workingSet.notifications.length > 0
-  );
+  const hasWork = useWorkspaceState((state) => expectsNotifications(state.workingSet));
   const { data: wasDismissed = true } = useQuery({
     queryKey: [DISMISSAL_DOCUMENT],
     queryFn: async () => (await documents.readDocument(DISMISSAL_DOCUMENT, z.boolean())) ?? false,
@@ -51,4 +50,10 @@ export function NotificationPrompt(): ReactNode {
       </XStack>
     </ListCard>
   );
+}
+
+/** A manager's first notification can be a critical issue, so having a site is enough for them. */
+function expectsNotifications({ profile, sites, assignments, notifications }: WorkingSet): boolean {
+  const managesSite = profile.role === "manager" && sites.length > 0;
+  return managesSite || assignments.length > 0 || notifications.length > 0;
 }

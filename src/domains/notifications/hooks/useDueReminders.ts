@@ -5,7 +5,7 @@ import { useServices } from "@/services";
 import { getServerTimeMs } from "@/sync";
 
 import { planDueReminders } from "../dueReminders";
-import type { ReminderSource } from "./usePushRegistration";
+import type { ReminderSource } from "../reminderSource";
 
 /** Keeps the device's scheduled reminders in step with the member's assignments. */
 export function useDueReminders(source: ReminderSource): void {

@@ -5,12 +5,10 @@ import { getPushSettings, registerPushToken } from "@/api";
 import { useApiClient, useWorkspaceState } from "@/domains/session";
 import { useServices } from "@/services";
 
+import { chooseReminderSource, type ReminderSource } from "../reminderSource";
 import { usePushPermission } from "./usePushPermission";
 
 const TOKEN_QUERY_KEY = ["pushToken"];
-
-/** Who reminds the member of due work. It is undefined while that is not known yet. */
-export type ReminderSource = "server" | "device" | "none" | undefined;
 
 /** Keeps this device's push token on the server, and returns the source of due reminders. */
 export function usePushRegistration(): ReminderSource {
@@ -41,10 +39,10 @@ export function usePushRegistration(): ReminderSource {
     }
   }, [client, token, isServerReachable]);
 
-  if (!permission || !settings) return undefined;
-  if (permission !== "granted") return "none";
-  if (!settings.gatewayConfigured) return "device";
-  if (token) return "server";
-  // A phone without Google Play services gets no token.
-  return tokenFailureCount > 0 ? "device" : undefined;
+  return chooseReminderSource({
+    permission,
+    hasGateway: settings?.gatewayConfigured,
+    hasToken: token !== undefined,
+    hasTokenFailed: tokenFailureCount > 0,
+  });
 }

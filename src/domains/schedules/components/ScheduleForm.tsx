@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 
-import { type Schedule, type ScheduleInput } from "@/api";
+import { getProblem, type Schedule, type ScheduleInput } from "@/api";
 import {
   Banner,
   Button,
@@ -34,21 +34,36 @@ interface ScheduleFormProps {
   initialValues: ScheduleFormValues;
   /** The schedule to update. Without it, saving creates one. */
   schedule?: Schedule;
+  /** Reloads `schedule` and `initialValues` after another manager has changed them. */
+  onConflict?: () => Promise<unknown>;
 }
 
-export function ScheduleForm({ initialValues, schedule }: ScheduleFormProps): ReactNode {
+export function ScheduleForm({
+  initialValues,
+  schedule,
+  onConflict,
+}: ScheduleFormProps): ReactNode {
   const form = useForm({
     resolver: zodResolver(scheduleFormSchema),
     defaultValues: initialValues,
     values: initialValues,
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
   });
   const preview = useFormPreview(form);
   const saveSchedule = useSaveSchedule(schedule?.summary.id);
 
-  const submitForm = form.handleSubmit(async (input: ScheduleInput) => {
+  async function saveInput(input: ScheduleInput): Promise<void> {
     try {
       await saveSchedule.mutateAsync(input);
+    } catch (error) {
+      if (getProblem(error)?.code === "schedule_conflict") await onConflict?.();
+      throw error;
+    }
+  }
+
+  const submitForm = form.handleSubmit(async (input: ScheduleInput) => {
+    try {
+      await saveInput(input);
       showToast("Schedule saved");
     } catch (error) {
       showServerError(form, error, SCHEDULE_ERROR_MESSAGES);

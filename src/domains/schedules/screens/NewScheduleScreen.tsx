@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 
 import type { PublishedTemplate, Site } from "@/api";
 import { EmptyState, Screen, ScrollBody, Skeleton } from "@/components";
+import { FirstSyncPlaceholder } from "@/domains/assignments";
 import {
   ADMIN_ROLES,
   useHasRole,
@@ -42,28 +43,13 @@ function NewScheduleForm(props: {
 }
 
 function MissingPrerequisite({ hasSites }: { hasSites: boolean }): ReactNode {
-  const syncLoop = useSyncLoop();
   const isAdmin = useHasRole(ADMIN_ROLES);
   const hasPulled = useWorkspaceState((state) => state.workingSet.cursor !== "");
-  const hasSyncFailed = useWorkspaceState((state) => state.syncStatus.failure !== undefined);
-  if (!hasPulled) {
-    return hasSyncFailed ? (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="warning"
-        title="Can't connect"
-        message="Your checklists and sites aren't on this phone yet."
-        action={{
-          label: "Retry",
-          icon: "refresh",
-          variant: "secondary",
-          onPress: () => syncLoop.syncNow(),
-        }}
-      />
-    ) : (
-      <Skeleton />
-    );
-  }
+  const isSyncing = useWorkspaceState((state) => state.syncStatus.isRunning);
+  const { templateId } = useLocalSearchParams<{ templateId?: string }>();
+  if (!hasPulled) return <FirstSyncPlaceholder />;
+  // A template that was published a moment ago arrives with the running sync.
+  if (templateId && hasSites && isSyncing) return <Skeleton />;
   if (hasSites) {
     return (
       <EmptyState
