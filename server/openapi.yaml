@@ -113,21 +113,6 @@ paths:
         default:
           $ref: "#/components/responses/Problem"
   /templates/{id}/reissue:
-    get:
-      operationId: countReissuableAssignments
-      summary: Count a template's unstarted future assignments on older versions.
-        Managers.
-      parameters:
-        - $ref: "#/components/parameters/PathId"
-      responses:
-        "200":
-          description: How many assignments a reissue would replace.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/AssignmentCount"
-        default:
-          $ref: "#/components/responses/Problem"
     post:
       operationId: reissueAssignments
       summary: Replace them with ones on the published version. Managers of every site
@@ -1596,11 +1581,18 @@ paths:
       operationId: updateSchedule
       summary: Edit a schedule and its unstarted future assignments. Managers of every
         site in it.
-      description: Gives the field errors of createSchedule, and `schedule_ended`
-        (409). A paused schedule stays paused.
+      description: "Gives the field errors of createSchedule. Problems (409):
+        `schedule_ended`, and `schedule_conflict` if the edit would overwrite a
+        later revision. A paused schedule stays paused."
       x-timeout-seconds: 120
       parameters:
         - $ref: "#/components/parameters/PathId"
+        - name: revision
+          in: query
+          required: true
+          description: The revision that the edit is based on.
+          schema:
+            type: integer
       requestBody:
         required: true
         content:
@@ -2114,6 +2106,7 @@ paths:
       summary: Archive a template and cancel its unstarted future assignments.
         Managers with access to every site affected, and admins.
       description: "Codes: `site_forbidden`, `template_not_published` (delete it instead)."
+      x-timeout-seconds: 120
       parameters:
         - $ref: "#/components/parameters/PathId"
       responses:
@@ -2132,6 +2125,7 @@ paths:
         assignments again. Managers with access to every site affected, and
         admins.
       description: "Codes: `site_forbidden`."
+      x-timeout-seconds: 120
       parameters:
         - $ref: "#/components/parameters/PathId"
       responses:
@@ -3967,6 +3961,8 @@ components:
         - resolved
         - verified
     IssuePhotos:
+      description: The limit is per report or comment. An offline phone cannot know an
+        issue's total, so the server never refuses photos for it.
       type: array
       maxItems: 20
       items:
@@ -4116,6 +4112,10 @@ components:
           format: uuid
         ownerName:
           type: string
+        needsNewOwner:
+          description: Present if the issue is unresolved and its owner can no longer work
+            at its site.
+          type: boolean
         dueDate:
           type: string
           format: date
@@ -4130,6 +4130,7 @@ components:
         updatedAt:
           type: string
           format: date-time
+          description: A comment changes it too.
     PreviousFailure:
       description: A step that failed in the last completed run of its template at a site.
       type: object
@@ -5118,7 +5119,8 @@ components:
           format: date
           description: Inclusive.
         windowBeforeMinutes:
-          description: How long before the due time a run can start. Absent means any time.
+          description: How long before the due time a run can start. Absent means from the
+            start of the due date, and at least 4 hours.
           type: integer
           minimum: 0
           maximum: 10080
@@ -5238,11 +5240,15 @@ components:
       type: object
       required:
         - summary
+        - revision
         - sites
         - assignees
       properties:
         summary:
           $ref: "#/components/schemas/ScheduleSummary"
+        revision:
+          type: integer
+          description: Increases with each edit.
         sites:
           type: array
           items:

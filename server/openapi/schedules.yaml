@@ -189,7 +189,9 @@ components:
         startDate: { type: string, format: date, description: The only date of `once`. }
         endDate: { type: string, format: date, description: Inclusive. }
         windowBeforeMinutes:
-          description: How long before the due time a run can start. Absent means any time.
+          description: >-
+            How long before the due time a run can start. Absent means from the start of the due
+            date, and at least 4 hours.
           type: integer
           minimum: 0
           maximum: 10080

@@ -12,6 +12,7 @@ import {
 
 import {
   archiveTemplate,
+  BULK_TIMEOUT_MS,
   type Client,
   deleteTemplate,
   discardTemplateDraft,
@@ -131,7 +132,7 @@ export function useTemplateAction({
   revision,
 }: TemplateSummary): UseMutationResult<void, Error, TemplateAction> {
   const workspace = useWorkspace();
-  const options = { client: useApiClient(), path: { id } };
+  const options = { client: useApiClient(), path: { id }, timeout: BULK_TIMEOUT_MS };
   const requests: Record<TemplateAction, () => Promise<unknown>> = {
     reissue: () => reissueAssignments(options),
     discardDraft: () => discardTemplateDraft({ ...options, query: { revision } }),

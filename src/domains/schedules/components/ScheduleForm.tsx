@@ -50,7 +50,7 @@ export function ScheduleForm({
     resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
   });
   const preview = useFormPreview(form);
-  const saveSchedule = useSaveSchedule(schedule?.summary.id);
+  const saveSchedule = useSaveSchedule(schedule);
 
   async function saveInput(input: ScheduleInput): Promise<void> {
     try {

@@ -4,6 +4,7 @@ import { YStack } from "tamagui";
 
 import { type StepType, zStep } from "@/api";
 import { Field, PillGroup, SwitchRow, TextField } from "@/components";
+import { SEVERITY_OPTIONS } from "@/domains/issues";
 
 import { type DraftStep, getMaxLength } from "../../draft/content";
 import { STEP_TYPES } from "../../labels";
@@ -14,12 +15,6 @@ const EXPECTED_ANSWER_OPTIONS = [
   { value: "no", label: "No" },
 ] as const;
 
-const SEVERITY_OPTIONS = [
-  { value: "low", label: "Low" },
-  { value: "medium", label: "Medium" },
-  { value: "high", label: "High" },
-  { value: "critical", label: "Critical" },
-] as const;
 
 /** The degree sign is hard to find on a phone's keyboard. */
 const UNIT_OPTIONS = ["°C", "°F", "%", "kg"].map((unit) => ({ value: unit, label: unit }));
