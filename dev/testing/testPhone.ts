@@ -113,6 +113,13 @@ export class TestPhone {
     return view;
   }
 
+  /** Changes the working set in memory, as a pull would. */
+  updateWorkingSet(changes: Partial<sync.WorkingSet>): void {
+    this.workspace.store.setState(({ workingSet }) => ({
+      workingSet: { ...workingSet, ...changes },
+    }));
+  }
+
   listQueue(): sync.QueueEntry[] {
     return sync.listQueueEntries(this.workspace.store.getState());
   }

@@ -1,5 +1,5 @@
 const BASE_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60 * 60_000;
+export const MAX_RETRY_DELAY_MS = 60 * 60_000;
 
 /**
  * Returns the delay after `failureCount` consecutive failures, at most one hour. `random`, from

@@ -14,3 +14,8 @@ export function createTimestamp(workspace: Workspace, earlierTimes: string[] = [
   );
   return new Date(timeMs).toISOString();
 }
+
+/** Returns the time since the device time `sinceMs`. A clock set back counts as elapsed time. */
+export function getElapsedMs(workspace: Workspace, sinceMs: number): number {
+  return Math.abs(workspace.getDeviceTimeMs() - sinceMs);
+}

@@ -1,10 +1,13 @@
-import { pruneExportFiles } from "./exportFiles";
+import { getRetryAfterMs, isConnectionError } from "@/api";
+
 import { pushNotificationReads } from "./notificationReads";
-import { pruneCachedDocuments, pruneSyncedRecords } from "./prune";
+import { pruneFiles, pruneSyncedRecords } from "./prune";
 import { downloadMissingDocuments, pullChanges } from "./pull";
 import { pushPendingRecords } from "./push";
+import { clearExpiredRejections } from "./rejections";
+import { loadCachedRun } from "./serverCache";
 import { findNextUpload, uploadPhoto } from "./uploads";
-import type { Workspace } from "./workspace";
+import { loadRunAnswers, type Workspace } from "./workspace";
 
 /**
  * Pushes, pulls and uploads once. Returns false if the server asked to retry some of the work,
@@ -12,31 +15,45 @@ import type { Workspace } from "./workspace";
  */
 export async function runSyncCycle(workspace: Workspace, signal?: AbortSignal): Promise<boolean> {
   const deferredIds = new Set<string>();
-  await pushPendingRecords(workspace, deferredIds);
-  await pullChanges(workspace);
-  await pruneSyncedRecords(workspace);
+  // It also runs after each download and upload, so a critical issue waits for at most one.
+  const pushRecords = (): Promise<void> => pushPendingRecords(workspace, deferredIds);
+
+  async function uploadPhotos(): Promise<void> {
+    while (!signal?.aborted) {
+      const photo = findNextUpload(workspace, deferredIds);
+      if (!photo) return;
+      await uploadPhoto(workspace, photo, deferredIds);
+      await pushRecords();
+    }
+  }
+
+  await loadQueue(workspace);
+  await clearExpiredRejections(workspace);
+  await pushRecords();
+  // Neither a failed pull nor a failed download may keep evidence on the phone.
   try {
-    await downloadMissingDocuments(workspace);
+    await pullChanges(workspace);
+  } catch (error) {
+    if (!isConnectionError(error) && getRetryAfterMs(error) === 0) await uploadPhotos();
+    throw error;
+  }
+  try {
+    await pruneSyncedRecords(workspace);
+    await downloadMissingDocuments(workspace, pushRecords);
   } finally {
-    // A failed download must not keep evidence on the phone.
-    await uploadPhotos(workspace, deferredIds, signal);
+    await uploadPhotos();
   }
   await pushNotificationReads(workspace);
-  await pruneCachedDocuments(workspace);
-  await pruneExportFiles(workspace);
+  await pruneFiles(workspace);
   return deferredIds.size === 0;
 }
 
-async function uploadPhotos(
-  workspace: Workspace,
-  deferredIds: Set<string>,
-  signal?: AbortSignal
-): Promise<void> {
-  while (!signal?.aborted) {
-    const photo = findNextUpload(workspace, deferredIds);
-    if (!photo) return;
-    await uploadPhoto(workspace, photo, deferredIds);
-    // A critical issue must not wait behind the remaining photos.
-    await pushPendingRecords(workspace, deferredIds);
+/** Reads all that decides what is pending, so that the queue is right even if no request succeeds. */
+async function loadQueue(workspace: Workspace): Promise<void> {
+  const { runs, photos } = workspace.store.getState();
+  for (const runId of Object.keys(runs)) await loadRunAnswers(workspace, runId);
+  for (const { ownerId, input, uploadState } of Object.values(photos)) {
+    // `isUploadNeeded` looks for a deleted photo in the server's copy of its run.
+    if (input.deletedAt && uploadState !== "uploaded") await loadCachedRun(workspace, ownerId);
   }
 }

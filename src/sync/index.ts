@@ -3,18 +3,18 @@ export { getServerTimeMs } from "./clock";
 export { getExportDirectory, pruneExportFiles } from "./exportFiles";
 export { listUnreadNotificationIds, saveNotificationReads } from "./notificationReads";
 export { downloadToCache, getCachePath, listCachedFiles, type MediaCache } from "./mediaCache";
-export { getPhotoPath, storePhotoFile, type CapturedImage } from "./photoFiles";
-export {
-  deleteRejectedAction,
-  findQueueEntry,
-  listQueueEntries,
-  retryQueueEntry,
-  type QueueEntry,
-} from "./queue";
+export { deletePhotoFile, storePhotoFile, type CapturedImage } from "./photoFiles";
+export { findQueueEntry, listQueueEntries, type QueueEntry } from "./queue";
 export type { LocalAction, LocalPhoto, LocalRun, RunHeader } from "./records";
 export {
-  discardRun,
+  clearAllRejections,
+  deleteRejectedWork,
   reopenRejectedRun,
+  retryQueueEntry,
+} from "./rejections";
+export { ignoreRefusal } from "./requestErrors";
+export {
+  discardRun,
   saveStepEdit,
   startUnscheduledRun,
   submitRun,

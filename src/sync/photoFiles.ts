@@ -28,3 +28,11 @@ export async function storePhotoFile(
   const digest = await workspace.files.storeFile(uri, getPhotoPath(workspace.memberId, photo));
   return zPhotoInput.parse({ ...photo, ...digest });
 }
+
+/** Deletes the photo's file, unless a saved record refers to it. */
+export async function deletePhotoFile(
+  { store, files, memberId }: Workspace,
+  photo: Pick<PhotoInput, "id" | "source">
+): Promise<void> {
+  if (!store.getState().photos[photo.id]) await files.deleteFile(getPhotoPath(memberId, photo));
+}

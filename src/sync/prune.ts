@@ -1,5 +1,8 @@
-import { getServerTimeMs } from "./clock";
-import { getPhotoPath } from "./photoFiles";
+import { z } from "zod";
+
+import { getElapsedMs, getServerTimeMs } from "./clock";
+import { pruneExportFiles } from "./exportFiles";
+import { deletePhotoFile } from "./photoFiles";
 import { listNeededVersionIds } from "./pull";
 import { findQueueEntry } from "./queue";
 import type { LocalPhoto, LocalRun } from "./records";
@@ -9,6 +12,9 @@ import { type Workspace, writeRecords } from "./workspace";
 
 /** How long a finished run stays available offline. */
 const RETENTION_MS = 14 * 24 * 60 * 60_000;
+const FILE_PRUNE_INTERVAL_MS = 60 * 60_000;
+
+const draftPhotosSchema = z.object({ photos: z.array(z.object({ id: z.string() })) });
 
 /** Deletes records that the server has in full. Call it right after a pull, which reflects them. */
 export async function pruneSyncedRecords(workspace: Workspace): Promise<void> {
@@ -30,12 +36,41 @@ export async function pruneSyncedRecords(workspace: Workspace): Promise<void> {
       },
     };
   });
-  for (const photo of photos)
-    await workspace.files.deleteFile(getPhotoPath(workspace.memberId, photo.input));
+  for (const { input } of photos) await deletePhotoFile(workspace, input);
+}
+
+/** Deletes the files that are no longer needed. Listing them is slow, so it acts once an hour. */
+export async function pruneFiles(workspace: Workspace): Promise<void> {
+  if (getElapsedMs(workspace, workspace.filesPrunedAtMs) < FILE_PRUNE_INTERVAL_MS) return;
+  workspace.filesPrunedAtMs = workspace.getDeviceTimeMs();
+  await pruneCachedDocuments(workspace);
+  await pruneOrphanedPhotoFiles(workspace);
+  await pruneExportFiles(workspace);
+}
+
+/** Deletes old photo files that no record or draft refers to, as a failed save leaves behind. */
+async function pruneOrphanedPhotoFiles(workspace: Workspace): Promise<void> {
+  const { documents, files, memberId, store } = workspace;
+  const neededIds = new Set<string>();
+  // Drafts come first, because a draft is deleted only after its photos have their records.
+  for (const name of (await listCachedDocuments(workspace, "issueDrafts")).keys()) {
+    const draft = await documents.readDocument(`issueDrafts/${name}`, draftPhotosSchema);
+    for (const { id } of draft?.photos ?? []) neededIds.add(id);
+  }
+  const { photos, unreadableKeys } = store.getState();
+  // An unreadable record may refer to any of the files.
+  if (unreadableKeys.length > 0) return;
+
+  const cutoffMs = workspace.getDeviceTimeMs() - RETENTION_MS;
+  for (const { name, modifiedAtMs } of await files.listFiles(`${memberId}/photos`)) {
+    const id = name.replace(/\.\w+$/, "");
+    if (photos[id] || neededIds.has(id) || modifiedAtMs >= cutoffMs) continue;
+    await files.deleteFile(`${memberId}/photos/${name}`);
+  }
 }
 
 /** Deletes old copies of server data that neither the working set nor local work refers to. */
-export async function pruneCachedDocuments(workspace: Workspace): Promise<void> {
+async function pruneCachedDocuments(workspace: Workspace): Promise<void> {
   const state = workspace.store.getState();
   const runIds = new Set([
     ...Object.keys(state.runs),
@@ -47,7 +82,7 @@ export async function pruneCachedDocuments(workspace: Workspace): Promise<void> 
 }
 
 function isExpired(state: WorkspaceState, run: LocalRun, cutoffMs: number): boolean {
-  // Until its answers are loaded, there is no telling whether one of them is pending.
+  // Answers that are not loaded could not be deleted with their run.
   if (!state.answers[run.id]) return false;
   if (run.discarded) return !state.workingSet.runs.some(({ id }) => id === run.id);
   const completedAt = run.submission?.completedAt ?? state.serverRuns[run.id]?.summary.completedAt;

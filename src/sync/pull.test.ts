@@ -1,10 +1,10 @@
 import { FakeApi } from "@dev/testing/fakeApi";
 import { TestPhone } from "@dev/testing/testPhone";
 
-import { pruneSyncedRecords } from "./prune";
+import { downloadMissingDocuments } from "./pull";
+import { pushPendingRecords } from "./push";
 import { downloadRun } from "./serverCache";
 
-const MONTH_MS = 30 * 24 * 60 * 60_000;
 const fakeApi = new FakeApi();
 
 test("an assignment opens without a request after a restart", async () => {
@@ -58,20 +58,36 @@ test("a cycle with nothing new makes one request", async () => {
   expect(paths).toEqual(["/sync/pull"]);
 });
 
+test("a run at a site that the member has left is not requested", async () => {
+  const { phone, runId, stepId } = await fakeApi.createScenario();
+  await phone.saveAnswer(runId, stepId, { value: "pass" });
+  await phone.submitRun(runId);
+  await pushPendingRecords(phone.workspace, new Set());
+  phone.updateWorkingSet({ sites: [], assignments: [] });
+  const requestListener = jest.fn();
+  phone.interceptRequests(requestListener);
+
+  await downloadMissingDocuments(phone.workspace, jest.fn());
+
+  expect(requestListener).not.toHaveBeenCalled();
+});
+
 test.each([
-  { isSynced: true, expectedRunCount: 0 },
-  { isSynced: false, expectedRunCount: 1 },
+  { elapsedMs: 2000, expectedDownloadCount: 0 },
+  { elapsedMs: 60_000, expectedDownloadCount: 1 },
 ])(
-  "pruning a month-old run leaves $expectedRunCount when isSynced is $isSynced",
-  async ({ isSynced, expectedRunCount }) => {
-    const { phone, runId, stepId } = await fakeApi.createScenario();
-    await phone.saveAnswer(runId, stepId, { value: "pass" });
-    await phone.submitRun(runId);
-    if (isSynced) await phone.runCycle();
-    phone.device.clockSkewMs = MONTH_MS;
+  "an edit $elapsedMs ms after a large run's download causes $expectedDownloadCount downloads",
+  async ({ elapsedMs, expectedDownloadCount }) => {
+    const { phone, runId, steps, stepId } = await fakeApi.createScenario({ stepCount: 60 });
+    for (const step of steps) await phone.saveAnswer(runId, step.id, { value: "pass" });
+    await phone.runCycle();
+    phone.device.clockSkewMs = elapsedMs;
+    const paths: string[] = [];
+    phone.interceptRequests((path) => paths.push(path));
 
-    await pruneSyncedRecords(phone.workspace);
+    await phone.saveAnswer(runId, stepId, { value: "fail" });
+    await phone.runCycle();
 
-    expect(Object.keys(phone.workspace.store.getState().runs)).toHaveLength(expectedRunCount);
+    expect(paths.filter((path) => path === `/runs/${runId}`)).toHaveLength(expectedDownloadCount);
   }
 );

@@ -1,5 +1,8 @@
-import { isConnectionError, isRefusal, pullWorkingSet } from "@/api";
+import { isConnectionError, pullWorkingSet, type RunSummary } from "@/api";
 
+import { getElapsedMs, getServerTimeMs } from "./clock";
+import type { LocalRun } from "./records";
+import { ignoreRefusal } from "./requestErrors";
 import {
   downloadRun,
   getCachedRevision,
@@ -11,6 +14,12 @@ import type { Workspace } from "./workspace";
 
 /** A smaller change of the measured offset is network delay, and not worth a write. */
 const CLOCK_OFFSET_TOLERANCE_MS = 2000;
+/** A run under way with more answers is not downloaded after every push. */
+const LARGE_RUN_ANSWER_COUNT = 50;
+const LARGE_RUN_DOWNLOAD_INTERVAL_MS = 60_000;
+/** How long the server keeps a completed run in its performer's working set. */
+const RECENT_RUN_AGE_MS = 7 * 24 * 60 * 60_000;
+const UNLISTED_RUN_CHECK_INTERVAL_MS = 60 * 60_000;
 
 export async function pullChanges(workspace: Workspace): Promise<void> {
   const previous = workspace.store.getState().workingSet;
@@ -33,15 +42,19 @@ export async function pullChanges(workspace: Workspace): Promise<void> {
 }
 
 /** Downloads the template versions and run revisions that the phone needs and lacks. */
-export async function downloadMissingDocuments(workspace: Workspace): Promise<void> {
+export async function downloadMissingDocuments(
+  workspace: Workspace,
+  onDocumentSettled: () => Promise<void>
+): Promise<void> {
   const state = workspace.store.getState();
   const cachedVersions = await listCachedDocuments(workspace, "templateVersions");
+  // A refusal means that the member has lost access. Their local records stay as they are.
   const downloads = [
     ...[...listNeededVersionIds(state)]
       .filter((versionId) => !cachedVersions.has(versionId))
-      .map((versionId) => () => loadTemplateVersion(workspace, versionId)),
+      .map((versionId) => () => loadTemplateVersion(workspace, versionId).catch(ignoreRefusal)),
     ...(await listOutdatedRunIds(workspace, state)).map(
-      (runId) => () => downloadRun(workspace, runId)
+      (runId) => () => refreshRun(workspace, runId)
     ),
   ];
 
@@ -52,9 +65,9 @@ export async function downloadMissingDocuments(workspace: Workspace): Promise<vo
       await downloadDocument();
     } catch (error) {
       if (isConnectionError(error)) throw error;
-      // A refusal means that the member has lost access. Their local records stay as they are.
-      if (!isRefusal(error)) errors.push(error);
+      errors.push(error);
     }
+    await onDocumentSettled();
   }
   if (errors.length > 0) throw errors[0];
   workspace.store.setState({ areDocumentsDownloaded: true });
@@ -68,12 +81,53 @@ export function listNeededVersionIds({ workingSet, runs }: WorkspaceState): Set<
   ]);
 }
 
+async function refreshRun(workspace: Workspace, runId: string): Promise<void> {
+  await downloadRun(workspace, runId).catch(ignoreRefusal);
+  workspace.runRequestTimesMs.set(runId, workspace.getDeviceTimeMs());
+}
+
 async function listOutdatedRunIds(workspace: Workspace, state: WorkspaceState): Promise<string[]> {
-  const hasAcknowledgedAnswer = (runId: string): boolean =>
-    listRunAnswers(state, runId).some((answer) => !answer.pending);
-  const runIds = new Set(Object.keys(state.runs).filter(hasAcknowledgedAnswer));
-  for (const { id, revision } of state.workingSet.runs) {
-    if ((await getCachedRevision(workspace, id)) !== revision) runIds.add(id);
+  const summaries = new Map(state.workingSet.runs.map((summary) => [summary.id, summary]));
+  const runIds: string[] = [];
+  for (const summary of summaries.values()) {
+    if (await shouldDownloadListedRun(workspace, summary)) runIds.push(summary.id);
   }
-  return [...runIds];
+  for (const run of Object.values(state.runs)) {
+    if (!summaries.has(run.id) && (await shouldCheckUnlistedRun(workspace, run)))
+      runIds.push(run.id);
+  }
+  // `downloadRun` keeps the phone's copy while a submission is pending.
+  return runIds.filter((runId) => !state.runs[runId]?.pending);
+}
+
+async function shouldDownloadListedRun(
+  workspace: Workspace,
+  summary: RunSummary
+): Promise<boolean> {
+  const { id, revision, completedAt, answeredCount } = summary;
+  const isLargeAndUnderWay = !completedAt && answeredCount > LARGE_RUN_ANSWER_COUNT;
+  if (isLargeAndUnderWay && wasRequestedWithin(workspace, id, LARGE_RUN_DOWNLOAD_INTERVAL_MS))
+    return false;
+  return (
+    hasAcknowledgedAnswer(workspace, id) || (await getCachedRevision(workspace, id)) !== revision
+  );
+}
+
+/** Reports whether the server should have a run that its working set lacks, and may have lost it. */
+async function shouldCheckUnlistedRun(workspace: Workspace, run: LocalRun): Promise<boolean> {
+  const { id, siteId, submission } = run;
+  const isReadable = workspace.store.getState().workingSet.sites.some((site) => site.id === siteId);
+  const cutoffMs = getServerTimeMs(workspace) - RECENT_RUN_AGE_MS;
+  if (!isReadable || (submission && Date.parse(submission.completedAt) < cutoffMs)) return false;
+  if (hasAcknowledgedAnswer(workspace, id)) return true;
+  if (wasRequestedWithin(workspace, id, UNLISTED_RUN_CHECK_INTERVAL_MS)) return false;
+  return (await getCachedRevision(workspace, id)) > 0;
+}
+
+function hasAcknowledgedAnswer({ store }: Workspace, runId: string): boolean {
+  return listRunAnswers(store.getState(), runId).some((answer) => !answer.pending);
+}
+
+function wasRequestedWithin(workspace: Workspace, runId: string, intervalMs: number): boolean {
+  return getElapsedMs(workspace, workspace.runRequestTimesMs.get(runId) ?? 0) < intervalMs;
 }

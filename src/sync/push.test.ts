@@ -2,7 +2,7 @@ import { FakeApi } from "@dev/testing/fakeApi";
 import { fetchRun } from "@dev/testing/runs";
 import { TestPhone } from "@dev/testing/testPhone";
 
-import { reopenRejectedRun } from "./runEdits";
+import { pushPendingRecords } from "./push";
 
 const DAY_MS = 24 * 60 * 60_000;
 const fakeApi = new FakeApi();
@@ -75,40 +75,51 @@ test("an answer stays pending after a timeout", async () => {
   expect(phone.listQueue()).toMatchObject([{ id: runId, pendingAnswerCount: 1 }]);
 });
 
-test("an invalid run is kept with its reason and blocks no other run", async () => {
-  const { phone, runIds, stepId } = await fakeApi.createScenario({ runCount: 3 });
-  for (const [index, runId] of runIds.entries()) {
-    await phone.saveAnswer(runId, stepId, { value: index === 1 ? "NaN" : "pass" });
+describe("an edit made while the earlier edit is being pushed", () => {
+  async function editDuringPush() {
+    const scenario = await fakeApi.createScenario();
+    const { phone, runId, stepId } = scenario;
+    await phone.saveAnswer(runId, stepId, { value: "pass" });
+    phone.interceptRequests(
+      jest.fn().mockImplementationOnce(() => phone.saveAnswer(runId, stepId, { value: "fail" }))
+    );
+    await pushPendingRecords(phone.workspace, new Set());
+    return scenario;
   }
 
-  await phone.runCycle();
+  test("is still pending after that push", async () => {
+    const { phone } = await editDuringPush();
 
-  expect(phone.listQueue()).toMatchObject([{ id: runIds[1], rejectionCode: "answer_invalid" }]);
+    expect(phone.listQueue()).toMatchObject([{ pendingAnswerCount: 1 }]);
+  });
+
+  test("syncs in the next cycle", async () => {
+    const { phone, worker, runId } = await editDuringPush();
+
+    await phone.runCycle();
+
+    expect((await fetchRun(worker, runId)).answers).toMatchObject([{ value: "fail" }]);
+  });
 });
 
-test("a rejected submission can be reopened, finished and submitted again", async () => {
-  const { phone, worker, runId, stepId } = await fakeApi.createScenario();
-  await phone.submitRun(runId);
-  await phone.runCycle();
-
-  await reopenRejectedRun(phone.workspace, runId);
+test("an unsubmitted run is in the queue after a restart, before its answers are read", async () => {
+  const { phone, runId, stepId } = await fakeApi.createScenario();
   await phone.saveAnswer(runId, stepId, { value: "pass" });
-  await phone.submitRun(runId);
-  await phone.runCycle();
 
-  expect((await fetchRun(worker, runId)).summary.scoreTenths).toBe(1000);
+  await phone.restartApp();
+
+  expect(phone.listQueue()).toMatchObject([{ id: runId }]);
 });
 
-test("an edit made while the earlier edit is being pushed still syncs", async () => {
+test("a first answer syncs although a pull removed its assignment while it was open", async () => {
   const { phone, worker, runId, stepId } = await fakeApi.createScenario();
-  await phone.saveAnswer(runId, stepId, { value: "pass" });
-  phone.interceptRequests(
-    jest.fn().mockImplementationOnce(() => phone.saveAnswer(runId, stepId, { value: "fail" }))
-  );
+  await phone.openRun(runId);
+  phone.updateWorkingSet({ assignments: [] });
 
+  await phone.saveAnswer(runId, stepId, { value: "pass" });
   await phone.runCycle();
 
-  expect((await fetchRun(worker, runId)).answers).toMatchObject([{ value: "fail" }]);
+  expect((await fetchRun(worker, runId)).answers).toHaveLength(1);
 });
 
 test("a note with a NUL character syncs without it", async () => {

@@ -1,29 +1,34 @@
-import { getProblem, isRefusal, type PushItemResult, pushItems } from "@/api";
+import { type PushItemResult, pushItems } from "@/api";
 
 import { listItemPhotos } from "./actions";
 import { type BatchEntry, collectBatch } from "./pushBatch";
 import type { RecordChanges } from "./records";
+import { isBodyTooLarge } from "./requestErrors";
 import { listRunAnswers, type WorkspaceState } from "./state";
 import { type Workspace, writeRecords } from "./workspace";
 
 const PUSH_TIMEOUT_MS = 90_000;
 
 /**
- * Pushes until nothing is pending. The IDs of items that the server asks to retry are added to
+ * Pushes the pending records. The IDs of items that the server asks to retry are added to
  * `deferredIds`, and are left for a later cycle.
  */
 export async function pushPendingRecords(
   workspace: Workspace,
   deferredIds: Set<string>
 ): Promise<void> {
+  // A run is sent once per call. Otherwise each keystroke of a note would be pushed and logged.
+  const sentIds = new Set<string>();
   for (;;) {
-    const batch = await collectBatch(workspace, deferredIds);
+    const batch = await collectBatch(workspace, new Set([...deferredIds, ...sentIds]));
     if (batch.length === 0) return;
     const results = await sendBatch(workspace, batch);
     for (const [index, entry] of batch.entries()) {
+      sentIds.add(entry.id);
       const result = results[index];
       if (result?.status === "applied") {
         await writeRecords(workspace, (state) => acknowledgeEntry(state, entry));
+        workspace.onTransfer?.("stored");
       } else if (result?.status === "rejected") {
         await writeRecords(workspace, (state) =>
           rejectEntry(state, entry.id, result.code ?? "rejected")
@@ -48,10 +53,22 @@ async function sendBatch(workspace: Workspace, batch: BatchEntry[]): Promise<Pus
     });
     return data.results;
   } catch (error) {
-    // A batch refused whole, for its size for example, must not block the records behind it.
-    if (!isRefusal(error)) throw error;
-    return batch.map(() => ({ status: "rejected", code: getProblem(error)?.code }));
+    if (isBodyTooLarge(error)) return sendEntriesSingly(workspace, batch);
+    // No other failure of the whole request says anything about an item, so all stay pending.
+    workspace.onTransfer?.("push_failed");
+    throw error;
   }
+}
+
+/** Finds the entries of an oversized batch that are too large alone, and rejects only those. */
+async function sendEntriesSingly(
+  workspace: Workspace,
+  batch: BatchEntry[]
+): Promise<PushItemResult[]> {
+  if (batch.length === 1) return [{ status: "rejected", code: "body_too_large" }];
+  const results: PushItemResult[] = [];
+  for (const entry of batch) results.push(...(await sendBatch(workspace, [entry])));
+  return results;
 }
 
 /** Clears the pending flag of exactly what was sent; an edit made meanwhile stays pending. */

@@ -17,16 +17,16 @@ export interface BatchEntry {
   item: PushItem;
 }
 
-/** Returns the next items to push, except those of `deferredIds`. Issues go before runs. */
+/** Returns the next items to push, except those of `skippedIds`. Issues go before runs. */
 export async function collectBatch(
   workspace: Workspace,
-  deferredIds: ReadonlySet<string>
+  skippedIds: ReadonlySet<string>
 ): Promise<BatchEntry[]> {
   const state = workspace.store.getState();
   const batch: BatchEntry[] = [];
   let batchLength = 0;
   for (const record of [...listSendableActions(state), ...Object.values(state.runs)]) {
-    if (record.rejectionCode || deferredIds.has(record.id)) continue;
+    if (record.rejectionCode || skippedIds.has(record.id)) continue;
     const item = "item" in record ? record.item : await loadRunItem(workspace, record.id);
     if (!item) continue;
     batchLength += JSON.stringify(item).length;

@@ -1,7 +1,8 @@
+import { groupBy } from "@/utils/collections";
+
 import { listActions } from "./actions";
 import type { LocalAction, LocalPhoto, LocalRun } from "./records";
 import { listOwnerPhotos, listRunAnswers, type WorkspaceState } from "./state";
-import { type Workspace, writeRecords } from "./workspace";
 
 /** A run or action of which some part is not on the server yet. Exactly one of the two is set. */
 export interface QueueEntry {
@@ -10,6 +11,8 @@ export interface QueueEntry {
   action?: LocalAction;
   pendingAnswerCount: number;
   pendingPhotoCount: number;
+  rejectedPhotos: LocalPhoto[];
+  /** The code of the run or action itself, or else of its first rejected photo. */
   rejectionCode: string | undefined;
 }
 
@@ -27,53 +30,40 @@ export function isUploadNeeded(state: QueueState, photo: LocalPhoto): boolean {
 
 /** Returns undefined when the run or action and its last photo are stored on the server. */
 export function findQueueEntry(state: QueueState, id: string): QueueEntry | undefined {
+  return buildQueueEntry(state, id, listOwnerPhotos(state, id));
+}
+
+export function listQueueEntries(state: QueueState): QueueEntry[] {
+  const photosByOwnerId = groupBy(Object.values(state.photos), (photo) => photo.ownerId);
+  return [...listActions(state), ...Object.values(state.runs)].flatMap(
+    ({ id }) => buildQueueEntry(state, id, photosByOwnerId.get(id) ?? []) ?? []
+  );
+}
+
+function buildQueueEntry(
+  state: QueueState,
+  id: string,
+  ownerPhotos: LocalPhoto[]
+): QueueEntry | undefined {
   const run = state.runs[id];
   const action = state.actions[id];
   const owner = run ?? action;
   if (!owner) return undefined;
   const pendingAnswerCount = listRunAnswers(state, id).filter((answer) => answer.pending).length;
-  const photos = listOwnerPhotos(state, id).filter(
-    (photo) => photo.pending || isUploadNeeded(state, photo)
-  );
-  if (!owner.pending && pendingAnswerCount === 0 && photos.length === 0) return undefined;
+  const photos = ownerPhotos.filter((photo) => photo.pending || isUploadNeeded(state, photo));
+  // Until the answers of an unsubmitted run are loaded, any of them may be pending.
+  const mayHavePendingAnswers = run && !run.submission && !state.answers[id];
+  const isPending = owner.pending || mayHavePendingAnswers || pendingAnswerCount > 0;
+  if (!isPending && photos.length === 0) return undefined;
 
-  const rejectionCode = [owner, ...photos].find((record) => record.rejectionCode)?.rejectionCode;
-  return { id, run, action, pendingAnswerCount, pendingPhotoCount: photos.length, rejectionCode };
-}
-
-export function listQueueEntries(state: QueueState): QueueEntry[] {
-  return [...listActions(state), ...Object.values(state.runs)].flatMap(
-    ({ id }) => findQueueEntry(state, id) ?? []
-  );
-}
-
-/** Queues a rejected run or action again, with the records of its rejected photos. */
-export async function retryQueueEntry(workspace: Workspace, id: string): Promise<void> {
-  await writeRecords(workspace, (state) => {
-    const run = state.runs[id];
-    const action = state.actions[id];
-    const rejectedPhotos = listOwnerPhotos(state, id).filter((photo) => photo.rejectionCode);
-    return {
-      save: {
-        runs: run && [{ ...run, pending: run.submission !== undefined, rejectionCode: undefined }],
-        actions: action && [{ ...action, pending: true, rejectionCode: undefined }],
-        photos: rejectedPhotos.map((photo) => ({
-          ...photo,
-          pending: true,
-          rejectionCode: undefined,
-        })),
-      },
-    };
-  });
-  workspace.onLocalChange?.("urgent");
-}
-
-/** Deletes an action that the server rejected. Only the user may decide this. */
-export function deleteRejectedAction(workspace: Workspace, id: string): Promise<void> {
-  return writeRecords(workspace, (state) => {
-    const action = state.actions[id];
-    return action?.rejectionCode
-      ? { remove: { actions: [action], photos: listOwnerPhotos(state, id) } }
-      : {};
-  });
+  const rejectedPhotos = photos.filter((photo) => photo.rejectionCode);
+  return {
+    id,
+    run,
+    action,
+    pendingAnswerCount,
+    pendingPhotoCount: photos.length,
+    rejectedPhotos,
+    rejectionCode: owner.rejectionCode ?? rejectedPhotos[0]?.rejectionCode,
+  };
 }

@@ -43,6 +43,7 @@ export const recordSchemas = {
     ownerId: z.string(),
     input: zPhotoInput,
     uploadState: z.enum(["pending", "uploaded", "failed"]),
+    uploadFailureCount: z.int().optional(),
   }),
   /** A reported issue, a comment, a status change or a training read. */
   actions: z.object({

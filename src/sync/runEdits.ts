@@ -33,10 +33,7 @@ export async function saveStepEdit(
   await loadRunAnswers(workspace, runId);
   await writeRecords(workspace, (state) => ({
     save: {
-      runs:
-        state.runs[runId] && !state.runs[runId].discarded
-          ? []
-          : [buildRun(workspace, state, runId)],
+      runs: isRunActive(state.runs[runId]) ? [] : [buildActiveRun(workspace, state, runId)],
       answers: edit.answer
         ? [buildAnswer(workspace, state, runId, { ...edit.answer, stepId })]
         : [],
@@ -53,7 +50,7 @@ export async function saveStepEdit(
 export async function submitRun(workspace: Workspace, runId: string): Promise<void> {
   await loadRunAnswers(workspace, runId);
   await writeRecords(workspace, (state) => {
-    const run = buildRun(workspace, state, runId);
+    const run = buildActiveRun(workspace, state, runId);
     if (run.submission) return {};
     const answerTimes = Object.values(mergeAnswers(state, runId)).map(
       (answer) => answer.answeredAt
@@ -62,7 +59,7 @@ export async function submitRun(workspace: Workspace, runId: string): Promise<vo
       id: createId(),
       completedAt: createTimestamp(workspace, [run.startedAt, ...answerTimes]),
     };
-    return { save: { runs: [{ ...run, submission, pending: true, rejectionCode: undefined }] } };
+    return { save: { runs: [{ ...run, submission, pending: true }] } };
   });
   workspace.onLocalChange?.("urgent");
 }
@@ -97,25 +94,23 @@ export function discardRun(workspace: Workspace, runId: string): Promise<void> {
   }));
 }
 
-/** Withdraws a submission that the server rejected, so that the run can be edited again. */
-export function reopenRejectedRun(workspace: Workspace, runId: string): Promise<void> {
-  return writeRecords(workspace, ({ runs }) => {
-    const run = runs[runId];
-    if (!run?.rejectionCode) return {};
-    return {
-      save: { runs: [{ ...run, submission: undefined, pending: false, rejectionCode: undefined }] },
-    };
-  });
-}
-
 export function buildPhoto(ownerId: string, input: PhotoInput): LocalPhoto {
   return { id: input.id, ownerId, input, pending: true, uploadState: "pending" };
 }
 
+function isRunActive(run: LocalRun | undefined): boolean {
+  return run !== undefined && !run.discarded && !run.rejectionCode;
+}
+
+/** Clears a rejection too, since the change that is being saved may be what resolves it. */
+function buildActiveRun(workspace: Workspace, state: WorkspaceState, runId: string): LocalRun {
+  return { ...buildRun(workspace, state, runId), discarded: undefined, rejectionCode: undefined };
+}
+
 function buildRun(workspace: Workspace, state: WorkspaceState, runId: string): LocalRun {
   const existingRun = state.runs[runId];
-  if (existingRun) return { ...existingRun, discarded: undefined };
-  const header = findRunHeader(state, runId);
+  if (existingRun) return existingRun;
+  const header = findRunHeader(state, runId) ?? workspace.openedRunHeaders.get(runId);
   if (!header) throw new Error(`runId ${runId} names no known run or assignment`);
   const startedAt = state.serverRuns[runId]?.summary.startedAt ?? createTimestamp(workspace);
   return { ...header, startedAt, pending: false };

@@ -1,4 +1,5 @@
 import {
+  getProblem,
   getRun,
   getTemplateVersion,
   type Run,
@@ -7,11 +8,13 @@ import {
   zTemplateVersion,
 } from "@/api";
 
+import { listLostRecords } from "./lostRecords";
+import type { RecordChanges } from "./records";
 import { findRunHeader } from "./runView";
-import { applyChanges, listRunAnswers } from "./state";
-import { loadRunAnswers, type Workspace } from "./workspace";
+import { listRunAnswers, type WorkspaceState } from "./state";
+import { commitChanges, loadRunAnswers, type Workspace, writeRecords } from "./workspace";
 
-export type CacheDirectory = "templateVersions" | "runs" | "runProgress";
+export type CacheDirectory = "templateVersions" | "runs" | "runProgress" | "issueDrafts";
 
 /** Returns the published version from the phone, downloading it first if it is missing. */
 export async function loadTemplateVersion(
@@ -42,6 +45,7 @@ export async function loadRun(workspace: Workspace, runId: string): Promise<Temp
     !state.runs[runId] &&
     !state.serverRuns[runId]?.summary.completedAt;
   const localHeader = isCompletedElsewhere ? undefined : findRunHeader(state, runId);
+  if (localHeader) workspace.openedRunHeaders.set(runId, localHeader);
   const header = localHeader ?? (await downloadRun(workspace, runId)).summary;
   return loadTemplateVersion(workspace, header.templateVersionId);
 }
@@ -57,36 +61,56 @@ export function loadCachedRun(workspace: Workspace, runId: string): Promise<void
   });
 }
 
-/** Replaces the phone's copy of the run, and deletes the local answers that the copy reflects. */
+/**
+ * Replaces the phone's copy of the run, and deletes the local answers that the copy reflects. Work
+ * that the server has lost since it acknowledged it is queued again.
+ */
 export async function downloadRun(workspace: Workspace, runId: string): Promise<Run> {
   const { store, cachedRevisions } = workspace;
   const initialRevision = await getCachedRevision(workspace, runId);
-  const acknowledgedAnswers = new Set(
-    listRunAnswers(store.getState(), runId).filter((answer) => !answer.pending)
-  );
-  const { data: run } = await getRun({ client: workspace.connection.client, path: { id: runId } });
+  if (store.getState().runs[runId])
+    await Promise.all([loadRunAnswers(workspace, runId), loadCachedRun(workspace, runId)]);
+  const stateAtRequest = store.getState();
+  const requeueLostRecords = (serverRun: Run | undefined): RecordChanges => ({
+    save: listLostRecords({ runId, serverRun, stateAtRequest, state: store.getState() }),
+  });
+  const request = getRun({ client: workspace.connection.client, path: { id: runId } });
+  const { data: run } = await request.catch(async (error: unknown) => {
+    if (getProblem(error)?.status === 404)
+      await writeRecords(workspace, () => requeueLostRecords(undefined));
+    throw error;
+  });
 
   await workspace.enqueueTask(async () => {
     // An overlapping download may have stored a newer copy.
     if (cachedRevisions.get(runId) !== initialRevision) return;
+    // This comes before the phone's copy is replaced, which may be the only one of a lost answer.
+    await commitChanges(workspace, requeueLostRecords(run));
     // A pending submission must carry the answers that the user saw when submitting.
     if (store.getState().runs[runId]?.pending) return;
     await workspace.documents.writeDocument(`runs/${runId}`, run);
     cachedRevisions.set(runId, run.summary.revision);
     store.setState(({ serverRuns }) => ({ serverRuns: { ...serverRuns, [runId]: run } }));
-
-    const answers = listRunAnswers(store.getState(), runId).filter((answer) =>
-      acknowledgedAnswers.has(answer)
-    );
-    // A run that another phone completed is no longer this phone's unfinished work.
-    const localRun = store.getState().runs[runId];
-    const isCompletedElsewhere = localRun && !localRun.submission && run.summary.completedAt;
-    const runs = isCompletedElsewhere ? [{ ...localRun, discarded: true }] : [];
-    const changes = { save: { runs }, remove: { answers } };
-    await workspace.records.writeChanges(changes);
-    store.setState((state) => applyChanges(state, changes));
+    await commitChanges(workspace, reconcileRecords(store.getState(), stateAtRequest, run));
   });
   return run;
+}
+
+function reconcileRecords(
+  state: WorkspaceState,
+  stateAtRequest: WorkspaceState,
+  { summary }: Run
+): RecordChanges {
+  const reflectedAnswers = listRunAnswers(state, summary.id).filter(
+    (answer) => !answer.pending && answer === stateAtRequest.answers[summary.id]?.[answer.id]
+  );
+  // A run that another phone completed is no longer this phone's unfinished work.
+  const localRun = state.runs[summary.id];
+  const isCompletedElsewhere = localRun && !localRun.submission && summary.completedAt;
+  return {
+    save: { runs: isCompletedElsewhere ? [{ ...localRun, discarded: true }] : [] },
+    remove: { answers: reflectedAnswers },
+  };
 }
 
 /** Returns 0 when the phone has no copy of the run. */

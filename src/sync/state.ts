@@ -17,8 +17,6 @@ export interface SyncStatus {
   isRunning: boolean;
   /** Why the last cycle failed, or undefined if it succeeded. */
   failure?: "connection" | "server";
-  /** Device time of the next automatic retry. */
-  nextAttemptAtMs?: number;
 }
 
 export interface WorkspaceState {

@@ -57,6 +57,41 @@ test("syncNow resets the backoff", async () => {
   expect(runCycle).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  { hasPushFailed: false, expectedCycleCount: 1 },
+  { hasPushFailed: true, expectedCycleCount: 0 },
+])(
+  "an edit during the backoff starts $expectedCycleCount cycles when hasPushFailed is $hasPushFailed",
+  async ({ hasPushFailed, expectedCycleCount }) => {
+    const { workspace, loop, runCycle } = await createLoop();
+    runCycle.mockImplementation(async () => {
+      if (hasPushFailed) workspace.onTransfer?.("push_failed");
+      throw new AxiosError("Network Error");
+    });
+    for (let index = 0; index < 10; index++) await loop.requestSync();
+    runCycle.mockClear();
+
+    workspace.onLocalChange?.("edit");
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(runCycle).toHaveBeenCalledTimes(expectedCycleCount);
+  }
+);
+
+test("the backoff does not grow while each failed cycle stores some work", async () => {
+  const { workspace, loop, runCycle } = await createLoop();
+  runCycle.mockImplementation(async () => {
+    workspace.onTransfer?.("stored");
+    throw new AxiosError("Network Error");
+  });
+  for (let index = 0; index < 10; index++) await loop.requestSync();
+  runCycle.mockClear();
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(runCycle).toHaveBeenCalled();
+});
+
 test("nothing is sent until the server's Retry-After delay has passed", async () => {
   const { loop, runCycle } = await createLoop();
   const response = { status: 429, headers: { "retry-after": "30" } } as unknown as AxiosResponse;

@@ -1,6 +1,6 @@
 import { getRetryAfterMs, isConnectionError } from "@/api";
 
-import { calculateRetryDelayMs } from "./backoff";
+import { calculateRetryDelayMs, MAX_RETRY_DELAY_MS } from "./backoff";
 import { runSyncCycle } from "./cycle";
 import type { SyncStatus } from "./state";
 import type { Workspace } from "./workspace";
@@ -16,6 +16,7 @@ export class SyncLoop {
   private isRerunRequested = false;
   private hasUnsentEdit = false;
   private isWaitingForRetryAfter = false;
+  private hasPushFailed = false;
   private failureCount = 0;
 
   constructor(
@@ -24,6 +25,11 @@ export class SyncLoop {
   ) {
     workspace.onLocalChange = (kind) =>
       kind === "urgent" ? void this.requestSync() : this.noteEdit();
+    workspace.onTransfer = (result) => {
+      this.hasPushFailed = result === "push_failed";
+      // On a weak signal each cycle may store a few photos and then fail.
+      if (result === "stored") this.failureCount = 0;
+    };
   }
 
   /**
@@ -51,8 +57,12 @@ export class SyncLoop {
   private noteEdit(): void {
     if (this.hasUnsentEdit) return;
     this.hasUnsentEdit = true;
-    const isIdle = !this.runningCycles && !this.isWaitingForRetryAfter && this.failureCount === 0;
-    if (isIdle) this.scheduleSync(EDIT_DELAY_MS);
+    if (!this.runningCycles && this.shouldSendEdit()) this.scheduleSync(EDIT_DELAY_MS);
+  }
+
+  /** The backoff delays an edit only after a failed push, not after a failed download or upload. */
+  private shouldSendEdit(): boolean {
+    return this.hasUnsentEdit && !this.hasPushFailed && !this.isWaitingForRetryAfter;
   }
 
   private async runCycles(): Promise<boolean> {
@@ -65,6 +75,7 @@ export class SyncLoop {
     do {
       this.isRerunRequested = false;
       this.hasUnsentEdit = false;
+      this.hasPushFailed = false;
       result = await getCycleResult(this.runCycle(this.workspace, this.abortController.signal));
     } while (
       this.isRerunRequested &&
@@ -77,21 +88,13 @@ export class SyncLoop {
   }
 
   private scheduleNextCycle({ failure, retryAfterMs }: CycleResult): void {
-    if (!failure) {
-      this.failureCount = 0;
-      this.setStatus({ isRunning: false });
-      this.scheduleSync(this.hasUnsentEdit ? EDIT_DELAY_MS : POLL_INTERVAL_MS);
-      return;
-    }
-    this.failureCount += 1;
+    this.failureCount = failure ? this.failureCount + 1 : 0;
     this.isWaitingForRetryAfter = retryAfterMs > 0;
-    const delayMs = retryAfterMs || calculateRetryDelayMs(this.failureCount, Math.random());
-    this.setStatus({
-      isRunning: false,
-      failure,
-      nextAttemptAtMs: this.workspace.getDeviceTimeMs() + delayMs,
-    });
-    this.scheduleSync(delayMs);
+    const delayMs = failure
+      ? retryAfterMs || calculateRetryDelayMs(this.failureCount, Math.random())
+      : POLL_INTERVAL_MS;
+    this.setStatus({ isRunning: false, failure });
+    this.scheduleSync(this.shouldSendEdit() ? EDIT_DELAY_MS : delayMs);
   }
 
   private scheduleSync(delayMs: number): void {
@@ -120,7 +123,7 @@ async function getCycleResult(cycle: Promise<boolean>): Promise<CycleResult> {
   } catch (error) {
     return {
       failure: isConnectionError(error) ? "connection" : "server",
-      retryAfterMs: getRetryAfterMs(error),
+      retryAfterMs: Math.min(getRetryAfterMs(error), MAX_RETRY_DELAY_MS),
     };
   }
 }

@@ -1,5 +1,6 @@
 import { FakeApi } from "@dev/testing/fakeApi";
 import { fetchRun } from "@dev/testing/runs";
+import { AxiosError } from "axios";
 
 import { saveStepEdit } from "./runEdits";
 
@@ -27,6 +28,34 @@ test("a failed upload does not hold back the other photos", async () => {
 
   const { photos } = await phone.openRun(runId);
   expect(photos.map((photo) => photo.uploadState).sort()).toEqual(["failed", "uploaded"]);
+});
+
+test("a photo whose upload always drops the connection blocks no other failed photo", async () => {
+  const { phone, runId, stepId } = await fakeApi.createScenario();
+  const unsendablePhoto = await phone.addPhoto(runId, stepId);
+  await phone.addPhoto(runId, stepId);
+  await fakeApi.addFault("server_error", "/media", 2);
+  await phone.runCycle();
+  const { createUploadPart } = phone.device.files;
+  phone.device.files.createUploadPart = (file) =>
+    file.name === unsendablePhoto.id
+      ? Promise.reject(new AxiosError("Network Error"))
+      : createUploadPart(file);
+
+  await phone.attemptCycle();
+  await phone.attemptCycle();
+
+  expect(phone.listQueue()).toMatchObject([{ pendingPhotoCount: 1 }]);
+});
+
+test.each(["/sync/pull", "/runs"])("photos upload although %s fails", async (pathPrefix) => {
+  const { phone, runId, stepId } = await fakeApi.createScenario();
+  await phone.addPhoto(runId, stepId);
+  await fakeApi.addFault("server_error", pathPrefix);
+
+  await phone.attemptCycle();
+
+  expect(phone.listQueue()).toEqual([]);
 });
 
 test.each(["lost_response", "captive_portal"] as const)(

@@ -13,9 +13,9 @@ import { type Workspace, writeRecords } from "./workspace";
 
 const PHOTO_UPLOAD_TIMEOUT_MS = 2 * 60_000;
 
-type UploadResult = Pick<LocalPhoto, "uploadState" | "rejectionCode">;
+type UploadResult = Pick<LocalPhoto, "uploadState" | "uploadFailureCount" | "rejectionCode">;
 
-/** Returns a photo whose record the server has. Failed ones come last, so they block no other. */
+/** Returns the least-tried photo whose record the server has, so a failing one blocks no other. */
 export function findNextUpload(
   workspace: Workspace,
   deferredIds: ReadonlySet<string>
@@ -28,7 +28,9 @@ export function findNextUpload(
       !deferredIds.has(photo.id) &&
       isUploadNeeded(state, photo)
   );
-  return photos.find((photo) => photo.uploadState === "pending") ?? photos[0];
+  return photos.sort(
+    (left, right) => (left.uploadFailureCount ?? 0) - (right.uploadFailureCount ?? 0)
+  )[0];
 }
 
 /** Uploads `photo`. A failure that may affect only this photo adds it to `deferredIds`. */
@@ -42,7 +44,11 @@ export async function uploadPhoto(
   } catch (error) {
     const problem = getProblem(error);
     const rejectionCode = isRefusal(error) ? problem?.code : undefined;
-    await saveResult(workspace, photo.id, { uploadState: "failed", rejectionCode });
+    await saveResult(workspace, photo.id, {
+      uploadState: "failed",
+      uploadFailureCount: (photo.uploadFailureCount ?? 0) + 1,
+      rejectionCode,
+    });
     if (rejectionCode) return;
     if (isConnectionError(error) || (problem && problem.status !== 500)) throw error;
     deferredIds.add(photo.id);
@@ -50,7 +56,7 @@ export async function uploadPhoto(
 }
 
 async function sendPhoto(
-  { files, connection, memberId }: Workspace,
+  { files, connection, memberId, onTransfer }: Workspace,
   { input }: LocalPhoto
 ): Promise<UploadResult> {
   const uri = await files.findUri(getPhotoPath(memberId, input));
@@ -66,6 +72,7 @@ async function sendPhoto(
       file: await files.createUploadPart({ uri, name: input.id, mimeType }),
     },
   });
+  onTransfer?.("stored");
   return { uploadState: "uploaded" };
 }
 

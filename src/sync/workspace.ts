@@ -7,7 +7,7 @@ import type { KeyValueStorage } from "@/services/storage";
 import { createTaskQueue, type TaskQueue } from "@/utils/taskQueue";
 
 import { createDocumentStorage, type DocumentStorage } from "./documentStorage";
-import type { RecordChanges, TableName } from "./records";
+import type { RecordChanges, RunHeader, TableName } from "./records";
 import { openRecordStorage, type RecordStorage } from "./recordStorage";
 import {
   applyChanges,
@@ -37,9 +37,16 @@ export interface Workspace {
   enqueueTask: TaskQueue;
   /** The cached revision of each run whose server copy has been read or written. */
   cachedRevisions: Map<string, number>;
+  /** The device time at which sync last requested each run, since the app started. */
+  runRequestTimesMs: Map<string, number>;
+  /** Lets a run be started although a pull removed its assignment after it was opened. */
+  openedRunHeaders: Map<string, RunHeader>;
+  filesPrunedAtMs: number;
   isClosed: boolean;
   /** Set by the sync loop. `urgent` work is sent at once, an `edit` after a short delay. */
   onLocalChange?: (kind: "edit" | "urgent") => void;
+  /** Set by the sync loop, whose backoff depends on whether work is reaching the server. */
+  onTransfer?: (result: "stored" | "push_failed") => void;
 }
 
 /** Reads the member's stored data, except answers, which `loadRunAnswers` reads run by run. */
@@ -65,6 +72,9 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
         workspace.isClosed ? Promise.reject(new Error("workspace is closed")) : task()
       ),
     cachedRevisions: new Map(),
+    runRequestTimesMs: new Map(),
+    openedRunHeaders: new Map(),
+    filesPrunedAtMs: 0,
     store: createStore<WorkspaceState>(() => ({
       workingSet: workingSet ?? createEmptyWorkingSet(profile),
       runs: {},
@@ -112,11 +122,15 @@ export function writeRecords(
   workspace: Workspace,
   computeChanges: (state: WorkspaceState) => RecordChanges
 ): Promise<void> {
-  return workspace.enqueueTask(async () => {
-    const changes = computeChanges(workspace.store.getState());
-    await workspace.records.writeChanges(changes);
-    workspace.store.setState((state) => applyChanges(state, changes));
-  });
+  return workspace.enqueueTask(async () =>
+    commitChanges(workspace, computeChanges(workspace.store.getState()))
+  );
+}
+
+/** The write of `writeRecords`, for a caller that is already a task of `enqueueTask`. */
+export async function commitChanges(workspace: Workspace, changes: RecordChanges): Promise<void> {
+  await workspace.records.writeChanges(changes);
+  workspace.store.setState((state) => applyChanges(state, changes));
 }
 
 async function loadRecords(

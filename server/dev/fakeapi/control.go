@@ -44,10 +44,16 @@ type AssignmentInput struct {
 	DueAt      time.Time  `json:"dueAt"`
 }
 
+// RunReference is the body and the response of POST /control/delete-run.
+type RunReference struct {
+	RunID uuid.UUID `json:"runId"`
+}
+
 func (h *handler) registerControlRoutes(mux *http.ServeMux) {
 	mux.Handle("POST /control/organisations", handleControl(h, h.createOrganisation))
 	mux.Handle("POST /control/template-versions", handleControl(h, h.createTemplateVersion))
 	mux.Handle("POST /control/assignments", handleControl(h, h.createAssignment))
+	mux.Handle("POST /control/delete-run", handleControl(h, h.deleteRun))
 	mux.Handle("POST /control/sessions", handleControl(h, h.createSession))
 	mux.Handle("POST /control/expire-access-tokens", handleControl(h, h.expireAccessTokens))
 	mux.Handle("POST /control/revoke-sessions", handleControl(h, h.revokeSessions))
@@ -126,4 +132,16 @@ func (s *store) createAssignment(input AssignmentInput) (api.Assignment, error) 
 	}
 	s.assignments[assignment.ID] = assignment
 	return s.toAPIAssignment(assignment), nil
+}
+
+// deleteRun removes a run and its photos, as restoring a backup from before its start would.
+func (s *store) deleteRun(input RunReference) (RunReference, error) {
+	for _, photo := range s.listRunPhotos(input.RunID) {
+		delete(s.photos, photo.ID)
+	}
+	delete(s.runs, input.RunID)
+	if assignment, isAssigned := s.assignments[input.RunID]; isAssigned {
+		assignment.StartedAt, assignment.CompletedAt, assignment.ScoreTenths = nil, nil, nil
+	}
+	return input, nil
 }

@@ -1,3 +1,5 @@
+export { deletePhotoFile } from "@/sync";
+
 export { FullScreenModal } from "./components/FullScreenModal";
 export { PhotoStrip } from "./components/PhotoStrip";
 export { PhotoThumbnail } from "./components/PhotoThumbnail";
@@ -7,4 +9,4 @@ export { ZoomableImage } from "./components/ZoomableImage";
 export { useLocalFile } from "./hooks/useLocalFile";
 export { usePhotoCapture } from "./hooks/usePhotoCapture";
 export { MAX_ISSUE_PHOTO_COUNT, MAX_STEP_PHOTO_COUNT, PHOTO_RESIZE_OPTIONS } from "./limits";
-export { deletePhotoFile, resolvePhotoUri } from "./photoFiles";
+export { resolvePhotoUri } from "./photoFiles";

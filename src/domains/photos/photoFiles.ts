@@ -1,11 +1,4 @@
-import type { PhotoInput } from "@/api";
-import {
-  downloadToCache,
-  getPhotoPath,
-  type MediaCache,
-  type PhotoView,
-  type Workspace,
-} from "@/sync";
+import { downloadToCache, type MediaCache, type PhotoView, type Workspace } from "@/sync";
 
 /** Holds about 500 photos. */
 const PHOTO_CACHE: MediaCache = { directoryName: "photoCache", maxByteSize: 200 * 1024 * 1024 };
@@ -23,12 +16,4 @@ export async function resolvePhotoUri(
   if (!remoteUrl) return undefined;
   const fileName = `${id}.${source === "signature" ? "png" : "jpg"}`;
   return downloadToCache(workspace, PHOTO_CACHE, { remoteUrl, fileName });
-}
-
-/** Deletes the file of a photo that no saved record refers to, such as one removed from a draft. */
-export function deletePhotoFile(
-  workspace: Workspace,
-  photo: Pick<PhotoInput, "id" | "source">
-): Promise<void> {
-  return workspace.files.deleteFile(getPhotoPath(workspace.memberId, photo));
 }

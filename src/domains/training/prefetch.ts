@@ -1,5 +1,4 @@
-import { isRefusal } from "@/api";
-import { downloadToCache, loadTemplateVersion, type Workspace } from "@/sync";
+import { downloadToCache, ignoreRefusal, loadTemplateVersion, type Workspace } from "@/sync";
 
 import { listPrefetchUrls } from "./prefetchPlan";
 import { getFileMetadata, TRAINING_CACHE } from "./trainingFiles";
@@ -29,10 +28,4 @@ export async function prefetchTraining(
     await downloadToCache(workspace, TRAINING_CACHE, { remoteUrl, fileName: file.name });
     freeByteSize -= file.byteSize;
   }
-}
-
-/** Repeating a refused request cannot help, and it must not keep other files from the phone. */
-function ignoreRefusal(error: unknown): undefined {
-  if (!isRefusal(error)) throw error;
-  return undefined;
 }

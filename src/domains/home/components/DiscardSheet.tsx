@@ -57,8 +57,6 @@ export function DiscardSheet({ item, onClose }: DiscardSheetProps): ReactNode {
 
 /** A rejected run is not waiting: the sync screen keeps it, with its reason. */
 function isWaitingToSync(state: WorkspaceState, runId: string): boolean {
-  const localRun = state.runs[runId];
-  if (!localRun || localRun.rejectionCode) return false;
-  // Until its answers are loaded, any of them may be pending.
-  return !state.answers[runId] || findQueueEntry(state, runId) !== undefined;
+  const entry = findQueueEntry(state, runId);
+  return entry !== undefined && !entry.rejectionCode;
 }

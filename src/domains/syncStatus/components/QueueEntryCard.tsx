@@ -6,7 +6,11 @@ import { Banner, Button, Chip, ListCard, showToast } from "@/components";
 import { useWorkspace } from "@/domains/session";
 import { reopenRejectedRun, retryQueueEntry, type QueueEntry } from "@/sync";
 
-import { describeQueueEntry, describeRejection } from "../describeQueueEntry";
+import {
+  describeQueueEntry,
+  describeRejection,
+  hasOnlyRejectedPhotos,
+} from "../describeQueueEntry";
 
 interface QueueEntryCardProps {
   entry: QueueEntry;
@@ -26,9 +30,14 @@ export function QueueEntryCard({ entry, onDelete }: QueueEntryCardProps): ReactN
     );
   }
 
+  const { run, rejectedPhotos } = entry;
+  // Until the run is submitted, a bad photo is deleted and retaken at its step.
+  const canRetakePhoto = hasOnlyRejectedPhotos(entry) && run && !run.submission && !run.discarded;
+
   async function openRun(): Promise<void> {
     await reopenRejectedRun(workspace, entry.id);
-    router.navigate(`/runs/${entry.id}`);
+    const query = canRetakePhoto ? `?stepId=${rejectedPhotos[0]?.input.stepId}` : "";
+    router.navigate(`/runs/${entry.id}${query}`);
   }
 
   return (
@@ -38,18 +47,24 @@ export function QueueEntryCard({ entry, onDelete }: QueueEntryCardProps): ReactN
       trailing={<Chip label="Not sent" tone="danger" icon="alert-circle" />}
     >
       <Banner tone="danger" message={describeRejection(entry.rejectionCode)} />
-      <XStack gap="sm" flexWrap="wrap">
-        {entry.run?.rejectionCode && (
+      {(run?.rejectionCode || canRetakePhoto) && (
+        <Button
+          label="Open checklist"
+          variant="secondary"
+          isCompact
+          onPress={() => openRun().catch(showStorageError)}
+        />
+      )}
+      <XStack gap="sm">
+        {!canRetakePhoto && (
           <Button
-            label="Open checklist"
+            label="Delete"
             variant="secondary"
+            icon="trash-outline"
             isCompact
             flex={1}
-            onPress={() => openRun().catch(showStorageError)}
+            onPress={onDelete}
           />
-        )}
-        {entry.action?.rejectionCode && (
-          <Button label="Delete" variant="secondary" isCompact flex={1} onPress={onDelete} />
         )}
         <Button
           label="Retry"

@@ -2,27 +2,36 @@ import { useState, type ReactNode } from "react";
 
 import { Button, ConfirmSheet, EmptyState, List, Screen, SectionLabel } from "@/components";
 import { useSyncLoop, useWorkspace, useWorkspaceState } from "@/domains/session";
-import { deleteRejectedAction, listQueueEntries } from "@/sync";
+import { clearAllRejections, deleteRejectedWork, listQueueEntries } from "@/sync";
 
 import { QueueEntryCard, showStorageError } from "../components/QueueEntryCard";
 import { SyncSummary } from "../components/SyncSummary";
+import { describeDeletion } from "../describeQueueEntry";
 
 export function SyncStatusScreen(): ReactNode {
   const workspace = useWorkspace();
   const syncLoop = useSyncLoop();
-  const entries = listQueueEntries(useWorkspaceState((state) => state));
+  const state = useWorkspaceState((current) => current);
+  const entries = listQueueEntries(state);
   const [entryIdToDelete, setEntryIdToDelete] = useState<string>();
+  const entryToDelete = entries.find(
+    ({ id, rejectionCode }) => id === entryIdToDelete && rejectionCode
+  );
 
-  async function deleteEntry(): Promise<void> {
-    if (entryIdToDelete)
-      await deleteRejectedAction(workspace, entryIdToDelete).catch(showStorageError);
+  async function syncEverything(): Promise<void> {
+    await clearAllRejections(workspace).catch(showStorageError);
+    await syncLoop.syncNow();
+  }
+
+  async function deleteEntry(id: string): Promise<void> {
+    await deleteRejectedWork(workspace, id).catch(showStorageError);
     setEntryIdToDelete(undefined);
   }
 
   return (
     <Screen
       title="Sync status"
-      footer={<Button label="Sync now" icon="sync" flex={1} onPress={() => syncLoop.syncNow()} />}
+      footer={<Button label="Sync now" icon="sync" flex={1} onPress={syncEverything} />}
     >
       <List
         items={[
@@ -40,24 +49,27 @@ export function SyncStatusScreen(): ReactNode {
           </>
         }
         empty={
-          <EmptyState
-            icon="cloud-done-outline"
-            tone="success"
-            title="Nothing is waiting"
-            message="All the work from this phone is on the server."
-          />
+          state.unreadableKeys.length === 0 && (
+            <EmptyState
+              icon="cloud-done-outline"
+              tone="success"
+              title="Nothing is waiting"
+              message="All the work from this phone is on the server."
+            />
+          )
         }
-        onRefresh={() => syncLoop.syncNow()}
+        onRefresh={syncEverything}
       />
-      <ConfirmSheet
-        isOpen={entryIdToDelete !== undefined}
-        title="Delete this from your phone?"
-        message="It never reached the server, so it will be gone for good."
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={deleteEntry}
-        onClose={() => setEntryIdToDelete(undefined)}
-      />
+      {entryToDelete && (
+        <ConfirmSheet
+          {...describeDeletion(entryToDelete)}
+          isOpen
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => deleteEntry(entryToDelete.id)}
+          onClose={() => setEntryIdToDelete(undefined)}
+        />
+      )}
     </Screen>
   );
 }
