@@ -2,10 +2,10 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { YStack } from "@tamagui/stacks";
 import { useFonts } from "expo-font";
 import { hideAsync } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
-import { YStack } from "tamagui";
 
 import { EmptyState } from "@/components";
 import { useSession } from "@/domains/session";

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext } from "react";
-import { TamaguiProvider } from "tamagui";
+import { TamaguiProvider } from "tamagui/provider";
 
 import { type Colors, darkColors, lightColors } from "./colors";
 import { tamaguiConfig } from "./config";

@@ -1,5 +1,5 @@
 import { settings } from "@tamagui/config/settings";
-import { createFont, createTamagui } from "tamagui";
+import { createFont, createTamagui } from "@tamagui/core";
 
 import { darkColors, lightColors } from "./colors";
 import { FONT_FAMILY, FONT_SIZE, LINE_HEIGHT, RADIUS, SIZE, SPACE } from "./scales";
@@ -27,6 +27,6 @@ export const tamaguiConfig = createTamagui({
 
 type AppConfig = typeof tamaguiConfig;
 
-declare module "tamagui" {
+declare module "@tamagui/core" {
   interface TamaguiCustomConfig extends AppConfig {}
 }

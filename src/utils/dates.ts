@@ -4,7 +4,7 @@ import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { parseISO } from "date-fns/parseISO";
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+import { toZonedTime } from "date-fns-tz/toZonedTime";
 
 import { resolveTimeZone } from "./timeZones";
 
@@ -14,7 +14,8 @@ export type Instant = string | number;
 const ISO_DATE_PATTERN = "yyyy-MM-dd";
 
 function formatInstant(instant: Instant, timeZone: string, pattern: string): string {
-  return formatInTimeZone(new Date(instant), resolveTimeZone(timeZone), pattern);
+  // formatInTimeZone does the same, but imports all of date-fns.
+  return format(toZonedTime(new Date(instant), resolveTimeZone(timeZone)), pattern);
 }
 
 /** Returns "09:00". */

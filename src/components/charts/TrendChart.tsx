@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
-import { XStack } from "tamagui";
 
 import { FONT_FAMILY, FONT_SIZE, useColors } from "@/theme";
 

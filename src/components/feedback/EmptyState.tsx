@@ -1,5 +1,5 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { YStack } from "tamagui";
 
 import { describeError, isConnectionError, isRefusal } from "@/api";
 import type { Tone } from "@/theme";

@@ -1,6 +1,7 @@
+import { View } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import Animated, { useReducedMotion } from "react-native-reanimated";
-import { View, YStack } from "tamagui";
 
 import { SPACE } from "@/theme";
 

@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import { type ReactNode, useEffect } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { XStack } from "tamagui";
 import { create } from "zustand";
 
 import { COLUMN_STYLE, SIZE, SPACE } from "@/theme";

@@ -1,7 +1,7 @@
+import { View } from "@tamagui/core";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
-import { View } from "tamagui";
 
 import { useServices } from "@/services";
 import { useThemeName } from "@/theme";

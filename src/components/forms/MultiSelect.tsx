@@ -1,5 +1,5 @@
+import { XStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
-import { XStack } from "tamagui";
 
 import { Sheet } from "../layout/Sheet";
 import { Button } from "../ui/Button";

@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import { type ReactNode, type Ref, useState } from "react";
 import { type FieldValues, useController, type UseControllerProps } from "react-hook-form";
 import { TextInput, type TextInputProps } from "react-native";
-import { XStack } from "tamagui";
 
 import { FONT_FAMILY, FONT_SIZE, SIZE, SPACE, useColors, useThemeName } from "@/theme";
 

@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import { type ReactNode, useRef } from "react";
 import { Platform } from "react-native";
-import { YStack } from "tamagui";
 
 import type { IconName } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { View } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import { type ReactNode, useContext } from "react";
 import { RefreshControl } from "react-native";
-import { View, YStack } from "tamagui";
 
 import { SPACE } from "@/theme";
 

@@ -1,7 +1,7 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import { createContext, type ReactNode, useState } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { XStack, YStack } from "tamagui";
 
 import { COLUMN_STYLE, SPACE } from "@/theme";
 

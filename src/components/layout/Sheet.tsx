@@ -1,9 +1,9 @@
+import { XStack } from "@tamagui/stacks";
 import { type ReactNode, useEffect, useState } from "react";
 import { Animated, Pressable, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { XStack } from "tamagui";
 
 import { COLUMN_STYLE, MOTION_DURATION_MS, RADIUS, SPACE, useColors } from "@/theme";
 

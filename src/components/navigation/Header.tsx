@@ -1,7 +1,7 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { XStack, YStack } from "tamagui";
 
 import { COLUMN_STYLE, SIZE } from "@/theme";
 

@@ -1,6 +1,7 @@
+import { View } from "@tamagui/core";
+import { XStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { View, XStack } from "tamagui";
 
 import { COLUMN_STYLE, SPACE } from "@/theme";
 

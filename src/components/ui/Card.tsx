@@ -1,5 +1,6 @@
+import { styled, View } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
-import { styled, View, YStack } from "tamagui";
 
 import { CARD_SHADOW } from "@/theme";
 

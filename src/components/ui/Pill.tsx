@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
-import { XStack } from "tamagui";
 
 import { SIZE, SPACE } from "@/theme";
 

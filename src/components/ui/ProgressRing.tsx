@@ -1,6 +1,6 @@
+import { View } from "@tamagui/core";
 import type { ReactNode } from "react";
 import Svg, { Circle } from "react-native-svg";
-import { View } from "tamagui";
 
 import { type ColorName, type Tone, useColors } from "@/theme";
 

@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import { XStack } from "tamagui";
 
 import { type ColorName, SIZE, useColors } from "@/theme";
 

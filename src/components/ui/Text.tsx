@@ -1,5 +1,5 @@
+import { Text as TamaguiText, type TextProps as TamaguiTextProps } from "@tamagui/core";
 import type { ReactNode } from "react";
-import { Text as TamaguiText, type TextProps as TamaguiTextProps } from "tamagui";
 
 import type { ColorName } from "@/theme";
 

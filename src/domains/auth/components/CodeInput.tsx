@@ -1,6 +1,7 @@
+import { View } from "@tamagui/core";
+import { XStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
-import { View, XStack } from "tamagui";
 
 import { Text } from "@/components";
 import { SIZE, useThemeName } from "@/theme";

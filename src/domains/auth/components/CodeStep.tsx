@@ -1,5 +1,5 @@
+import { YStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
-import { YStack } from "tamagui";
 
 import { isConnectionError, isRefusal } from "@/api";
 import { Banner, Button, FieldError, Text } from "@/components";

@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { YStack } from "tamagui";
 
 import type { Profile } from "@/api";
 import { Avatar, Banner, Button, Chip, ListRow, QueryView, Sheet } from "@/components";

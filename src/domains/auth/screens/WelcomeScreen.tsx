@@ -1,10 +1,10 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import { LinearGradient } from "expo-linear-gradient";
 import { router, useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { XStack, YStack } from "tamagui";
 
 import { Banner, Button, Icon, type IconName, Logo, Text } from "@/components";
 import { useSession } from "@/domains/session";

@@ -1,5 +1,6 @@
+import { View } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { View, XStack, YStack } from "tamagui";
 
 import type { ExportSummary } from "@/api";
 import { Icon, IconCircle, RowGroup, Text, Touchable } from "@/components";

@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
 
 import { getProblem, type ChangeLogEntry } from "@/api";
 import { Card, EmptyState, IconCircle, PagedList, Screen, Text } from "@/components";

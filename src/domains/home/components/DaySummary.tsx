@@ -1,5 +1,5 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { YStack } from "tamagui";
 
 import { Card, ProgressRing, Text } from "@/components";
 import { formatDayAndTime, type WorkItem, type WorkList } from "@/domains/assignments";

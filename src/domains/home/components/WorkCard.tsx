@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { XStack } from "tamagui";
 
 import { Button, Chip, ListCard, ListRow, ProgressBar, RowGroup, Text } from "@/components";
 import { CATEGORY_ICONS, formatDayAndTime, StatusChip, type WorkItem } from "@/domains/assignments";

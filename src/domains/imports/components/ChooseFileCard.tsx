@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import { YStack } from "tamagui";
 
 import { Icon, Text, Touchable } from "@/components";
 import { useColors } from "@/theme";

@@ -1,5 +1,5 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { XStack } from "tamagui";
 
 import { describeError } from "@/api";
 import { Banner, Button, RowGroup, SectionLabel, Text } from "@/components";

@@ -1,5 +1,5 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
-import { XStack, YStack } from "tamagui";
 
 import type { IssueActivity, IssueComment, IssueDetail } from "@/api";
 import {

@@ -1,5 +1,5 @@
+import { View } from "@tamagui/core";
 import { type ReactNode, useState } from "react";
-import { View } from "tamagui";
 
 import { EmptyState, PillGroup } from "@/components";
 import { TabScreen, useWorkspace } from "@/domains/session";

@@ -1,6 +1,6 @@
+import { View } from "@tamagui/core";
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "tamagui";
 
 import { Chip } from "@/components";
 import { TabScreen, useNowMs } from "@/domains/session";

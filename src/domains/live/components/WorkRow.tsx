@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
 
 import type { LiveRow } from "@/api";
 import { Text, Touchable } from "@/components";

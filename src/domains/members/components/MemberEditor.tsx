@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { XStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
-import { XStack } from "tamagui";
 
 import { type Invite, type Member, type MemberInput, zMemberInput } from "@/api";
 import {

@@ -1,5 +1,6 @@
+import { View } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
-import { View, XStack, YStack } from "tamagui";
 
 import { Banner, Button, Card, Text, useAnnouncement } from "@/components";
 import { COLUMN_STYLE } from "@/theme";

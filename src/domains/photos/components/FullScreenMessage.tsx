@@ -1,6 +1,7 @@
+import { View } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
-import { View, YStack } from "tamagui";
 
 import { Icon, type IconName, Text } from "@/components";
 import { SPACE } from "@/theme";

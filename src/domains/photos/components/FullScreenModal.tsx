@@ -1,9 +1,10 @@
+import { View } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { View, XStack, YStack } from "tamagui";
 
 import { AppModal, IconButton, Text } from "@/components";
 import { SIZE } from "@/theme";

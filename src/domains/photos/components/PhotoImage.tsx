@@ -1,6 +1,6 @@
+import { View } from "@tamagui/core";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { View } from "tamagui";
 
 import { Icon } from "@/components";
 import type { PhotoView } from "@/sync";

@@ -1,5 +1,6 @@
+import { View } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
-import { View, XStack, YStack } from "tamagui";
 
 import { Icon, Text, Touchable } from "@/components";
 import type { PhotoView } from "@/sync";

@@ -1,6 +1,7 @@
+import { View } from "@tamagui/core";
+import { XStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
 import { ActivityIndicator } from "react-native";
-import { View, XStack } from "tamagui";
 
 import type { PhotoSource } from "@/api";
 import { Button, Chip, IconButton } from "@/components";

@@ -1,5 +1,6 @@
+import { View } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import { type ReactNode, useRef, useState } from "react";
-import { View, YStack } from "tamagui";
 
 import type { PhotoInput } from "@/api";
 import { Button, Divider, FieldError, Sheet, Text, TextField, useAnnouncement } from "@/components";

@@ -1,7 +1,8 @@
+import { View } from "@tamagui/core";
+import { XStack } from "@tamagui/stacks";
 import { CameraView } from "expo-camera";
 import { type ReactNode, useRef, useState } from "react";
 import { ActivityIndicator } from "react-native";
-import { View, XStack } from "tamagui";
 
 import { Button, Chip, IconButton, Touchable, useAnnouncement } from "@/components";
 import { useWorkspace } from "@/domains/session";

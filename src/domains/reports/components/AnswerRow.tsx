@@ -1,5 +1,6 @@
+import { View } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { View, XStack, YStack } from "tamagui";
 
 import { Icon, IconButton, Text } from "@/components";
 import { PhotoStrip, SignatureImage } from "@/domains/photos";

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { YStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
-import { YStack } from "tamagui";
 
 import {
   Banner,

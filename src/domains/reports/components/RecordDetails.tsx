@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
 
 import type { RunVerification } from "@/api";
 import { Banner, Card, Divider, ListCard, SectionLabel, Text } from "@/components";

@@ -1,5 +1,5 @@
+import { View } from "@tamagui/core";
 import { memo, type ReactNode } from "react";
-import { View } from "tamagui";
 
 import { CardSegment, Divider, SectionLabel } from "@/components";
 

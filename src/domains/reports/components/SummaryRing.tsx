@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { YStack } from "tamagui";
 
 import { ProgressRing, Text } from "@/components";
 import { getScoreTone } from "@/domains/assignments";

@@ -1,6 +1,6 @@
+import { View } from "@tamagui/core";
 import { type ReactNode, useState } from "react";
 import { Keyboard, Pressable, StyleSheet } from "react-native";
-import { View } from "tamagui";
 
 import { Button, IconButton, Screen, ScrollBody } from "@/components";
 

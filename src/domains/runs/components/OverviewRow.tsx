@@ -1,5 +1,5 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
 
 import { Icon, type IconName, SectionLabel, Text, Touchable } from "@/components";
 import { describeAnswer, type Outcome } from "@/scoring";

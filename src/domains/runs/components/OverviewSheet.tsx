@@ -1,5 +1,5 @@
+import { View } from "@tamagui/core";
 import { type ReactNode, useMemo } from "react";
-import { View } from "tamagui";
 
 import { Button, FigureStrip, List, Sheet } from "@/components";
 import type { StepResult } from "@/scoring";

@@ -1,6 +1,7 @@
+import { View } from "@tamagui/core";
+import { XStack } from "@tamagui/stacks";
 import type { ComponentType, ReactNode } from "react";
 import Animated, { useReducedMotion } from "react-native-reanimated";
-import { View, XStack } from "tamagui";
 
 import type { Step, StepType } from "@/api";
 import { Button, Card, Chip, FieldError, Text } from "@/components";

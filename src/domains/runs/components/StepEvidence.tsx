@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { type TextInput, useWindowDimensions } from "react-native";
-import { XStack } from "tamagui";
 
 import { type Step, zAnswerEdit } from "@/api";
 import { Banner, Button, Divider, TextField } from "@/components";

@@ -1,6 +1,6 @@
+import { View } from "@tamagui/core";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { View } from "tamagui";
 
 import {
   EmptyState,

@@ -1,5 +1,5 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { XStack } from "tamagui";
 
 import type { Assignment, AssignmentDetail, CancelCause } from "@/api";
 import { Banner, type IconName, ListCard, PropertyRow, RowGroup } from "@/components";

@@ -1,6 +1,6 @@
+import { View } from "@tamagui/core";
 import type { ReactNode } from "react";
 import type { FieldErrors } from "react-hook-form";
-import { View } from "tamagui";
 
 import { Banner } from "@/components";
 

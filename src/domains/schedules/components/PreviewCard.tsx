@@ -1,5 +1,5 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
 
 import { describeError, isRefusal, type SchedulePreview } from "@/api";
 import { Banner, Card, Divider, Icon, Skeleton, Text } from "@/components";

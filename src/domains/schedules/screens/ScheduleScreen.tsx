@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { XStack } from "tamagui";
 
 import type { Schedule, ScheduleSummary } from "@/api";
 import {

@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import Constants from "expo-constants";
 import type { ReactNode } from "react";
-import { YStack } from "tamagui";
 
 import {
   ListRow,

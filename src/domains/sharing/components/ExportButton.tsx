@@ -1,6 +1,7 @@
+import { View } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import { View, XStack, YStack } from "tamagui";
 
 import { Banner, Button, ProgressBar, Text } from "@/components";
 import { useColors } from "@/theme";

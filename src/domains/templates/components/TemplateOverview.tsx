@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { XStack } from "tamagui";
 
 import type { TemplateContent, TemplateDetail } from "@/api";
 import {

@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { YStack } from "tamagui";
 
 import type { StarterKey } from "@/api";
 import {

@@ -1,5 +1,5 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
 
 import type { TrainingCoverage, TrainingItemCoverage } from "@/api";
 import { Card, ListCard, ProgressBar, ProgressRing, Text } from "@/components";

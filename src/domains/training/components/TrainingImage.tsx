@@ -1,7 +1,7 @@
+import { View } from "@tamagui/core";
 import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { ActivityIndicator } from "react-native";
-import { View } from "tamagui";
 
 import { Banner, Icon, Touchable } from "@/components";
 import { FullScreenModal, useLocalFile, ZoomableImage } from "@/domains/photos";

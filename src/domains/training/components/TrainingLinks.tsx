@@ -1,6 +1,7 @@
+import { View } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
 import { Linking } from "react-native";
-import { View, YStack } from "tamagui";
 
 import { Banner, Icon, ListRow } from "@/components";
 import { useWorkspace } from "@/domains/session";

@@ -1,5 +1,5 @@
+import { YStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
-import { YStack } from "tamagui";
 import { useDebounce } from "use-debounce";
 
 import type { TrainingItemCoverage } from "@/api";

@@ -1,5 +1,6 @@
+import { View } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
-import { View, YStack } from "tamagui";
 
 import { Banner, Icon, Text, Touchable } from "@/components";
 import { useServices } from "@/services";

@@ -1,5 +1,5 @@
+import { XStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
-import { XStack } from "tamagui";
 
 import type { Step } from "@/api";
 import { Button, ConfirmSheet, showToast, Text } from "@/components";

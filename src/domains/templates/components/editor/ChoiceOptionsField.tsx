@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { type Control, Controller, useFieldArray, useFormState } from "react-hook-form";
-import { YStack } from "tamagui";
 
 import { zChoiceOption } from "@/api";
 import { Button, FieldError, FormTextField, IconButton, PillGroup } from "@/components";

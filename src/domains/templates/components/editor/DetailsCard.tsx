@@ -1,6 +1,6 @@
+import { View } from "@tamagui/core";
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
-import { View } from "tamagui";
 
 import { zCategory, zTemplateContent } from "@/api";
 import { Card, FormTextField, MoreOptions, PillGroup } from "@/components";

@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import { memo, type ReactNode, type Ref, useImperativeHandle, useState } from "react";
 import { StyleSheet } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
-import { YStack } from "tamagui";
 
 import { KeyboardAvoidingBody, Text } from "@/components";
 import { SPACE } from "@/theme";

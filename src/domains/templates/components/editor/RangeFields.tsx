@@ -1,6 +1,7 @@
+import { View } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { type Control, useController } from "react-hook-form";
-import { View, XStack, YStack } from "tamagui";
 
 import { SignKey, Text, TextField } from "@/components";
 

@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { XStack, YStack } from "tamagui";
 
 import { Divider, Icon, IconCircle, Text, Touchable } from "@/components";
 import { SIZE, SPACE } from "@/theme";

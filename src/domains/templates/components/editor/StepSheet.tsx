@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import { type ReactNode, useRef } from "react";
 import { ScrollView } from "react-native";
-import { XStack } from "tamagui";
 
 import { Button, Divider, Sheet } from "@/components";
 import { SPACE } from "@/theme";

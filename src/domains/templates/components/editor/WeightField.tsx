@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { type Control, useController } from "react-hook-form";
-import { XStack, YStack } from "tamagui";
 
 import { IconButton, Text } from "@/components";
 
