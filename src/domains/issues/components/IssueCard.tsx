@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { XStack } from "tamagui";
 
 import type { Issue } from "@/api";
 import { Chip, ListCard } from "@/components";

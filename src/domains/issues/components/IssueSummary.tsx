@@ -1,5 +1,5 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { XStack } from "tamagui";
 
 import type { IssueDetail } from "@/api";
 import { Card, Chip, Text } from "@/components";

@@ -1,5 +1,5 @@
+import { View } from "@tamagui/core";
 import { type ReactNode, useMemo, useState } from "react";
-import { View } from "tamagui";
 
 import { Button, CardSegment, List, QueryPlaceholder, Skeleton } from "@/components";
 import { useNowMs } from "@/domains/session";

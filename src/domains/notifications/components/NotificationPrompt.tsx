@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { XStack } from "tamagui";
 import { z } from "zod";
 
 import { Button, ListCard } from "@/components";

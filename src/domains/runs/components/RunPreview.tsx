@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
-import { YStack } from "tamagui";
 
 import type { PhotoInput, Step, TemplateContent } from "@/api";
 import { Button, EmptyState, IconButton, ProgressRing, Screen, Sheet, Text } from "@/components";

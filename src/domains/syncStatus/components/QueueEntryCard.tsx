@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { XStack } from "tamagui";
 
 import { Banner, Button, Chip, ListCard, showToast } from "@/components";
 import { useWorkspace } from "@/domains/session";

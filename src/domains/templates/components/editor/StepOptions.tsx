@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { type Control, Controller, useController } from "react-hook-form";
-import { YStack } from "tamagui";
 
 import { type StepType, zStep } from "@/api";
 import { Field, PillGroup, SwitchRow, TextField } from "@/components";
