@@ -1,7 +1,9 @@
 import "react-native-gesture-handler/jestSetup";
 
+import timers from "node:timers";
 import { runInThisContext } from "node:vm";
 
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
 jest.mock("react-native-keyboard-controller", () =>
@@ -17,3 +19,9 @@ configure({ asyncUtilTimeout: 20_000 });
 
 // Expo's versions of these need native modules, and the in-memory file service relies on them.
 Object.assign(globalThis, runInThisContext("({ fetch, FormData, URL })"));
+
+// React Query's five-minute cache timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  ...timers,
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+});
