@@ -45,6 +45,14 @@ const domainZones = [
   })),
 ];
 
+const oversizedImports = [
+  {
+    name: "tamagui",
+    message: "Import from @tamagui/core or @tamagui/stacks, to keep the bundle small.",
+  },
+  { name: "date-fns", message: "Import from date-fns/<function>, to keep the bundle small." },
+];
+
 module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", "android", "ios", "server", "src/api/generated"]),
   expoConfig,
@@ -56,6 +64,7 @@ module.exports = defineConfig([
     },
     rules: {
       "simple-import-sort/imports": "error",
+      "no-restricted-imports": ["error", { paths: oversizedImports }],
       // tsc reports these, and far faster.
       "import/default": "off",
       "import/export": "off",

@@ -18,6 +18,8 @@ export interface QueueEntry {
 
 type QueueState = Pick<WorkspaceState, "runs" | "answers" | "photos" | "actions" | "serverRuns">;
 
+const pendingAnswerCounts = new WeakMap<WorkspaceState["answers"][string], number>();
+
 /** A photo deleted too late, after another phone completed its run, is part of the record. */
 export function isUploadNeeded(state: QueueState, photo: LocalPhoto): boolean {
   if (photo.uploadState === "uploaded") return false;
@@ -49,7 +51,7 @@ function buildQueueEntry(
   const action = state.actions[id];
   const owner = run ?? action;
   if (!owner) return undefined;
-  const pendingAnswerCount = listRunAnswers(state, id).filter((answer) => answer.pending).length;
+  const pendingAnswerCount = countPendingAnswers(state, id);
   const photos = ownerPhotos.filter((photo) => photo.pending || isUploadNeeded(state, photo));
   // Until the answers of an unsubmitted run are loaded, any of them may be pending.
   const mayHavePendingAnswers = run && !run.submission && !state.answers[id];
@@ -66,4 +68,15 @@ function buildQueueEntry(
     rejectedPhotos,
     rejectionCode: owner.rejectionCode ?? rejectedPhotos[0]?.rejectionCode,
   };
+}
+
+/** The sync chip lists the queue on every change, so only a run that changed is counted again. */
+function countPendingAnswers(state: QueueState, runId: string): number {
+  const answers = state.answers[runId];
+  if (!answers) return 0;
+  const count =
+    pendingAnswerCounts.get(answers) ??
+    listRunAnswers(state, runId).filter((answer) => answer.pending).length;
+  pendingAnswerCounts.set(answers, count);
+  return count;
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { KeyValueStorage } from "@/services/storage";
+import { groupBy } from "@/utils/collections";
 import { parseJson } from "@/utils/json";
 
 import {
@@ -22,7 +23,7 @@ export interface ReadResult<Table extends TableName> {
 
 /** One member's records, each under its own key: `<memberId>/<table>/<id>`. */
 export interface RecordStorage {
-  /** Reads the records of `table`, stored before this opened, whose ID starts with `idPrefix`. */
+  /** Reads the records of `table` stored before this opened. Answers need `idPrefix`: `<runId>/`. */
   readRecords: <Table extends TableName>(
     table: Table,
     idPrefix?: string
@@ -34,7 +35,9 @@ export async function openRecordStorage(
   storage: KeyValueStorage,
   memberId: string
 ): Promise<RecordStorage> {
-  const initialKeys = await storage.getAllKeys();
+  const initialKeysByPrefix = groupBy(await storage.getAllKeys(), (key) =>
+    key.slice(0, key.lastIndexOf("/") + 1)
+  );
 
   function listEntries(records: Records = {}): { key: string; record: unknown }[] {
     return TABLE_NAMES.flatMap((table) =>
@@ -46,8 +49,7 @@ export async function openRecordStorage(
     table: Table,
     idPrefix = ""
   ): Promise<ReadResult<Table>> {
-    const keyPrefix = `${memberId}/${table}/${idPrefix}`;
-    const keys = initialKeys.filter((key) => key.startsWith(keyPrefix));
+    const keys = initialKeysByPrefix.get(`${memberId}/${table}/${idPrefix}`) ?? [];
     const recordSchema: z.ZodType = recordSchemas[table];
     const schema = z.object({ format: z.literal(STORAGE_FORMAT), record: recordSchema });
     const result: ReadResult<Table> = { records: [], unreadableKeys: [] };

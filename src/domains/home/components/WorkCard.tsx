@@ -1,6 +1,6 @@
 import { XStack } from "@tamagui/stacks";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { Button, Chip, ListCard, ListRow, ProgressBar, RowGroup, Text } from "@/components";
 import { CATEGORY_ICONS, formatDayAndTime, StatusChip, type WorkItem } from "@/domains/assignments";
@@ -16,7 +16,8 @@ interface WorkCardProps {
   onDiscard: (item: WorkItem) => void;
 }
 
-export function WorkCard({ item, nowMs, onDiscard }: WorkCardProps): ReactNode {
+export const WorkCard = memo(function WorkCard(props: WorkCardProps): ReactNode {
+  const { item, nowMs, onDiscard } = props;
   const figures = selectFigures(item, useRunProgress(item.id, item.localRun !== undefined));
   const chip = getItemChip(item);
   const isCompleted = item.status === "completed";
@@ -50,7 +51,7 @@ export function WorkCard({ item, nowMs, onDiscard }: WorkCardProps): ReactNode {
       </XStack>
     </RowGroup>
   );
-}
+});
 
 export function UpcomingCard({ item }: { item: WorkItem }): ReactNode {
   const details = [

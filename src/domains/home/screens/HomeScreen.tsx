@@ -18,6 +18,7 @@ import { DiscardSheet } from "../components/DiscardSheet";
 import { HomeEmptyState } from "../components/HomeEmptyState";
 import { SetupList } from "../components/SetupList";
 import { UpcomingCard, WorkCard } from "../components/WorkCard";
+import { useRunsWhileFocused } from "../hooks/useRunsWhileFocused";
 import { type HomeRow, listTodayRows, listUpcomingRows } from "../rows";
 
 /** On a narrower screen the footer's buttons share a line only without their icons. */
@@ -32,7 +33,7 @@ export function HomeScreen(): ReactNode {
   const syncLoop = useSyncLoop();
   const nowMs = useNowMs();
   const workingSet = useWorkspaceState((state) => state.workingSet);
-  const runs = useWorkspaceState((state) => state.runs);
+  const runs = useRunsWhileFocused();
   const isStale = useWorkspaceState((state) => state.syncStatus.failure !== undefined);
   const [selectedList, setSelectedList] = useState<keyof WorkList>("today");
   const [itemToDiscard, setItemToDiscard] = useState<WorkItem>();
