@@ -3,6 +3,7 @@ package schedules_test
 import (
 	"fmt"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -116,6 +117,27 @@ func TestTimeWindowSurroundsDueTime(t *testing.T) {
 	first := scenario.ListUpcoming(t)[0]
 	require.Equal(t, "08:30", first.OpensAt.Format("15:04"))
 	require.Equal(t, "09:45", first.ClosesAt.Format("15:04"))
+}
+
+func TestAssignmentWithoutWindowOpensAtSiteMidnight(t *testing.T) {
+	t.Parallel()
+	scenario := testserver.NewScheduleScenario(t)
+	scenario.Input.SiteIds = []uuid.UUID{scenario.AddSite(t, "Site B", "America/New_York")}
+
+	scenario.SaveSchedule(t)
+
+	tomorrow := scenario.ListUpcoming(t)[1]
+	require.Equal(t, "2027-01-12T05:00:00Z", tomorrow.OpensAt.UTC().Format(time.RFC3339))
+}
+
+func TestAssignmentDueAfterMidnightOpensOnPreviousEvening(t *testing.T) {
+	t.Parallel()
+	scenario := testserver.NewScheduleScenario(t)
+	scenario.Input.DueTimes = []string{"00:30"}
+
+	scenario.SaveSchedule(t)
+
+	require.Equal(t, "2027-01-11T20:30:00Z", scenario.ListUpcoming(t)[0].OpensAt.UTC().Format(time.RFC3339))
 }
 
 func TestCreateScheduleWritesAuditEntries(t *testing.T) {

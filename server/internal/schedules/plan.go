@@ -8,9 +8,13 @@ import (
 
 	"roundmark/server/internal/api"
 	"roundmark/server/internal/assignments"
+	"roundmark/server/internal/clock"
 	"roundmark/server/internal/database"
 	"roundmark/server/internal/ids"
 )
+
+// minDefaultLeadTime leaves time for work that is due soon after midnight and has no time window.
+const minDefaultLeadTime = 4 * time.Hour
 
 // slot identifies one assignment that a schedule requires.
 type slot struct {
@@ -97,7 +101,7 @@ func (p *planner) buildExpectedDraft(key slot, holderID uuid.UUID, target *siteT
 	if !p.canIssue(dueAt, p.now) {
 		return assignments.Draft{}, false
 	}
-	draft := p.buildDraft(key, dueAt)
+	draft := p.buildDraft(key, dueAt, target.location)
 	if holderID != key.assigneeID && slices.Contains(target.assignableIDs, holderID) {
 		draft.AssigneeID = &holderID
 		return draft, true
@@ -110,7 +114,7 @@ func (p *planner) addMissingAssignments(target siteTarget) {
 		for _, assigneeID := range target.assigneeIDs {
 			key := slot{siteID: target.site.ID, dueDate: due.dueDate, dueTime: due.dueTime, assigneeID: assigneeID}
 			if !p.filledSlots[key] && !p.heldSlots[key] {
-				p.changes.Additions = append(p.changes.Additions, p.buildDraft(key, due.dueAt))
+				p.changes.Additions = append(p.changes.Additions, p.buildDraft(key, due.dueAt, target.location))
 			}
 		}
 	}
@@ -127,7 +131,7 @@ func (p *planner) cancelAssignment(assignment database.Assignment, replacement *
 		assignments.Cancellation{Assignment: assignment, Replacement: replacement})
 }
 
-func (p *planner) buildDraft(key slot, dueAt time.Time) assignments.Draft {
+func (p *planner) buildDraft(key slot, dueAt time.Time, location *time.Location) assignments.Draft {
 	draft := assignments.Draft{
 		ID:                ids.New(),
 		ScheduleID:        &p.schedule.ID,
@@ -136,18 +140,25 @@ func (p *planner) buildDraft(key slot, dueAt time.Time) assignments.Draft {
 		SiteID:            key.siteID,
 		DueAt:             dueAt,
 		DueDate:           key.dueDate,
+		OpensAt:           new(p.calculateOpeningTime(key.dueDate, dueAt, location)),
 		ScheduledTime:     key.dueTime,
 	}
 	if key.assigneeID != sharedAssigneeID {
 		draft.AssigneeID, draft.ScheduledAssigneeID = &key.assigneeID, &key.assigneeID
 	}
-	if minutes := p.schedule.WindowBeforeMinutes; minutes != nil {
-		draft.OpensAt = new(dueAt.Add(-time.Duration(*minutes) * time.Minute))
-	}
 	if minutes := p.schedule.WindowAfterMinutes; minutes != nil {
 		draft.ClosesAt = new(dueAt.Add(time.Duration(*minutes) * time.Minute))
 	}
 	return draft
+}
+
+// calculateOpeningTime defaults to the start of dueDate, so that a later day's check cannot be
+// filled in today.
+func (p *planner) calculateOpeningTime(dueDate, dueAt time.Time, location *time.Location) time.Time {
+	if minutes := p.schedule.WindowBeforeMinutes; minutes != nil {
+		return dueAt.Add(-time.Duration(*minutes) * time.Minute)
+	}
+	return clock.GetEarlier(resolveLocalTime(dueDate, "00:00", location), dueAt.Add(-minDefaultLeadTime))
 }
 
 // matchesDraft ignores the template version, because publishing changes no issued assignment.

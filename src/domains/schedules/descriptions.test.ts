@@ -25,7 +25,7 @@ test.each([
 });
 
 test.each([
-  [undefined, "Any time"],
+  [undefined, "On the day it's due"],
   [0, "At the due time"],
   [90, "90 minutes before it's due"],
   [120, "2 hours before it's due"],

@@ -61,7 +61,7 @@ export function describeAssignees(
 }
 
 export function describeWindowStart(minutes: number | undefined): string {
-  if (minutes === undefined) return "Any time";
+  if (minutes === undefined) return "On the day it's due";
   return minutes === 0 ? "At the due time" : `${formatMinutes(minutes)} before it's due`;
 }
 

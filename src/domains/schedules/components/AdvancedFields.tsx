@@ -25,7 +25,7 @@ const SHARING_OPTIONS = [
 const WINDOW_PRESET_MINUTES = [
   0, 15, 30, 60, 90, 120, 180, 240, 360, 480, 720, 1440, 2880, 4320, 10080,
 ];
-const UNLIMITED = "unlimited";
+const DEFAULT_CHOICE = "default";
 
 /** The settings under "More options". */
 export function AdvancedFields({
@@ -132,14 +132,14 @@ function WindowField({ name, label, hint, describeMinutes }: WindowFieldProps): 
       hint={value === null ? undefined : hint}
       errorMessage={errorMessage}
       options={[
-        { value: UNLIMITED, label: describeMinutes(undefined) },
+        { value: DEFAULT_CHOICE, label: describeMinutes(undefined) },
         ...durations.map((minutes) => ({
           value: String(minutes),
           label: describeMinutes(minutes),
         })),
       ]}
-      value={String(value ?? UNLIMITED)}
-      onChange={(choice) => onChange(choice === UNLIMITED ? null : Number(choice))}
+      value={String(value ?? DEFAULT_CHOICE)}
+      onChange={(choice) => onChange(choice === DEFAULT_CHOICE ? null : Number(choice))}
     />
   );
 }
