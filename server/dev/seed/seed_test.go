@@ -84,6 +84,18 @@ func TestDemoOrganisation(t *testing.T) {
 			}
 		}
 	})
+	t.Run("has work due today when resumed late in the evening a month later", func(t *testing.T) {
+		now := testserver.StartTime.Add(30*day + 15*time.Hour)
+		server.Clock.SetTime(now)
+
+		require.NoError(t, ResumeSchedules(t.Context(), server.Pool, now))
+
+		isDueToday := func(assignment api.Assignment) bool { return assignment.DueDate.Equal(now.Truncate(day)) }
+		for _, role := range []api.Role{api.RoleWorker, api.RoleAuditor} {
+			work := listStartableWork(t, signInAs(t, server, role), now)
+			require.True(t, slices.ContainsFunc(work, isDueToday), role)
+		}
+	})
 }
 
 func TestInterruptedSeedIsReplaced(t *testing.T) {

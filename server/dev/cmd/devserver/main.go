@@ -73,7 +73,7 @@ func runServer(ctx context.Context) error {
 		MediaBucket: bucket,
 	}
 	if *shouldSeed {
-		if err := server.seedIfEmpty(ctx); err != nil {
+		if err := server.prepareDemo(ctx); err != nil {
 			return fmt.Errorf("seed demo organisation: %w", err)
 		}
 	}

@@ -45,10 +45,13 @@ func (s *devServer) buildHandler(webDirectory string) (http.Handler, error) {
 	return allowLocalOrigins(mux), nil
 }
 
-func (s *devServer) seedIfEmpty(ctx context.Context) error {
+func (s *devServer) prepareDemo(ctx context.Context) error {
 	isComplete, err := seed.IsComplete(ctx, s.dependencies.Pool)
-	if err != nil || isComplete {
+	if err != nil {
 		return err
+	}
+	if isComplete {
+		return seed.ResumeSchedules(ctx, s.dependencies.Pool, s.clock.Now())
 	}
 	fmt.Println("Creating the demo organisation…")
 	return seed.CreateDemoOrganisation(ctx, s.config, s.dependencies)
