@@ -11,6 +11,7 @@ CREATE TABLE runs (
     -- The assignment's due_date, or the site-local start date of an unscheduled run.
     local_date date NOT NULL,
     revision integer NOT NULL DEFAULT 1, -- increases with every change that a phone must fetch
+    hidden_step_count integer NOT NULL DEFAULT 0, -- steps whose condition is not met
     answered_count integer NOT NULL DEFAULT 0,
     non_conformity_count integer NOT NULL DEFAULT 0,
     flags text[] NOT NULL DEFAULT '{}', -- the API's RunFlag values

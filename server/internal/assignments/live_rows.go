@@ -35,13 +35,16 @@ func addLiveRows(ctx context.Context, queries *database.Queries, sites []api.Liv
 		return fmt.Errorf("list today's runs: %w", err)
 	}
 
-	runsByID := make(map[uuid.UUID]*api.LiveRun, len(runs))
-	for _, run := range runs {
-		runsByID[run.ID] = toLiveRun(run)
+	runsByID := make(map[uuid.UUID]*database.ListLiveRunsRow, len(runs))
+	for index, run := range runs {
+		runsByID[run.ID] = &runs[index]
 	}
 	rowsBySite := make(map[uuid.UUID][]api.LiveRow, len(sites))
 	for _, assignment := range assignments {
-		row := toAssignmentRow(assignment, runsByID[assignment.ID], now)
+		row := toAssignmentRow(assignment, now)
+		if run, isStarted := runsByID[assignment.ID]; isStarted {
+			row.Run, row.StepCount = toLiveRun(*run), run.VisibleStepCount
+		}
 		rowsBySite[assignment.SiteID] = append(rowsBySite[assignment.SiteID], row)
 	}
 	for _, run := range runs {
@@ -68,7 +71,7 @@ func truncateLiveRows(sites []api.LiveSite) {
 	}
 }
 
-func toAssignmentRow(row database.ListLiveAssignmentsRow, run *api.LiveRun, now time.Time) api.LiveRow {
+func toAssignmentRow(row database.ListLiveAssignmentsRow, now time.Time) api.LiveRow {
 	assignment := database.Assignment{
 		DueAt: row.DueAt, ClosesAt: row.ClosesAt, StartedAt: row.StartedAt, CompletedAt: row.CompletedAt,
 	}
@@ -81,7 +84,6 @@ func toAssignmentRow(row database.ListLiveAssignmentsRow, run *api.LiveRun, now 
 		Missed:       IsMissed(assignment, now),
 		DueAt:        new(row.DueAt),
 		AssigneeName: row.AssigneeName,
-		Run:          run,
 	}
 }
 
@@ -94,7 +96,7 @@ func toUnscheduledRow(run database.ListLiveRunsRow) api.LiveRow {
 		ID:           run.ID,
 		TemplateName: run.TemplateName,
 		Category:     api.Category(run.Category),
-		StepCount:    run.StepCount,
+		StepCount:    run.VisibleStepCount,
 		Status:       status,
 		Run:          toLiveRun(run),
 	}

@@ -122,6 +122,7 @@ func (p *Push) planProgress(edits []edit, photos mergedPhotos) (Changes, error) 
 	evaluation := answers.evaluateRun(p.Version.Content)
 	changes.Entries = append(changes.Entries, answerEntries...)
 	changes.Answers = p.listChangedAnswers(answers, evaluation)
+	changes.Run.HiddenStepCount = len(p.Version.StepsByID) - len(evaluation.Steps)
 	changes.Run.AnsweredCount = evaluation.AnsweredCount
 	changes.Run.NonConformityCount = evaluation.NonConformityCount
 	p.planFailures(&changes, answers, evaluation, photos)

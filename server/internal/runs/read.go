@@ -120,7 +120,7 @@ func ToAPISummary(row database.ListRunSummaryRowsRow) api.RunSummary {
 		CompletedAt:        run.CompletedAt,
 		ReceivedAt:         row.GeneratedAt,
 		SubmissionID:       run.SubmissionID,
-		StepCount:          row.StepCount,
+		StepCount:          row.StepCount - run.HiddenStepCount,
 		AnsweredCount:      run.AnsweredCount,
 		NonConformityCount: run.NonConformityCount,
 		ScoreTenths:        run.ScoreTenths,

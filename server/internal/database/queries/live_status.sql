@@ -39,7 +39,8 @@ ORDER BY assignments.due_at, assignments.id;
 SELECT
     runs.id, runs.site_id, (runs.assignment_id IS NULL)::boolean AS is_unscheduled, runs.started_at,
     runs.completed_at, runs.answered_count, runs.non_conformity_count, runs.score_tenths, runs.verdict,
-    versions.name AS template_name, versions.category, versions.step_count, members.name AS performer_name
+    versions.name AS template_name, versions.category, members.name AS performer_name,
+    (versions.step_count - runs.hidden_step_count)::integer AS visible_step_count
 FROM (SELECT unnest(@site_ids::uuid[]) AS site_id, unnest(@dates::date[]) AS local_date) AS today
 JOIN runs ON runs.site_id = today.site_id AND runs.local_date = today.local_date
 JOIN template_versions AS versions ON versions.id = runs.template_version_id

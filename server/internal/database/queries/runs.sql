@@ -31,12 +31,13 @@ ORDER BY entity_id, sequence;
 -- name: UpsertRun :exec
 INSERT INTO runs (
     id, org_id, assignment_id, site_id, template_id, template_version_id, category, performer_id,
-    local_date, revision, answered_count, non_conformity_count, flags, started_at, submission_id,
-    completed_at, score_tenths, verdict
+    local_date, revision, hidden_step_count, answered_count, non_conformity_count, flags, started_at,
+    submission_id, completed_at, score_tenths, verdict
 )
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
 ON CONFLICT (id) DO UPDATE SET
     revision = runs.revision + 1, performer_id = excluded.performer_id,
+    hidden_step_count = excluded.hidden_step_count,
     answered_count = excluded.answered_count, non_conformity_count = excluded.non_conformity_count,
     flags = excluded.flags, started_at = excluded.started_at,
     submission_id = excluded.submission_id, completed_at = excluded.completed_at,
