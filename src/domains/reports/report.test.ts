@@ -86,6 +86,14 @@ test("shows the signature drawn by the answer's author", () => {
   expect(createReport(view, [signOff])?.steps[0]?.signature).toBe(ownSignature);
 });
 
+test("keeps a colleague's signature when the answer's author only added a note", () => {
+  const signOff = buildStep({ type: "signature" });
+  const signature = buildPhoto(signOff, { source: "signature", authorId: createId() });
+  const view = buildSubmittedView([buildAnswer(signOff, "Priya Shah")], [signature]);
+
+  expect(createReport(view, [signOff])?.steps[0]?.signature).toBe(signature);
+});
+
 test.each([
   ["7.5", "7.5 °C, above the 5 °C limit"],
   ["-1", "−1 °C, below the 0 °C limit"],

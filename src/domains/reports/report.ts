@@ -127,21 +127,23 @@ function buildSteps(view: RunView, evaluation: Evaluation): ReportStep[] {
   const corrections = indexByStepId(view.serverRun?.corrections ?? []);
   return evaluation.steps.map((result, index) => {
     const photos = photosByStepId.get(result.step.id) ?? [];
-    const signatures = photos.filter(({ source }) => source === "signature");
     const answer = view.answers[result.step.id];
     return {
       ...result,
       number: index + 1,
       answer,
       photos: photos.filter(({ source }) => source !== "signature"),
-      // On a shared run, only the image from the answer's author belongs to the signer's name.
-      signature:
-        result.outcome === "recorded"
-          ? signatures.filter(({ authorId }) => authorId === answer?.authorId).at(-1)
-          : undefined,
+      signature: result.outcome === "recorded" ? findSignature(photos, answer) : undefined,
       correction: corrections[result.step.id],
     };
   });
+}
+
+/** Prefers the image from the answer's author, who has none if they only added a note. */
+function findSignature(photos: PhotoView[], answer: Answer | undefined): PhotoView | undefined {
+  const signatures = photos.filter(({ source }) => source === "signature");
+  const authorSignatures = signatures.filter(({ authorId }) => authorId === answer?.authorId);
+  return authorSignatures.at(-1) ?? signatures.at(-1);
 }
 
 function buildCorrections(view: RunView, { content }: TemplateVersion): ReportCorrection[] {
