@@ -15,6 +15,10 @@ export class AnswerWriter {
     private readonly onSettled: (isSaved: boolean) => void
   ) {}
 
+  get hasUnsavedChanges(): boolean {
+    return this.unsavedChanges !== undefined;
+  }
+
   /** Resolves with whether `changes` were saved. */
   saveAnswer(changes: AnswerChanges): Promise<boolean> {
     this.unsavedChanges = { ...this.unsavedChanges, ...changes };

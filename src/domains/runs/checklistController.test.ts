@@ -260,3 +260,25 @@ test("moves on when a colleague's answer hides the current step", async () => {
 
   expect(getStepIndex()).toBe(2);
 });
+
+test("shows a colleague's later reading instead of the typed one", async () => {
+  const step = buildStep({ type: "number" });
+  const { controller, source } = setUpChecklist([step]);
+  controller.typeValue("3");
+  await finishAction();
+
+  await source.saveEdit(step.id, { answer: { value: "8" } });
+
+  expect(controller.store.getState().typedValue).toBeUndefined();
+});
+
+test("keeps a half-typed reading when a colleague answers another step", async () => {
+  const otherStep = buildStep();
+  const { controller, source } = setUpChecklist([buildStep({ type: "number" }), otherStep]);
+  controller.typeValue("3,");
+  await finishAction();
+
+  await source.saveEdit(otherStep.id, { answer: { value: "pass" } });
+
+  expect(controller.store.getState().typedValue).toBe("3,");
+});

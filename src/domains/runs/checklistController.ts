@@ -5,7 +5,12 @@ import { getOutcome, type StepResponse, type StepResult } from "@/scoring";
 import type { StepEdit } from "@/sync";
 
 import { AnswerWriter } from "./answerWriter";
-import { type ChecklistState, INITIAL_STEP_STATE, readRun } from "./checklistState";
+import {
+  type ChecklistState,
+  clearReplacedText,
+  INITIAL_STEP_STATE,
+  readRun,
+} from "./checklistState";
 import { findTypedValueError, getTypedValue } from "./reading";
 import type { RunSource } from "./runSource";
 import { findStepProblem } from "./stepRules";
@@ -138,8 +143,9 @@ export class ChecklistController {
     const stepId = this.state.current.step.id;
     const run = readRun(this.source, stepId);
     // A colleague's answer to an earlier step can hide the current one.
-    if (run.current.step.id === stepId) this.store.setState(run);
-    else this.openStep(run.current);
+    if (run.current.step.id !== stepId) this.openStep(run.current);
+    else if (this.writer.hasUnsavedChanges) this.store.setState(run);
+    else this.store.setState({ ...run, ...clearReplacedText(this.state, run.record) });
   }
 
   /** Ignores taps while `action` runs and, if it opens another step, for a moment afterwards. */

@@ -40,6 +40,19 @@ export function readRun(
   return { record, evaluation, current };
 }
 
+/** Clears typed text whose saved copy differs in `newRecord`, as another phone has replaced it. */
+export function clearReplacedText(
+  { current, record, typedValue, typedNote }: ChecklistState,
+  newRecord: RunRecord
+): Pick<ChecklistState, "typedValue" | "typedNote"> {
+  const answer = record.answers[current.step.id];
+  const newAnswer = newRecord.answers[current.step.id];
+  return {
+    typedValue: answer?.value === newAnswer?.value ? typedValue : undefined,
+    typedNote: answer?.note === newAnswer?.note ? typedNote : undefined,
+  };
+}
+
 /** Reports whether the screen shows something that leaving it would lose. */
 export function hasUnsavedInput({ current, typedValue, failedWrite }: ChecklistState): boolean {
   return failedWrite === "answer" || findTypedValueError(current.step, typedValue) !== undefined;
