@@ -60,10 +60,15 @@ export function describeItem(
         joinDetails([
           status === "not_open" && opensAt && `Opens ${formatInstant(opensAt)}`,
           status === "overdue" && closesAt && `Closes ${formatInstant(closesAt)}`,
-          item.isShared && "Shared",
+          item.isShared && describeSharing(item),
         ]),
       ];
   return lines.filter(Boolean).join("\n");
+}
+
+/** Names who has begun a shared assignment, so that two people do not do it side by side. */
+function describeSharing({ summary, localRun }: WorkItem): string {
+  return summary && !localRun ? `Started by ${summary.performerName}` : "Shared";
 }
 
 function capitaliseText(text: string): string {

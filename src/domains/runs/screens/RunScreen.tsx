@@ -1,13 +1,14 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { isRefusal } from "@/api";
-import { EmptyState, type IconName, QueryPlaceholder, Screen, ScrollBody } from "@/components";
+import { QueryPlaceholder, Screen, ScrollBody } from "@/components";
 import { formatDayAndTime } from "@/domains/assignments";
 import { useNowMs, useWorkspaceState } from "@/domains/session";
 
 import { getRunAvailability } from "../availability";
 import { ActiveRun } from "../components/ActiveRun";
+import { CompletedElsewhereNotice, UnavailableNotice } from "../components/RunNotices";
 import { useLoadedRun } from "../queries";
 
 export function RunScreen(): ReactNode {
@@ -18,12 +19,22 @@ export function RunScreen(): ReactNode {
     workingSet.assignments.find(({ id }) => id === runId)
   );
   const query = useLoadedRun(runId, availability !== "not_assigned");
+  const isSubmittedHere = useWorkspaceState(({ runs }) => runs[runId]?.submission !== undefined);
+  const [wasOpen, setWasOpen] = useState(false);
+  if (availability === "open" && query.data && !wasOpen) setWasOpen(true);
 
-  if (availability === "completed") return <Redirect href={`/runs/${runId}/report`} />;
+  if (availability === "completed") {
+    if (isSubmittedHere || !wasOpen) return <Redirect href={`/runs/${runId}/report`} />;
+    return (
+      <Screen title={query.data?.header.templateName ?? "Checklist"}>
+        <CompletedElsewhereNotice runId={runId} />
+      </Screen>
+    );
+  }
   if (availability === "not_assigned" && (query.data || isRefusal(query.error))) {
     return (
       <Screen title="Checklist">
-        <Notice
+        <UnavailableNotice
           icon="person-remove-outline"
           title="This isn't on your list"
           message="It may have been cancelled, closed or given to someone else."
@@ -58,30 +69,18 @@ export function RunScreen(): ReactNode {
   return (
     <Screen title={templateName} subtitle={subtitle}>
       {availability === "not_open" && assignment?.opensAt ? (
-        <Notice
+        <UnavailableNotice
           icon="lock-closed-outline"
           title={`Opens ${formatInstant(assignment.opensAt)}`}
           message="This checklist has to be done close to its due time, so it can't be started yet."
         />
       ) : (
-        <Notice
+        <UnavailableNotice
           icon="time-outline"
           title="This checklist has closed"
           message="Its time has passed, and it is recorded as missed."
         />
       )}
     </Screen>
-  );
-}
-
-function Notice(props: { icon: IconName; title: string; message: string }): ReactNode {
-  return (
-    <ScrollBody>
-      <EmptyState
-        {...props}
-        tone="neutral"
-        action={{ label: "Back to Home", onPress: () => router.dismissTo("/") }}
-      />
-    </ScrollBody>
   );
 }
