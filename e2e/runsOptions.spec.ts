@@ -116,7 +116,7 @@ test.describe("checklist options", { tag: "@checklist-options" }, () => {
 
     await expect(run.getHomeCard("Fridge log")).toContainText([
       /Due 13:00.*Not started/,
-      /Due 18:00.*Not open yet/,
+      /Opens 17:00.*Not open yet/,
     ]);
     await expect(run.getHomeCard("Due 08:30")).toBeHidden();
     await run.openFromHome("Due 13:00");

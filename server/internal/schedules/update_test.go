@@ -138,6 +138,7 @@ func TestEditingNeedsAccessToEverySite(t *testing.T) {
 func TestPausingCancelsOnlyUnstartedFutureAssignments(t *testing.T) {
 	t.Parallel()
 	scenario := testserver.NewScheduleScenario(t)
+	scenario.Input.WindowBeforeMinutes = new(48 * 60)
 	scheduleID := scenario.SaveSchedule(t)
 	issued := scenario.ListUpcoming(t)
 	scenario.StartAssignment(t, issued[1].ID)
