@@ -1,4 +1,5 @@
 export { Banner } from "./feedback/Banner";
+export { ConfirmRow } from "./feedback/ConfirmRow";
 export { ConfirmSheet } from "./feedback/ConfirmSheet";
 export { EmptyState, ErrorState } from "./feedback/EmptyState";
 export { QueryPlaceholder, QueryView, StaleDataBanner } from "./feedback/QueryView";
@@ -22,6 +23,7 @@ export { showServerError } from "./forms/showServerError";
 export { SignKey } from "./forms/SignKey";
 export { SwitchRow } from "./forms/SwitchRow";
 export { FormTextField, Input, SearchField, TextField } from "./forms/TextField";
+export { useSearch } from "./forms/useSearch";
 export { ActionSheet, type SheetAction } from "./layout/ActionSheet";
 export { AppModal } from "./layout/AppModal";
 export { KeyboardAvoidingBody } from "./layout/KeyboardAvoidingBody";

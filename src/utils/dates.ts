@@ -40,10 +40,10 @@ export function formatTimeOnDate(instant: Instant, timeZone: string, isoDate: st
   return isOnDate ? formatTime(instant, timeZone) : formatDateTime(instant, timeZone);
 }
 
-/** Returns "Today, 10:31" or "Tue 5 Jan, 10:31". */
+/** Returns "Today, 10:31" or "Tue 5 Jan, 10:31 Berlin time". */
 export function formatRecentTime(instant: Instant, timeZone: string, nowMs: number): string {
   const day = formatDay(getLocalDate(instant, timeZone), getLocalDate(nowMs, timeZone));
-  return `${day}, ${formatTime(instant, timeZone)}`;
+  return `${day}, ${formatSiteTime(instant, timeZone)}`;
 }
 
 /** Returns "Today", "Tomorrow", "Yesterday" or "Tue 12 Jan", with the year if it is not today's. */

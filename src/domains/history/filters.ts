@@ -15,16 +15,14 @@ export const NO_FILTERS: HistoryFilters = { siteIds: [] };
 
 export function buildHistoryQuery(
   { kind, siteIds, template, member, range }: HistoryFilters,
-  searchText: string
+  search: string | undefined
 ): HistoryQuery {
   return {
     ...range,
     kind,
-    search: searchText.trim() || undefined,
+    search,
     sites: siteIds.length > 0 ? siteIds : undefined,
     templateId: template?.id,
     memberId: member?.id,
   };
 }
-
-export const SEARCH_DELAY_MS = 300;

@@ -1,9 +1,9 @@
 import {
-  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
 import {
   listHistory,
@@ -16,7 +16,7 @@ import {
   type HistoryFilterOptionPage,
   type HistoryPage,
 } from "@/api";
-import { useApiClient } from "@/domains/session";
+import { useApiClient, SEARCH_OPTIONS } from "@/domains/session";
 
 import type { HistoryQuery } from "./filters";
 
@@ -28,27 +28,27 @@ export function useHistory(query: HistoryQuery): Pages<HistoryPage> {
   const client = useApiClient();
   return useInfiniteQuery({
     ...PAGING_OPTIONS,
-    // Every pause in typing would otherwise leave a result in storage.
-    ...(query.search ? { persister: undefined, placeholderData: keepPreviousData } : {}),
+    ...(query.search && SEARCH_OPTIONS),
     queryKey: ["history", query],
     queryFn: async ({ pageParam, signal }) =>
       (await listHistory({ client, signal, query: { ...query, cursor: pageParam } })).data,
+    // A tab stays mounted, so this makes each return to it refresh the list.
+    enabled: useIsFocused(),
   });
 }
 
 export function useFilterOptions(
   subject: FilterSubject,
-  search: string
+  search: string | undefined
 ): Pages<HistoryFilterOptionPage> {
   const client = useApiClient();
   const listOptions = subject === "template" ? listHistoryTemplates : listHistoryMembers;
   return useInfiniteQuery({
     ...PAGING_OPTIONS,
-    placeholderData: keepPreviousData,
+    ...(search && SEARCH_OPTIONS),
     queryKey: ["historyOptions", subject, search],
     queryFn: async ({ pageParam }) =>
-      (await listOptions({ client, query: { search: search || undefined, cursor: pageParam } }))
-        .data,
+      (await listOptions({ client, query: { search, cursor: pageParam } })).data,
   });
 }
 

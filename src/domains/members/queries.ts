@@ -30,37 +30,34 @@ import {
   updateInvite,
   updateMember,
 } from "@/api";
-import { useApiClient } from "@/domains/session";
+import { useApiClient, SEARCH_OPTIONS } from "@/domains/session";
 
 export type Mutation<Input = void> = UseMutationResult<unknown, Error, Input>;
 
-/** Keeps the results of each typed search out of storage. */
-const SEARCH_OPTIONS = { persister: undefined };
-
 export function useMembers(filter: {
-  search: string;
+  search: string | undefined;
   role?: Role;
   active?: boolean;
 }): UseInfiniteQueryResult<InfiniteData<MemberPage>> {
   const client = useApiClient();
-  const search = filter.search || undefined;
   return useInfiniteQuery({
     ...PAGING_OPTIONS,
-    ...(search && SEARCH_OPTIONS),
+    ...(filter.search && SEARCH_OPTIONS),
     queryKey: ["members", filter],
     queryFn: async ({ pageParam: cursor }) =>
-      (await listMembers({ client, query: { ...filter, search, cursor } })).data,
+      (await listMembers({ client, query: { ...filter, cursor } })).data,
     placeholderData: keepPreviousData,
   });
 }
 
-export function useInvites(searchText: string): UseInfiniteQueryResult<InfiniteData<InvitePage>> {
+export function useInvites(
+  search: string | undefined
+): UseInfiniteQueryResult<InfiniteData<InvitePage>> {
   const client = useApiClient();
-  const search = searchText || undefined;
   return useInfiniteQuery({
     ...PAGING_OPTIONS,
     ...(search && SEARCH_OPTIONS),
-    queryKey: ["invites", searchText],
+    queryKey: ["invites", search],
     queryFn: async ({ pageParam: cursor }) =>
       (await listInvites({ client, query: { search, cursor } })).data,
     placeholderData: keepPreviousData,

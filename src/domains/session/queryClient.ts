@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
-import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { keepPreviousData, MutationCache, QueryClient } from "@tanstack/react-query";
 import Constants from "expo-constants";
 
 import type { KeyValueStorage } from "@/services/storage";
@@ -13,6 +13,9 @@ declare module "@tanstack/react-query" {
     mutationMeta: { skipRefresh?: boolean };
   }
 }
+
+/** The options of a query with search text, which changes its key at every pause in typing. */
+export const SEARCH_OPTIONS = { persister: undefined, placeholderData: keepPreviousData };
 
 export interface SessionQueries {
   queryClient: QueryClient;

@@ -32,10 +32,12 @@ export function useSaveSite(
   });
 }
 
-export function useSetSiteActive(siteId: string): UseMutationResult<unknown, Error, boolean> {
+export function useDeactivateSite(id: string): UseMutationResult<unknown, Error, void> {
   const client = useApiClient();
-  return useMutation({
-    mutationFn: (isActive) =>
-      (isActive ? reactivateSite : deactivateSite)({ client, path: { id: siteId } }),
-  });
+  return useMutation({ mutationFn: () => deactivateSite({ client, path: { id } }) });
+}
+
+export function useReactivateSite(id: string): UseMutationResult<unknown, Error, void> {
+  const client = useApiClient();
+  return useMutation({ mutationFn: () => reactivateSite({ client, path: { id } }) });
 }

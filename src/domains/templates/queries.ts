@@ -29,7 +29,7 @@ import {
   type TemplateStatus,
   type TemplateSummary,
 } from "@/api";
-import { useApiClient, useWorkspace } from "@/domains/session";
+import { useApiClient, useWorkspace, SEARCH_OPTIONS } from "@/domains/session";
 
 import { type DraftSession, hasLocalChanges } from "./draft/draftSession";
 import { discardLocalDraft, openDraftSession } from "./draft/sessionRegistry";
@@ -41,17 +41,16 @@ export const TEMPLATES_QUERY_KEY = ["templates"];
 export type TemplateAction = "reissue" | "discardDraft" | "archive" | "restore" | "delete";
 
 export function useTemplates(
-  search: string,
+  search: string | undefined,
   status: TemplateStatus | undefined
 ): UseInfiniteQueryResult<InfiniteData<TemplatePage>> {
   const client = useApiClient();
   return useInfiniteQuery({
     ...PAGING_OPTIONS,
-    ...(search !== "" && { persister: undefined }),
+    ...(search && SEARCH_OPTIONS),
     queryKey: [...TEMPLATES_QUERY_KEY, "list", { search, status }],
     queryFn: async ({ pageParam: cursor }) =>
-      (await listTemplates({ client, query: { search: search || undefined, status, cursor } }))
-        .data,
+      (await listTemplates({ client, query: { search, status, cursor } })).data,
     placeholderData: keepPreviousData,
   });
 }

@@ -15,7 +15,7 @@ import {
   type TrainingCoverage,
   type TrainingMemberPage,
 } from "@/api";
-import { useApiClient, useWorkspace } from "@/domains/session";
+import { useApiClient, useWorkspace, SEARCH_OPTIONS } from "@/domains/session";
 import { loadTemplateVersion } from "@/sync";
 
 /** Reads the version from the phone, so it works offline. */
@@ -57,6 +57,7 @@ export function useTrainingMembers(
   const path = { id: templateId, trainingItemId };
   return useInfiniteQuery({
     ...PAGING_OPTIONS,
+    ...(filter.search && SEARCH_OPTIONS),
     queryKey: ["trainingMembers", path, sites, filter],
     queryFn: async ({ pageParam: cursor }) =>
       (await listTrainingMembers({ client, path, query: { ...filter, sites, cursor } })).data,

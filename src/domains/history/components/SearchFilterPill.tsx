@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { useDebounce } from "use-debounce";
 
 import type { HistoryFilterOption } from "@/api";
 import {
@@ -11,9 +10,9 @@ import {
   Pill,
   SearchField,
   Sheet,
+  useSearch,
 } from "@/components";
 
-import { SEARCH_DELAY_MS } from "../filters";
 import { useFilterOptions, type FilterSubject } from "../queries";
 
 const SUBJECT_LABELS = {
@@ -69,8 +68,7 @@ export function SearchFilterPill({ subject, value, onChange }: SearchFilterPillP
 }
 
 function FilterOptions({ subject, value, onChange }: SearchFilterPillProps): ReactNode {
-  const [searchText, setSearchText] = useState("");
-  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const { search, searchText, setSearchText } = useSearch();
   return (
     <PagedList
       query={useFilterOptions(subject, search)}

@@ -1,5 +1,4 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useMemo } from "react";
+import { useMemo } from "react";
 
 import { isConnectionError, type HistoryItem } from "@/api";
 import { useWorkspaceState } from "@/domains/session";
@@ -18,9 +17,6 @@ export function useHistoryResults(query: HistoryQuery): HistoryResults {
   const pages = useHistory(query);
   const unfilteredData = useHistory({}).data;
   const workingSet = useWorkspaceState((state) => state.workingSet);
-  const { refetch } = pages;
-  // The tab stays mounted, so it would miss the work done since it was last open.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   const isOffline = pages.data === undefined && isConnectionError(pages.error);
   const offlineItems = useMemo(() => {

@@ -1,24 +1,27 @@
 import { router } from "expo-router";
 import { useMemo, useState, type ReactNode } from "react";
-import { useDebounce } from "use-debounce";
 
-import { Banner, EmptyState, goBack, IconButton, PagedList, SearchField } from "@/components";
+import {
+  Banner,
+  EmptyState,
+  goBack,
+  IconButton,
+  PagedList,
+  SearchField,
+  useSearch,
+} from "@/components";
 import { IssueCard } from "@/domains/issues";
 import { MANAGER_ROLES, OVERSIGHT_ROLES, TabScreen, useHasRole } from "@/domains/session";
 
 import { HistoryFilterBar } from "../components/HistoryFilterBar";
 import { WorkCard } from "../components/WorkCard";
-import { buildHistoryQuery, NO_FILTERS, SEARCH_DELAY_MS, type HistoryQuery } from "../filters";
+import { buildHistoryQuery, NO_FILTERS, type HistoryQuery } from "../filters";
 import { useHistoryResults } from "../hooks/useHistoryResults";
 
 export function HistoryScreen(): ReactNode {
   const [filters, setFilters] = useState(NO_FILTERS);
-  const [searchText, setSearchText] = useState("");
-  const [debouncedSearchText] = useDebounce(searchText, SEARCH_DELAY_MS);
-  const query = useMemo(
-    () => buildHistoryQuery(filters, debouncedSearchText),
-    [filters, debouncedSearchText]
-  );
+  const { search, searchText, setSearchText } = useSearch();
+  const query = useMemo(() => buildHistoryQuery(filters, search), [filters, search]);
   const { pages, offlineItems } = useHistoryResults(query);
   const headerButtons = {
     // Managers have no History tab and come here from More.

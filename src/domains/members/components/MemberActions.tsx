@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import type { Member } from "@/api";
-import { Banner, Button, ListRow, RowGroup } from "@/components";
+import { Banner, Button, ListRow, RowGroup, ConfirmRow } from "@/components";
 
 import {
   useDeactivateMember,
@@ -10,7 +10,7 @@ import {
   useReactivateMember,
   useSignOutMember,
 } from "../queries";
-import { ConfirmRow } from "./ConfirmRow";
+import { ERROR_MESSAGES } from "../messages";
 
 export function MemberActions({ member }: { member: Member }): ReactNode {
   const { id, name, role, active: isActive } = member;
@@ -59,6 +59,7 @@ export function MemberActions({ member }: { member: Member }): ReactNode {
         successMessage="Member deactivated"
         isDestructive
         mutation={deactivateMember}
+        errorMessages={ERROR_MESSAGES}
         renderAlternative={(closeSheet) => <ReassignOffer memberId={id} onLeave={closeSheet} />}
       />
     </RowGroup>

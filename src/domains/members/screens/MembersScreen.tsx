@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useDebounce } from "use-debounce";
 
 import type { Invite, Member, Role } from "@/api";
 import {
@@ -12,6 +11,7 @@ import {
   Screen,
   SearchField,
   SectionLabel,
+  useSearch,
 } from "@/components";
 import { ALL_ROLES, ROLE_LABELS } from "@/domains/session";
 
@@ -22,7 +22,6 @@ import { useInvites, useMembers } from "../queries";
 
 type Filter = "all" | "invited" | "deactivated" | Role;
 
-const SEARCH_DELAY_MS = 250;
 const FILTER_OPTIONS: { value: Filter; label: string }[] = [
   { value: "all", label: "All" },
   { value: "invited", label: "Invited" },
@@ -32,8 +31,7 @@ const FILTER_OPTIONS: { value: Filter; label: string }[] = [
 
 export function MembersScreen(): ReactNode {
   const [filter, setFilter] = useState<Filter>("all");
-  const [searchText, setSearchText] = useState("");
-  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const { search, searchText, setSearchText } = useSearch();
   const membersQuery = useMembers({
     search,
     role: ALL_ROLES.find((role) => role === filter),
@@ -94,7 +92,9 @@ export function MembersScreen(): ReactNode {
             )}
           </>
         }
-        empty={!hasInvitePreview && <EmptyMembers filter={filter} isSearching={search !== ""} />}
+        empty={
+          !hasInvitePreview && <EmptyMembers filter={filter} isSearching={search !== undefined} />
+        }
       />
     </Screen>
   );

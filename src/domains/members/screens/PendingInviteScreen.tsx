@@ -9,10 +9,11 @@ import {
   Screen,
   ScrollBody,
   StaleDataBanner,
+  ConfirmRow,
 } from "@/components";
 import { formatDate, getLocalDate } from "@/utils/dates";
 
-import { ConfirmRow } from "../components/ConfirmRow";
+import { ERROR_MESSAGES } from "../messages";
 import { MemberEditor } from "../components/MemberEditor";
 import { useInvites, useResendInvite, useRevokeInvite, useUpdateInvite } from "../queries";
 
@@ -63,6 +64,7 @@ export function PendingInviteScreen(): ReactNode {
           confirmLabel="Resend"
           successMessage="Invite sent again"
           mutation={resendInvite}
+          errorMessages={ERROR_MESSAGES}
         />
         <ConfirmRow
           label="Revoke invite"
@@ -73,6 +75,7 @@ export function PendingInviteScreen(): ReactNode {
           successMessage="Invite revoked"
           isDestructive
           mutation={revokeInvite}
+          errorMessages={ERROR_MESSAGES}
         />
       </RowGroup>
     </MemberEditor>

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useDebounce } from "use-debounce";
 
 import { type ScheduleStatus, zScheduleStatus } from "@/api";
 import {
@@ -12,14 +11,13 @@ import {
   PillRow,
   Screen,
   SearchField,
+  useSearch,
 } from "@/components";
 import { useSiteOptions } from "@/domains/session";
 
 import { ScheduleCard } from "../components/ScheduleCard";
 import { SCHEDULE_STATUS_CHIPS } from "../components/ScheduleStatusChip";
 import { useSchedules } from "../queries";
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 const STATUS_OPTIONS = zScheduleStatus.options.map((value) => ({
   value,
@@ -44,8 +42,7 @@ const EMPTY_TEXT: Record<ScheduleStatus, { title: string; message: string }> = {
 export function SchedulesScreen(): ReactNode {
   const [status, setStatus] = useState<ScheduleStatus>("active");
   const [siteIds, setSiteIds] = useState<string[]>([]);
-  const [searchText, setSearchText] = useState("");
-  const [search] = useDebounce(searchText.trim() || undefined, SEARCH_DEBOUNCE_MS);
+  const { search, searchText, setSearchText } = useSearch();
   const siteOptions = useSiteOptions();
   const sites = siteIds.length > 0 ? siteIds : undefined;
   const query = useSchedules({ status, search, sites });

@@ -1,43 +1,37 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
-import { describeError, type Site } from "@/api";
-import { ConfirmSheet, ListCard } from "@/components";
+import type { Site } from "@/api";
+import { ConfirmRow, RowGroup } from "@/components";
 
-import { useSetSiteActive } from "../queries";
+import { useDeactivateSite, useReactivateSite } from "../queries";
 
 export function SiteActivation({ site }: { site: Site }): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const setSiteActive = useSetSiteActive(site.id);
-  const verb = site.active ? "Deactivate" : "Reactivate";
-
-  function closeSheet(): void {
-    setIsConfirming(false);
-    setSiteActive.reset();
-  }
-
+  const deactivateSite = useDeactivateSite(site.id);
+  const reactivateSite = useReactivateSite(site.id);
   return (
-    <>
-      <ListCard
-        title={`${verb} site`}
-        icon={site.active ? "pause-circle-outline" : "play-circle-outline"}
-        tone={site.active ? "danger" : "success"}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        title={`${verb} ${site.name}?`}
-        message={
-          site.active
-            ? "Its upcoming assignments are cancelled. Its history stays, and you can reactivate it later."
-            : "Its schedules start issuing assignments again."
-        }
-        confirmLabel={verb}
-        isDestructive={site.active}
-        isLoading={setSiteActive.isPending}
-        errorMessage={setSiteActive.error ? describeError(setSiteActive.error) : undefined}
-        onConfirm={() => setSiteActive.mutate(!site.active, { onSuccess: closeSheet })}
-        onClose={closeSheet}
-      />
-    </>
+    <RowGroup>
+      {site.active ? (
+        <ConfirmRow
+          label="Deactivate site"
+          icon="pause-circle-outline"
+          question={`Deactivate ${site.name}?`}
+          message="Its upcoming assignments are cancelled. Its history stays, and you can reactivate it later."
+          confirmLabel="Deactivate"
+          successMessage="Site deactivated"
+          isDestructive
+          mutation={deactivateSite}
+        />
+      ) : (
+        <ConfirmRow
+          label="Reactivate site"
+          icon="play-circle-outline"
+          question={`Reactivate ${site.name}?`}
+          message="Its schedules start issuing assignments again."
+          confirmLabel="Reactivate"
+          successMessage="Site reactivated"
+          mutation={reactivateSite}
+        />
+      )}
+    </RowGroup>
   );
 }

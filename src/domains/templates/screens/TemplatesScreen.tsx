@@ -1,9 +1,17 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useDebounce } from "use-debounce";
 
 import type { TemplateCounts, TemplateStatus } from "@/api";
-import { Button, EmptyState, PagedList, Pill, PillRow, Screen, SearchField } from "@/components";
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  Pill,
+  PillRow,
+  Screen,
+  SearchField,
+  useSearch,
+} from "@/components";
 import { formatCount } from "@/utils/numbers";
 
 import { FirstTemplatePrompt } from "../components/FirstTemplatePrompt";
@@ -12,7 +20,6 @@ import { UnsentDrafts } from "../components/UnsentDrafts";
 import { useUnsentDrafts } from "../hooks/useUnsentDrafts";
 import { useTemplates } from "../queries";
 
-const SEARCH_DELAY_MS = 250;
 const STATUS_FILTERS: { label: string; status?: TemplateStatus }[] = [
   { label: "All" },
   { label: "Published", status: "published" },
@@ -21,9 +28,8 @@ const STATUS_FILTERS: { label: string; status?: TemplateStatus }[] = [
 ];
 
 export function TemplatesScreen(): ReactNode {
-  const [searchText, setSearchText] = useState("");
+  const { search, searchText, setSearchText } = useSearch();
   const [status, setStatus] = useState<TemplateStatus>();
-  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
   const query = useTemplates(search, status);
   const unsentDrafts = useUnsentDrafts();
   const counts = query.data?.pages[0]?.counts;

@@ -1,6 +1,5 @@
 import { YStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
-import { useDebounce } from "use-debounce";
 
 import type { TrainingItemCoverage } from "@/api";
 import {
@@ -12,14 +11,13 @@ import {
   SearchField,
   Sheet,
   Text,
+  useSearch,
 } from "@/components";
 import { ROLE_LABELS, useNowMs } from "@/domains/session";
 import { formatAge } from "@/utils/dates";
 
 import { type CoverageScope, useTrainingMembers } from "../queries";
 import { getItemAppearance } from "../trainingItems";
-
-const SEARCH_DELAY_MS = 250;
 
 interface TrainingMembersSheetProps {
   scope: CoverageScope;
@@ -38,8 +36,7 @@ export function TrainingMembersSheet({
   const nowMs = useNowMs();
   const unreadCount = memberCount - item.readCount;
   const [hasRead, setHasRead] = useState(unreadCount === 0);
-  const [searchText, setSearchText] = useState("");
-  const [search] = useDebounce(searchText.trim() || undefined, SEARCH_DELAY_MS);
+  const { search, searchText, setSearchText } = useSearch();
   const query = useTrainingMembers(scope, item.trainingItemId, { hasRead, search });
   return (
     <Sheet isOpen isFullHeight title={item.stepPrompt} onClose={onClose}>

@@ -1,10 +1,12 @@
+import type { UseMutationResult } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 
-import { describeError } from "@/api";
-import { ConfirmSheet, type IconName, ListRow, showToast } from "@/components";
+import { describeError, type ErrorMessages } from "@/api";
 
-import { ERROR_MESSAGES } from "../messages";
-import type { Mutation } from "../queries";
+import type { IconName } from "../ui/Icon";
+import { ListRow } from "../ui/ListRow";
+import { ConfirmSheet } from "./ConfirmSheet";
+import { showToast } from "./Toast";
 
 interface ConfirmRowProps {
   label: string;
@@ -14,7 +16,8 @@ interface ConfirmRowProps {
   confirmLabel: string;
   successMessage: string;
   isDestructive?: boolean;
-  mutation: Mutation;
+  mutation: UseMutationResult<unknown, Error, void>;
+  errorMessages?: ErrorMessages;
   /** Rendered in the sheet, under `message`. */
   renderAlternative?: (closeSheet: () => void) => ReactNode;
 }
@@ -50,7 +53,9 @@ export function ConfirmRow(props: ConfirmRowProps): ReactNode {
         confirmLabel={props.confirmLabel}
         isDestructive={isDestructive}
         isLoading={mutation.isPending}
-        errorMessage={mutation.error ? describeError(mutation.error, ERROR_MESSAGES) : undefined}
+        errorMessage={
+          mutation.error ? describeError(mutation.error, props.errorMessages) : undefined
+        }
         onConfirm={() => mutation.mutate(undefined, { onSuccess: handleSuccess })}
         onClose={closeSheet}
       >
