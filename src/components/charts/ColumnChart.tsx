@@ -3,6 +3,7 @@ import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 
 import { SPACE, type Tone } from "@/theme";
+import { formatInteger } from "@/utils/numbers";
 
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -36,7 +37,7 @@ export function ColumnChart({ columns }: { columns: Column[] }): ReactNode {
             gap="xs"
           >
             <Text variant="label" textAlign="center" isFigure maxFontSizeMultiplier={1.2}>
-              {value}
+              {formatInteger(value)}
             </Text>
             <View
               style={{

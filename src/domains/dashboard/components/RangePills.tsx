@@ -3,19 +3,14 @@ import { useState, type ReactNode } from "react";
 import { DateRangeSheet, Pill, PillRow } from "@/components";
 import { formatDateRange, getTrailingRange, type DateRange } from "@/utils/dateRanges";
 
+import { type RangeSelection, resolveRange } from "../scope";
+
 const MAX_DAY_COUNT = 5 * 365;
 const PRESETS = [
   { label: "7 days", dayCount: 7 },
   { label: "30 days", dayCount: 30 },
   { label: "Year", dayCount: 365 },
 ];
-
-/** A number of days up to today, or a custom range. */
-export type RangeSelection = number | DateRange;
-
-export function resolveRange(selection: RangeSelection, today: string): DateRange {
-  return typeof selection === "number" ? getTrailingRange(today, selection) : selection;
-}
 
 interface RangePillsProps {
   selection: RangeSelection;

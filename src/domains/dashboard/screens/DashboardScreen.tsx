@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 
-import { getDashboard } from "@/api";
 import { Card, IconButton, ListCard, PagedList, SectionLabel, useFilterSheet } from "@/components";
 import { useLatestSiteDate } from "@/domains/history";
 import { TabScreen, useSiteOptions } from "@/domains/session";
@@ -8,18 +7,17 @@ import { formatCount, formatInteger } from "@/utils/numbers";
 
 import { BottleneckCards } from "../components/BottleneckCards";
 import { PerformanceCards } from "../components/PerformanceCards";
-import { RangePills, resolveRange, type RangeSelection } from "../components/RangePills";
+import { RangePills } from "../components/RangePills";
 import { RankedRow } from "../components/RankedRow";
 import { DEFAULT_DAY_COUNT, openDrillDown } from "../drillDown";
-import { useDashboardPages } from "../queries";
-import { buildScope, useSiteFilter } from "../scope";
+import { useDashboard } from "../queries";
+import { type RangeSelection, useSiteFilter } from "../scope";
 
 export function DashboardScreen(): ReactNode {
   const today = useLatestSiteDate();
   const [selection, setSelection] = useState<RangeSelection>(DEFAULT_DAY_COUNT);
   const [siteIds] = useSiteFilter();
-  const range = resolveRange(selection, today);
-  const query = useDashboardPages("metrics", getDashboard<true>, buildScope(range, siteIds));
+  const query = useDashboard(selection, today, siteIds);
   const { metrics, items: rankedSites } = query.data?.pages[0] ?? {};
 
   return (
@@ -42,19 +40,25 @@ export function DashboardScreen(): ReactNode {
           )
         }
         getKey={(site) => site.siteId}
-        renderItem={({ siteId, siteName, overdueCount }) => (
-          <Card paddingVertical="sm">
-            <RankedRow
-              title={siteName}
-              count={overdueCount}
-              countLabel={`${formatInteger(overdueCount)} overdue`}
-              maxCount={rankedSites?.[0]?.overdueCount ?? overdueCount}
-              onPress={() =>
-                openDrillDown("assignments", range, { filter: "overdue", siteId, title: siteName })
-              }
-            />
-          </Card>
-        )}
+        renderItem={({ siteId, siteName, overdueCount }) =>
+          metrics && (
+            <Card paddingVertical="sm">
+              <RankedRow
+                title={siteName}
+                count={overdueCount}
+                countLabel={`${formatInteger(overdueCount)} overdue`}
+                maxCount={rankedSites?.[0]?.overdueCount ?? overdueCount}
+                onPress={() =>
+                  openDrillDown("assignments", metrics.current, {
+                    filter: "overdue",
+                    siteId,
+                    title: siteName,
+                  })
+                }
+              />
+            </Card>
+          )
+        }
         empty={
           <ListCard
             title="Nothing is overdue"

@@ -8,11 +8,11 @@ import { joinDetails } from "@/utils/text";
 
 import { DrillDownScreen } from "../components/DrillDownScreen";
 import { useDrillDownScope } from "../drillDown";
-import { useDashboardPages } from "../queries";
+import { useDrillDownPages } from "../queries";
 
 export function FailuresDrillDownScreen(): ReactNode {
   const { templateId, stepId } = useLocalSearchParams<{ templateId: string; stepId: string }>();
-  const query = useDashboardPages("failures", listDashboardFailures<true>, {
+  const query = useDrillDownPages("failures", listDashboardFailures<true>, {
     ...useDrillDownScope(),
     templateId,
     stepId,

@@ -8,7 +8,7 @@ import { IssueCard } from "@/domains/issues";
 import { DrillDownScreen } from "../components/DrillDownScreen";
 import { useDrillDownScope } from "../drillDown";
 import { AGE_BUCKETS } from "../figures";
-import { useDashboardPages } from "../queries";
+import { useDrillDownPages } from "../queries";
 
 const AGE_OPTIONS = [
   { value: "any", label: "Any age" },
@@ -17,7 +17,7 @@ const AGE_OPTIONS = [
 
 export function NonConformitiesDrillDownScreen(): ReactNode {
   const age = zAgeBucket.safeParse(useLocalSearchParams().age).data;
-  const query = useDashboardPages("nonConformities", listDashboardNonConformities<true>, {
+  const query = useDrillDownPages("nonConformities", listDashboardNonConformities<true>, {
     ...useDrillDownScope(),
     age,
   });

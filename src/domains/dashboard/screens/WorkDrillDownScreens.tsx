@@ -15,7 +15,7 @@ import { WorkCard } from "@/domains/history";
 
 import { DrillDownScreen } from "../components/DrillDownScreen";
 import { useDrillDownScope } from "../drillDown";
-import { useDashboardPages } from "../queries";
+import { useDrillDownPages } from "../queries";
 
 const ASSIGNMENT_FILTERS: Option<DashboardAssignmentFilter>[] = [
   { value: "due", label: "All due" },
@@ -40,7 +40,7 @@ function setFilter(filter: string): void {
 
 export function AssignmentsDrillDownScreen(): ReactNode {
   const filter = zDashboardAssignmentFilter.catch("due").parse(useLocalSearchParams().filter);
-  const query = useDashboardPages("assignments", listDashboardAssignments<true>, {
+  const query = useDrillDownPages("assignments", listDashboardAssignments<true>, {
     ...useDrillDownScope(),
     filter,
   });
@@ -54,7 +54,7 @@ export function AssignmentsDrillDownScreen(): ReactNode {
 
 export function RunsDrillDownScreen(): ReactNode {
   const filter = zDashboardRunFilter.catch("scored").parse(useLocalSearchParams().filter);
-  const query = useDashboardPages("runs", listDashboardRuns<true>, {
+  const query = useDrillDownPages("runs", listDashboardRuns<true>, {
     ...useDrillDownScope(),
     filter,
   });
