@@ -6,6 +6,7 @@ import { useSession } from "@/domains/session";
 
 import { AuthCard } from "../components/AuthCard";
 import { AuthScreen } from "../components/AuthScreen";
+import { MembershipCard } from "../components/MembershipCard";
 import { ReceivedInviteCard } from "../components/ReceivedInviteCard";
 import { SignOutSheet } from "../components/SignOutSheet";
 import { useAccount } from "../queries";
@@ -18,10 +19,16 @@ export function JoinScreen(): ReactNode {
   return (
     <AuthScreen title="Get started" subtitle={email} headerLeft={null}>
       <QueryView query={query}>
-        {({ invites }) =>
-          invites.length > 0 ? (
+        {({ memberships, invites }) =>
+          memberships.length + invites.length > 0 ? (
             <>
-              <AuthCard title="You're invited" message="Join your team to see your checklists." />
+              <AuthCard
+                title={memberships.length > 0 ? "Welcome back" : "You're invited"}
+                message="Join your team to see your checklists."
+              />
+              {memberships.map((membership) => (
+                <MembershipCard key={membership.memberId} membership={membership} />
+              ))}
               {invites.map((invite) => (
                 <ReceivedInviteCard key={invite.id} invite={invite} />
               ))}
