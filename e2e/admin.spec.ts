@@ -29,6 +29,10 @@ test("an invited person joins with the role of the edited invite", async ({
 
   const inviteePage = await openPhone();
   await signInByCode(inviteePage, email);
+  await expect(inviteePage.getByRole("button", { name: /^(Join|Create) / })).toHaveText([
+    /Join Fernhill Foods/,
+    /Create organisation/,
+  ]);
   await inviteePage.getByRole("button", { name: "Join Fernhill Foods" }).click();
 
   await inviteePage.getByRole("tab", { name: "More" }).click();
@@ -128,6 +132,15 @@ test("Plan shows a cancelled, a failed and a successful purchase", async ({
 
     await expect(page.getByText(expectedText)).toBeVisible();
   }
+});
+
+test("Plan restores an earlier purchase", async ({ organisation, openPhone }) => {
+  const page = await openPhone(organisation.admin, "/admin/plan");
+  await page.getByRole("button", { name: "Choose Team" }).click();
+
+  await page.getByRole("button", { name: "Restore purchases" }).click();
+
+  await expect(page.getByText("Purchases restored")).toBeVisible();
 });
 
 test("settings outlast a restart", async ({ organisation, openPhone }) => {
