@@ -15,6 +15,8 @@ const MESSAGES_BY_STATUS: Readonly<Record<number, string>> = {
   413: "This is too large to send.",
   429: "Roundmark is busy. Wait a moment and try again.",
 };
+/** A proxy sends these, without a problem document, when a filter's IDs exceed its URL limit. */
+const URL_TOO_LONG_STATUSES = [414, 431];
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
 
 /** Returns the server's problem document, if `error` is a response that holds one. */
@@ -33,6 +35,10 @@ export function isRefusal(error: unknown): boolean {
   return status !== undefined && status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(status);
 }
 
+function isUrlTooLong(error: unknown): boolean {
+  return isAxiosError(error) && URL_TOO_LONG_STATUSES.includes(error.response?.status ?? 0);
+}
+
 /** Returns the delay that the response's Retry-After header asks for, or 0. */
 export function getRetryAfterMs(error: unknown): number {
   const seconds = isAxiosError(error) ? Number(error.response?.headers["retry-after"]) : 0;
@@ -42,6 +48,7 @@ export function getRetryAfterMs(error: unknown): number {
 /** Returns the text that tells a user about `error`, preferring an entry of `messages`. */
 export function describeError(error: unknown, messages: ErrorMessages = {}): string {
   if (isConnectionError(error)) return "Can't connect. Check your connection and try again.";
+  if (isUrlTooLong(error)) return "Too many filter options are selected. Choose fewer, or all.";
   const problem = getProblem(error);
   const message = problem && (messages[problem.code] ?? MESSAGES_BY_STATUS[problem.status]);
   return message ?? "Something went wrong. Try again.";

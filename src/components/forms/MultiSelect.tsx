@@ -97,8 +97,14 @@ export function useFilterSheet<Value extends string>(
     setDraftValues(undefined);
   }
 
+  /** Drops each value that is no longer an option, since the sheet has no row to deselect it. */
+  function openSheet(): void {
+    const optionValues = new Set(props.options.map((option) => option.value));
+    setDraftValues(props.values.filter((value) => optionValues.has(value)));
+  }
+
   return {
-    openSheet: () => setDraftValues([...props.values]),
+    openSheet,
     sheet: (
       <MultiSelectSheet
         {...props}
