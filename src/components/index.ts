@@ -16,7 +16,7 @@ export {
   MultiSelectSheet,
   useFilterSheet,
 } from "./forms/MultiSelect";
-export type { Option } from "./forms/OptionList";
+export { OptionRow, type Option } from "./forms/OptionList";
 export { PickerField } from "./forms/PickerField";
 export { SelectField, SelectSheet } from "./forms/Select";
 export { showServerError } from "./forms/showServerError";

@@ -47,25 +47,15 @@ export function OptionList<Value extends string>(props: OptionListProps<Value>):
   const matches = useMemo(() => filterOptions(options, searchText), [options, searchText]);
 
   function renderOption({ value, label, description }: Option<Value>): ReactNode {
-    const isChecked = isSelected(value);
     return (
-      <Touchable key={value} role={role} aria-checked={isChecked} onPress={() => onPress(value)}>
-        <XStack alignItems="center" gap="md" minHeight={SIZE.touchTarget} paddingVertical="sm">
-          <Icon
-            name={CHECK_ICONS[role][isChecked ? "on" : "off"]}
-            size={24}
-            color={isChecked ? "primary" : "input-border"}
-          />
-          <YStack flex={1}>
-            <Text weight={isChecked ? "semibold" : "regular"}>{label}</Text>
-            {description ? (
-              <Text variant="small" color="secondary">
-                {description}
-              </Text>
-            ) : null}
-          </YStack>
-        </XStack>
-      </Touchable>
+      <OptionRow
+        key={value}
+        role={role}
+        label={label}
+        description={description}
+        isChecked={isSelected(value)}
+        onPress={() => onPress(value)}
+      />
     );
   }
 
@@ -100,6 +90,40 @@ export function OptionList<Value extends string>(props: OptionListProps<Value>):
         }
       />
     </>
+  );
+}
+
+interface OptionRowProps extends Pick<Option, "label" | "description"> {
+  role: "radio" | "checkbox";
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+export function OptionRow({
+  role,
+  label,
+  description,
+  isChecked,
+  onPress,
+}: OptionRowProps): ReactNode {
+  return (
+    <Touchable role={role} aria-checked={isChecked} onPress={onPress}>
+      <XStack alignItems="center" gap="md" minHeight={SIZE.touchTarget} paddingVertical="sm">
+        <Icon
+          name={CHECK_ICONS[role][isChecked ? "on" : "off"]}
+          size={24}
+          color={isChecked ? "primary" : "input-border"}
+        />
+        <YStack flex={1}>
+          <Text weight={isChecked ? "semibold" : "regular"}>{label}</Text>
+          {description ? (
+            <Text variant="small" color="secondary">
+              {description}
+            </Text>
+          ) : null}
+        </YStack>
+      </XStack>
+    </Touchable>
   );
 }
 

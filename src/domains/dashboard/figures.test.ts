@@ -1,6 +1,6 @@
-import type { PeriodFigures } from "@/api";
+import type { DashboardMetrics, PeriodFigures } from "@/api";
 
-import { describeChange, formatRate, listTrendPoints } from "./figures";
+import { describeChange, formatRate, hasFigures, listTrendPoints } from "./figures";
 
 test.each([
   [942, 921, "+2.1 pts"],
@@ -13,6 +13,19 @@ test.each([
 
 test("a rate with nothing due is a dash, not zero", () => {
   expect(formatRate(undefined)).toBe("—");
+});
+
+test.each([
+  [0, false],
+  [1, true],
+])("an idle period with %i open non-conformities has figures: %s", (count, expected) => {
+  const metrics = {
+    current: { dueCount: 0, scoredCount: 0, passedCount: 0, failedCount: 0 },
+    mostFailedSteps: [] as DashboardMetrics["mostFailedSteps"],
+    openNonConformities: [{ age: "days_over_30", count }],
+  } as DashboardMetrics;
+
+  expect(hasFigures(metrics)).toBe(expected);
 });
 
 test("a trend skips an empty period but keeps a rate of zero", () => {

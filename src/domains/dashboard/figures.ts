@@ -13,6 +13,19 @@ export const AGE_BUCKETS: Record<AgeBucket, { label: string; tone: Tone }> = {
   days_over_30: { label: "Over 30", tone: "danger" },
 };
 
+/** Reports whether any card of the dashboard has a record to count. */
+export function hasFigures({
+  current,
+  openNonConformities,
+  mostFailedSteps,
+}: DashboardMetrics): boolean {
+  return (
+    current.dueCount + current.scoredCount + current.passedCount + current.failedCount > 0 ||
+    mostFailedSteps.length > 0 ||
+    openNonConformities.some(({ count }) => count > 0)
+  );
+}
+
 export function formatRate(rateTenths: number | undefined): string {
   return rateTenths === undefined ? formatScore(undefined) : `${formatScore(rateTenths)}%`;
 }

@@ -28,7 +28,7 @@ import {
   setScheduleStatus,
   updateSchedule,
 } from "@/api";
-import { useApiClient } from "@/domains/session";
+import { useApiClient, SEARCH_OPTIONS } from "@/domains/session";
 
 export function useSchedules(
   filter: ListSchedulesData["query"]
@@ -36,6 +36,7 @@ export function useSchedules(
   const client = useApiClient();
   return useInfiniteQuery({
     ...PAGING_OPTIONS,
+    ...(filter?.search && SEARCH_OPTIONS),
     queryKey: ["schedules", filter],
     queryFn: async ({ pageParam }) =>
       (await listSchedules({ client, query: { ...filter, cursor: pageParam } })).data,

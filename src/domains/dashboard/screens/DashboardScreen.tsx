@@ -10,6 +10,8 @@ import { PerformanceCards } from "../components/PerformanceCards";
 import { RangePills } from "../components/RangePills";
 import { RankedRow } from "../components/RankedRow";
 import { DEFAULT_DAY_COUNT, openDrillDown } from "../drillDown";
+import { DashboardEmptyState } from "../components/DashboardEmptyState";
+import { hasFigures } from "../figures";
 import { useDashboard } from "../queries";
 import { type RangeSelection, useSiteFilter } from "../scope";
 
@@ -19,6 +21,7 @@ export function DashboardScreen(): ReactNode {
   const [siteIds] = useSiteFilter();
   const query = useDashboard(selection, today, siteIds);
   const { metrics, items: rankedSites } = query.data?.pages[0] ?? {};
+  const isEmpty = metrics !== undefined && !hasFigures(metrics);
 
   return (
     <TabScreen
@@ -31,7 +34,8 @@ export function DashboardScreen(): ReactNode {
         query={query}
         header={<RangePills selection={selection} today={today} onChange={setSelection} />}
         summary={
-          metrics && (
+          metrics &&
+          !isEmpty && (
             <>
               <PerformanceCards metrics={metrics} />
               <BottleneckCards metrics={metrics} />
@@ -60,12 +64,16 @@ export function DashboardScreen(): ReactNode {
           )
         }
         empty={
-          <ListCard
-            title="Nothing is overdue"
-            subtitle="No site has overdue work in this period."
-            icon="checkmark-done"
-            tone="success"
-          />
+          isEmpty ? (
+            <DashboardEmptyState />
+          ) : (
+            <ListCard
+              title="Nothing is overdue"
+              subtitle="No site has overdue work in this period."
+              icon="checkmark-done"
+              tone="success"
+            />
+          )
         }
       />
     </TabScreen>

@@ -4,6 +4,8 @@ import type { ReactNode } from "react";
 import { listDashboardNonConformities, zAgeBucket } from "@/api";
 import { PillGroup } from "@/components";
 import { IssueCard } from "@/domains/issues";
+import { formatDate } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
 
 import { DrillDownScreen } from "../components/DrillDownScreen";
 import { useDrillDownScope } from "../drillDown";
@@ -17,13 +19,15 @@ const AGE_OPTIONS = [
 
 export function NonConformitiesDrillDownScreen(): ReactNode {
   const age = zAgeBucket.safeParse(useLocalSearchParams().age).data;
+  const scope = useDrillDownScope();
   const query = useDrillDownPages("nonConformities", listDashboardNonConformities<true>, {
-    ...useDrillDownScope(),
+    ...scope,
     age,
   });
   return (
     <DrillDownScreen
       title="Open non-conformities"
+      subtitle={joinDetails([age && AGE_BUCKETS[age].label, `Raised by ${formatDate(scope.to)}`])}
       query={query}
       filters={
         <PillGroup

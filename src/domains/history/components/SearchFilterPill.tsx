@@ -4,8 +4,7 @@ import type { HistoryFilterOption } from "@/api";
 import {
   Button,
   EmptyState,
-  Icon,
-  ListRow,
+  OptionRow,
   PagedList,
   Pill,
   SearchField,
@@ -76,10 +75,11 @@ function FilterOptions({ subject, value, onChange }: SearchFilterPillProps): Rea
       header={<SearchField label="Search" value={searchText} onChangeText={setSearchText} />}
       getKey={(option) => option.id}
       renderItem={(option) => (
-        <ListRow
-          title={option.name}
-          subtitle={option.active ? undefined : SUBJECT_LABELS[subject].inactive}
-          trailing={option.id === value?.id && <Icon name="checkmark" color="primary" />}
+        <OptionRow
+          role="radio"
+          label={option.name}
+          description={option.active ? undefined : SUBJECT_LABELS[subject].inactive}
+          isChecked={option.id === value?.id}
           onPress={() => onChange(option)}
         />
       )}
