@@ -56,13 +56,12 @@ export const WorkCard = memo(function WorkCard(props: WorkCardProps): ReactNode 
 export function UpcomingCard({ item }: { item: WorkItem }): ReactNode {
   const details = [
     item.dueAt && `Due ${formatSiteTime(item.dueAt, item.siteTimeZone)}`,
-    item.siteName,
     item.isShared && "Shared",
   ];
   return (
     <ListCard
       title={item.templateName}
-      subtitle={joinDetails(details)}
+      subtitle={`${joinDetails(details)}\n${item.siteName}`}
       icon={CATEGORY_ICONS[item.category]}
       tone="neutral"
       trailing={item.status === "not_open" ? <StatusChip status={item.status} /> : undefined}
