@@ -51,12 +51,12 @@ test("a manager reassigns some of a member's dates and cancels others", async ({
   });
   const page = await openPhone(manager, `/manager/assignments?memberId=${worker.id}`);
 
-  await page.getByRole("button", { name: "Reassign…" }).click();
+  await page.getByRole("button", { name: "Reassign" }).click();
   await selectDateValue(page, "Last day", "2027-01-12");
   await selectOption(page, "New assignee", "Sam Reid");
   await expect(page.getByText("This affects 2 assignments.")).toBeVisible();
   await page.getByRole("button", { name: "Reassign work" }).click();
-  await page.getByRole("button", { name: "Cancel…" }).click();
+  await page.getByRole("button", { name: "Cancel work" }).click();
   await selectDateValue(page, "First day", "2027-01-13");
   await page.getByLabel("Reason").fill("Training day");
   await page.getByRole("button", { name: "Cancel assignments" }).click();

@@ -128,7 +128,7 @@ const SCHEDULE_SCREENS: ScreenEntry[] = [
     name: "assignments",
     path: "/manager/assignments",
     hasEmptyState: true,
-    sheets: { reassign: ["Reassign…"], cancel: ["Cancel…"] },
+    sheets: { reassign: ["Reassign"], cancel: ["Cancel work"] },
   },
   {
     name: "assignment",

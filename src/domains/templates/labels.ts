@@ -81,7 +81,7 @@ export function describeStep(step: DraftStep): string {
   return joinDetails([
     label,
     step.type === "number" && describeRange(toStep(step)),
-    step.type === "yesno" && step.expectedAnswer === "no" && "No passes",
+    step.type === "yesno" && step.expectedAnswer === "no" && "Expects No",
     canFail && step.weight !== 1 && `Weight ${step.weight}`,
     canFail && step.critical && "Critical",
     !step.required && "Optional",

@@ -52,11 +52,17 @@ export function AssignmentsScreen(): ReactNode {
       }}
     />
   );
+  const hasNoWork = !hasActiveFilter(filter) && query.data?.pages[0]?.items.length === 0;
   // A range covers every schedule, so it is not offered while the list shows only one.
-  const footer = !filter.scheduleId && (
+  const footer = !filter.scheduleId && !hasNoWork && (
     <>
-      <Button label="Cancel…" variant="secondary" flex={1} onPress={() => setOpenSheet("cancel")} />
-      <Button label="Reassign…" flex={1} onPress={() => setOpenSheet("reassign")} />
+      <Button
+        label="Cancel work"
+        variant="secondary"
+        flex={1}
+        onPress={() => setOpenSheet("cancel")}
+      />
+      <Button label="Reassign" flex={1} onPress={() => setOpenSheet("reassign")} />
     </>
   );
   return (

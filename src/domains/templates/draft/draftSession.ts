@@ -36,6 +36,8 @@ export interface DraftState extends StoredDraft {
   /** The template as another editor left it, when that is why the save failed. */
   conflict?: TemplateDetail;
   hasStorageError?: boolean;
+  /** False while the server holds only the published version. */
+  hasServerDraft?: boolean;
   /** A discarded draft is neither stored nor sent. */
   isDiscarded?: boolean;
 }
@@ -202,8 +204,14 @@ export class DraftSession {
   }
 }
 
-function getBase(summary: TemplateSummary): Pick<StoredDraft, "revision" | "version"> {
-  return { revision: summary.revision, version: (summary.publishedVersion ?? 0) + 1 };
+function getBase(
+  summary: TemplateSummary
+): Pick<DraftState, "revision" | "version" | "hasServerDraft"> {
+  return {
+    revision: summary.revision,
+    version: (summary.publishedVersion ?? 0) + 1,
+    hasServerDraft: summary.hasDraft,
+  };
 }
 
 function isConflict(error: unknown): boolean {

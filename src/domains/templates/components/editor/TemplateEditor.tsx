@@ -68,8 +68,10 @@ function AddSectionButton(): ReactNode {
 
 function describeDraftState(state: DraftState): string {
   const title = `Draft of version ${state.version}`;
-  if (!hasUnsentChanges(state))
+  if (!hasUnsentChanges(state)) {
+    if (state.hasServerDraft === false) return `Version ${state.version - 1} · No changes yet`;
     return state.revision === INITIAL_REVISION ? title : `${title} · Saved`;
+  }
   if (!state.saveError) return `${title} · Saving…`;
   return `${title} · ${state.hasStorageError ? "Not saved" : "On this phone"}`;
 }
