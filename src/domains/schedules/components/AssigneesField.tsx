@@ -53,9 +53,10 @@ export function AssigneesField({ savedAssignees }: AssigneesFieldProps): ReactNo
         values={assigneeIds}
         empty={members ? undefined : <QueryPlaceholder query={query} />}
       />
-      {siteMembers?.every(({ id, role }) => id === memberId || role === "admin") && (
-        <NoColleaguesBanner />
-      )}
+      {assigneeIds.length === 0 &&
+        siteMembers?.every(({ id, role }) => id === memberId || role === "admin") && (
+          <NoColleaguesBanner />
+        )}
     </>
   );
 }
