@@ -1,5 +1,3 @@
-export { deletePhotoFile } from "@/sync";
-
 export { FullScreenModal } from "./components/FullScreenModal";
 export { PhotoStrip } from "./components/PhotoStrip";
 export { PhotoThumbnail } from "./components/PhotoThumbnail";

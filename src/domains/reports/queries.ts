@@ -8,6 +8,7 @@ import {
 import {
   type CorrectionInput,
   createCorrection,
+  getProblem,
   getRunVerification,
   type RunVerification,
   type TemplateVersion,
@@ -38,7 +39,9 @@ export function useRunRefresh(runId: string, isEnabled: boolean): UseQueryResult
     queryKey: ["runRevision", runId],
     queryFn: async () => (await downloadRun(workspace, runId)).summary.revision,
     enabled: isEnabled && !isSubmissionPending,
-    refetchInterval: completedAt ? false : PROGRESS_POLL_INTERVAL_MS,
+    // A member who has left the site gets 403, and keeps seeing the phone's own records.
+    refetchInterval: ({ state }) =>
+      completedAt || getProblem(state.error)?.status === 403 ? false : PROGRESS_POLL_INTERVAL_MS,
   });
 }
 

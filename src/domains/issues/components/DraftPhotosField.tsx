@@ -2,14 +2,9 @@ import type { ReactNode } from "react";
 
 import type { PhotoInput } from "@/api";
 import { Banner } from "@/components";
-import {
-  deletePhotoFile,
-  MAX_ISSUE_PHOTO_COUNT,
-  PhotoStrip,
-  usePhotoCapture,
-} from "@/domains/photos";
+import { MAX_ISSUE_PHOTO_COUNT, PhotoStrip, usePhotoCapture } from "@/domains/photos";
 import { useWorkspace } from "@/domains/session";
-import { toLocalPhotoView } from "@/sync";
+import { deletePhotoFile, toLocalPhotoView } from "@/sync";
 
 interface DraftPhotosFieldProps {
   photos: PhotoInput[];

@@ -3,10 +3,9 @@ import { useLocalSearchParams } from "expo-router";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { goBack, showToast } from "@/components";
-import { deletePhotoFile } from "@/domains/photos";
 import { useSiteOptions, useWorkspace } from "@/domains/session";
 import { useIsOnline } from "@/services";
-import { saveAction } from "@/sync";
+import { deletePhotoFile, saveAction } from "@/sync";
 
 import {
   chooseSiteId,

@@ -3,11 +3,12 @@ import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import { useWorkspaceState } from "@/domains/session";
-import { buildRunView, findQueueEntry, type QueueEntry } from "@/sync";
+import { buildRunView, findQueueEntry } from "@/sync";
 
 import { describeOtherCompletion } from "../labels";
 import { useReportTemplate, useRunRefresh } from "../queries";
 import { buildReport, type Report, type SyncState } from "../report";
+import { getSyncState } from "../syncState";
 
 export interface ReportState {
   report?: Report;
@@ -22,7 +23,6 @@ export function useReport(runId: string): ReportState {
   const templateQuery = useReportTemplate(runId);
   const version = templateQuery.data;
   const refreshQuery = useRunRefresh(runId, version !== undefined);
-  const syncState = useWorkspaceState((state) => getSyncState(findQueueEntry(state, runId)));
   const viewState = useWorkspaceState(
     useShallow(({ workingSet, runs, answers, photos, serverRuns }) => ({
       workingSet,
@@ -32,19 +32,17 @@ export function useReport(runId: string): ReportState {
       serverRuns,
     }))
   );
+  const view = useMemo(() => buildRunView(viewState, runId), [viewState, runId]);
+  const syncState = useWorkspaceState((state) =>
+    getSyncState(findQueueEntry(state, runId), view?.photos ?? [])
+  );
+  const { profile } = viewState.workingSet;
   const content = useMemo(() => {
-    const view = buildRunView(viewState, runId);
     if (!view || !version) return {};
-    const { profile } = viewState.workingSet;
     return {
       report: buildReport(view, version, profile),
       otherCompletion: describeOtherCompletion(view, profile.memberId),
     };
-  }, [viewState, runId, version]);
+  }, [view, version, profile]);
   return { ...content, syncState, query: version ? refreshQuery : templateQuery };
-}
-
-function getSyncState(entry: QueueEntry | undefined): SyncState {
-  if (!entry) return "synced";
-  return entry.rejectionCode ? "rejected" : "pending";
 }

@@ -44,6 +44,12 @@ export function ReportScreen(): ReactNode {
   const isVerified = verificationQuery.data?.verified;
   const onCorrect = isManager && report.receivedAt ? setStepToCorrect : undefined;
   const openChangeLog = (): void => router.push(`/runs/${id}/changes`);
+
+  async function refreshReport(): Promise<void> {
+    if (syncState !== "synced") await syncLoop.requestSync();
+    await query.refetch();
+  }
+
   return (
     <Screen
       title={report.completedAt ? "Report" : "Progress"}
@@ -57,7 +63,7 @@ export function ReportScreen(): ReactNode {
         getKey={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={(row) => <ReportListRow row={row} report={report} onCorrect={onCorrect} />}
-        onRefresh={() => (syncState === "synced" ? query.refetch() : syncLoop.requestSync())}
+        onRefresh={refreshReport}
         header={
           <>
             <StaleDataBanner query={query} />

@@ -5,10 +5,10 @@ import { type ReactNode, useEffect, useMemo, useState } from "react";
 import type { PhotoInput, Step, TemplateContent } from "@/api";
 import { Button, EmptyState, IconButton, ProgressRing, Screen, Sheet, Text } from "@/components";
 import { getScoreTone, VerdictChip } from "@/domains/assignments";
-import { deletePhotoFile } from "@/domains/photos";
 import { useWorkspace } from "@/domains/session";
 import { TrainingItemCard } from "@/domains/training";
 import { evaluateRun, type Evaluation } from "@/scoring";
+import { deletePhotoFile } from "@/sync";
 import { formatCount, formatScore } from "@/utils/numbers";
 
 import { ChecklistContext, useChecklistController } from "../hooks/useChecklist";

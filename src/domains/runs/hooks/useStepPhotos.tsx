@@ -19,17 +19,15 @@ export function useStepPhotos(step: Step): StepPhotos {
   const { controller, run } = useChecklist();
   const record = useChecklistState((state) => state.record);
   const photos = listStepPhotos(record, step);
-  // The server counts a signature among its step's photos.
-  const maxCount = MAX_STEP_PHOTO_COUNT - (step.type === "signature" ? 1 : 0);
   const capture = usePhotoCapture({
     allowGallery: step.type !== "photo",
-    remainingCount: Math.max(maxCount - photos.length, 0),
+    remainingCount: Math.max(MAX_STEP_PHOTO_COUNT - photos.length, 0),
     onPhoto: (photo) => controller.savePhotoEdit(step, buildAddPhotoEdit(step, photo)),
   });
   const strip = (
     <PhotoStrip
       photos={photos}
-      maxCount={maxCount}
+      maxCount={MAX_STEP_PHOTO_COUNT}
       isDraft={!run}
       onAdd={capture.open}
       onDelete={({ id }) => controller.savePhotoEdit(step, buildDeletePhotoEdit(record, step, id))}

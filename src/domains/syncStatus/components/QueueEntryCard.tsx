@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 
 import { Banner, Button, Chip, ListCard, showToast } from "@/components";
 import { useWorkspace } from "@/domains/session";
-import { reopenRejectedRun, retryQueueEntry, type QueueEntry } from "@/sync";
+import { type QueueEntry, reopenRejectedRun, retryQueueEntry } from "@/sync";
 
 import {
   describeQueueEntry,

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { Button, ConfirmSheet, EmptyState, List, Screen, SectionLabel } from "@/components";
 import { useSyncLoop, useWorkspace, useWorkspaceState } from "@/domains/session";

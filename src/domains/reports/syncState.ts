@@ -1,0 +1,13 @@
+import type { PhotoView, QueueEntry } from "@/sync";
+
+import type { SyncState } from "./report";
+
+/** A run is synced once it and its last photo are stored, whichever phone took that photo. */
+export function getSyncState(
+  entry: QueueEntry | undefined,
+  photos: Pick<PhotoView, "uploadState">[]
+): SyncState {
+  if (entry?.rejectionCode) return "rejected";
+  const hasMissingPhoto = photos.some(({ uploadState }) => uploadState !== "uploaded");
+  return entry || hasMissingPhoto ? "pending" : "synced";
+}
