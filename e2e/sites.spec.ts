@@ -1,3 +1,5 @@
+import { addFault } from "@dev/testing/devRoutes";
+
 import { expect, test } from "./support/fixtures";
 
 test("an admin adds a site in another time zone", async ({ organisation, openPhone }) => {
@@ -34,4 +36,13 @@ test("an admin deactivates a site", async ({ organisation, openPhone }) => {
   await page.getByRole("button", { name: "Go back" }).click();
 
   await expect(page.getByRole("button", { name: "Site A" })).toContainText("Deactivated");
+});
+
+test("a list that fails to load offers Retry", async ({ organisation, openPhone, serverUrl }) => {
+  await addFault(serverUrl, { kind: "server_error", pathPrefix: "/sites", count: 1 });
+  const page = await openPhone(organisation.admin, "/admin/sites");
+
+  await page.getByRole("button", { name: "Retry" }).click();
+
+  await expect(page.getByRole("button", { name: "Site A" })).toBeVisible();
 });

@@ -10,12 +10,7 @@ export { DateField, DatePickerDialog } from "./forms/DateField";
 export { DateRangeField } from "./forms/DateRangeField";
 export { Field, FieldError } from "./forms/Field";
 export { MoreOptions } from "./forms/MoreOptions";
-export {
-  FilterPill,
-  MultiSelectField,
-  MultiSelectSheet,
-  useFilterSheet,
-} from "./forms/MultiSelect";
+export { FilterPill, MultiSelectField, useFilterSheet } from "./forms/MultiSelect";
 export { OptionRow, type Option } from "./forms/OptionList";
 export { PickerField } from "./forms/PickerField";
 export { SelectField, SelectSheet } from "./forms/Select";

@@ -1,6 +1,6 @@
 // The server has the same rules in server/internal/scoring, and its result is authoritative.
 export { describeAnswer, describeRange } from "./describeAnswer";
-export { evaluateRun, type Evaluation, type Responses, type StepResult } from "./evaluateRun";
+export { evaluateRun, type Evaluation, type StepResult } from "./evaluateRun";
 export {
   getOutcome,
   isNaAllowed,

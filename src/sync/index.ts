@@ -3,9 +3,9 @@ export { getServerTimeMs } from "./clock";
 export { getExportDirectory, pruneExportFiles } from "./exportFiles";
 export { listUnreadNotificationIds, saveNotificationReads } from "./notificationReads";
 export { downloadToCache, getCachePath, listCachedFiles, type MediaCache } from "./mediaCache";
-export { deletePhotoFile, storePhotoFile, type CapturedImage } from "./photoFiles";
+export { deletePhotoFile, storePhotoFile } from "./photoFiles";
 export { findQueueEntry, listQueueEntries, type QueueEntry } from "./queue";
-export type { LocalAction, LocalPhoto, LocalRun, RunHeader } from "./records";
+export type { LocalAction, LocalRun, RunHeader } from "./records";
 export {
   clearAllRejections,
   deleteRejectedWork,
@@ -29,6 +29,6 @@ export {
 } from "./runView";
 export { downloadRun, loadRun, loadTemplateVersion } from "./serverCache";
 export { SessionManager, type SessionState } from "./sessionManager";
-export { listOwnerPhotos, type WorkingSet, type WorkspaceState } from "./state";
+export { type WorkingSet, type WorkspaceState } from "./state";
 export type { SyncLoop } from "./syncLoop";
 export type { Workspace } from "./workspace";

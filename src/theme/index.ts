@@ -1,3 +1,3 @@
-export { CARD_SHADOW, lightColors, type ColorName, type Colors, type Tone } from "./colors";
+export { CARD_SHADOW, lightColors, type ColorName, type Tone } from "./colors";
 export * from "./scales";
 export { ThemeProvider, useColors, useThemeName } from "./ThemeProvider";

@@ -17,7 +17,7 @@ interface MultiSelectProps<Value extends string> {
   empty?: ReactNode;
 }
 
-export function MultiSelectSheet<Value extends string>(
+function MultiSelectSheet<Value extends string>(
   props: MultiSelectProps<Value> & { isOpen: boolean; onClose: () => void }
 ): ReactNode {
   const { label, options, values, onChange, isOpen, onClose } = props;

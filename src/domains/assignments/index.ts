@@ -4,5 +4,5 @@ export { StatusChip } from "./components/StatusChip";
 export { VERDICT_CHIPS, VerdictChip } from "./components/VerdictChip";
 export { formatDayAndTime } from "./dayAndTime";
 export { getScoreTone } from "./scoreTone";
-export { getAssignmentStatus, STATUS_CHIPS, type DisplayStatus } from "./status";
+export { STATUS_CHIPS } from "./status";
 export { buildWorkList, type WorkItem, type WorkList } from "./workList";

@@ -1,2 +1,1 @@
-export { useTemplateFilterOptions } from "./queries";
 export { ExportScreen } from "./screens/ExportScreen";

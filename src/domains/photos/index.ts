@@ -2,7 +2,7 @@ export { FullScreenModal } from "./components/FullScreenModal";
 export { PhotoStrip } from "./components/PhotoStrip";
 export { PhotoThumbnail } from "./components/PhotoThumbnail";
 export { SignatureImage } from "./components/SignatureImage";
-export { type Signature, SignatureSheet } from "./components/SignatureSheet";
+export { SignatureSheet } from "./components/SignatureSheet";
 export { ZoomableImage } from "./components/ZoomableImage";
 export { useLocalFile } from "./hooks/useLocalFile";
 export { usePhotoCapture } from "./hooks/usePhotoCapture";

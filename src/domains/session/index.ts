@@ -1,5 +1,5 @@
 export { createGuardedLayout, RoleGuard } from "./components/RoleGuard";
-export { describeSyncState, SyncChip } from "./components/SyncChip";
+export { describeSyncState } from "./components/SyncChip";
 export { TabScreen } from "./components/TabScreen";
 export * from "./hooks";
 export { SEARCH_OPTIONS } from "./queryClient";
