@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { isRefusal } from "@/api";
