@@ -51,7 +51,10 @@ export async function runSyncCycle(workspace: Workspace, signal?: AbortSignal): 
 /** Reads all that decides what is pending, so that the queue is right even if no request succeeds. */
 async function loadQueue(workspace: Workspace): Promise<void> {
   const { runs, photos } = workspace.store.getState();
-  for (const runId of Object.keys(runs)) await loadRunAnswers(workspace, runId);
+  for (const run of Object.values(runs)) {
+    // A pending submission is in the queue whatever its answers, so they are read only to push it.
+    if (!run.pending) await loadRunAnswers(workspace, run.id);
+  }
   for (const { ownerId, input, uploadState } of Object.values(photos)) {
     // `isUploadNeeded` looks for a deleted photo in the server's copy of its run.
     if (input.deletedAt && uploadState !== "uploaded") await loadCachedRun(workspace, ownerId);

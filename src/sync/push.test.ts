@@ -111,6 +111,20 @@ test("an unsubmitted run is in the queue after a restart, before its answers are
   expect(phone.listQueue()).toMatchObject([{ id: runId }]);
 });
 
+test("a failed push reads the answers of no submitted run beyond its batch", async () => {
+  const { phone, runIds, steps } = await fakeApi.createScenario({ stepCount: 500, runCount: 2 });
+  for (const runId of runIds) {
+    for (const step of steps) await phone.saveAnswer(runId, step.id, { value: "pass" });
+    await phone.submitRun(runId);
+  }
+  await phone.restartApp();
+  await fakeApi.addFault("captive_portal", "/sync/push");
+
+  await phone.attemptCycle();
+
+  expect(Object.keys(phone.workspace.store.getState().answers)).toHaveLength(1);
+});
+
 test("a first answer syncs although a pull removed its assignment while it was open", async () => {
   const { phone, worker, runId, stepId } = await fakeApi.createScenario();
   await phone.openRun(runId);

@@ -8,8 +8,11 @@ import { listOwnerPhotos, listRunAnswers, type WorkspaceState } from "./state";
 import { loadRunAnswers, type Workspace } from "./workspace";
 
 const MAX_ITEM_COUNT = 100;
-/** Far below the server's limit, so that a batch gets through a weak connection in time. */
-const TARGET_BATCH_LENGTH = 256 * 1024;
+/**
+ * Far below the server's limit, so that a batch gets through a weak connection in time, and an
+ * attempt without a connection reads and serialises little.
+ */
+const TARGET_BATCH_LENGTH = 64 * 1024;
 
 export interface BatchEntry {
   /** The ID of the local run or action. */
@@ -31,7 +34,8 @@ export async function collectBatch(
     if (!item) continue;
     batchLength += JSON.stringify(item).length;
     if (batch.length > 0 && batchLength > TARGET_BATCH_LENGTH) break;
-    if (batch.push({ id: record.id, item }) === MAX_ITEM_COUNT) break;
+    batch.push({ id: record.id, item });
+    if (batch.length === MAX_ITEM_COUNT || batchLength >= TARGET_BATCH_LENGTH) break;
   }
   return batch;
 }

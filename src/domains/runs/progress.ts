@@ -51,14 +51,18 @@ export function useProgressRecorder(runId: string, { store }: ChecklistControlle
       const progress = buildProgress(state);
       if (shallow(progress, storedProgress)) return;
       storedProgress = progress;
-      queryClient.setQueryData(["runProgress", runId], progress);
       // The document holds no answer, so a failed write is only repeated at the next change.
       documents.writeDocument(getDocumentName(runId), progress).catch(() => {
         storedProgress = undefined;
       });
     }
 
-    return store.subscribe(recordProgress);
+    const unsubscribe = store.subscribe(recordProgress);
+    return () => {
+      unsubscribe();
+      // Updating the query any earlier would render Home's card under the checklist on every tap.
+      queryClient.setQueryData(["runProgress", runId], buildProgress(store.getState()));
+    };
   }, [runId, store, documents, queryClient]);
 }
 

@@ -44,8 +44,9 @@ export function describeQueueEntry({
     : describeAction(action?.item ?? {});
   const details = [
     subtitle,
-    run?.pending && "Submitted",
-    pendingAnswerCount > 0 && formatCount(pendingAnswerCount, "answer"),
+    run?.pending
+      ? "Submitted"
+      : pendingAnswerCount > 0 && formatCount(pendingAnswerCount, "answer"),
     pendingPhotoCount > 0 && formatCount(pendingPhotoCount, "photo"),
   ];
   return { title, icon, subtitle: details.filter(Boolean).join(" · ") };
