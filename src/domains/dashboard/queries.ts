@@ -1,12 +1,12 @@
 import {
-  useInfiniteQuery,
   type InfiniteData,
+  useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 
-import { PAGING_OPTIONS, type Client, type Dashboard, getDashboard } from "@/api";
+import { type Client, type Dashboard, getDashboard, PAGING_OPTIONS } from "@/api";
 import { useApiClient } from "@/domains/session";
 
 import { buildScope, type RangeSelection, resolveRange } from "./scope";

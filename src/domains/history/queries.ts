@@ -1,22 +1,22 @@
 import {
-  useInfiniteQuery,
   type InfiniteData,
+  useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
 import {
+  type ChangeLogPage,
+  type HistoryFilterOptionPage,
+  type HistoryPage,
   listHistory,
   listHistoryMembers,
   listHistoryTemplates,
   listIssueChanges,
   listRunChanges,
   PAGING_OPTIONS,
-  type ChangeLogPage,
-  type HistoryFilterOptionPage,
-  type HistoryPage,
 } from "@/api";
-import { useApiClient, SEARCH_OPTIONS } from "@/domains/session";
+import { SEARCH_OPTIONS, useApiClient } from "@/domains/session";
 
 import type { HistoryQuery } from "./filters";
 

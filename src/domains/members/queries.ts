@@ -30,7 +30,7 @@ import {
   updateInvite,
   updateMember,
 } from "@/api";
-import { useApiClient, SEARCH_OPTIONS } from "@/domains/session";
+import { SEARCH_OPTIONS, useApiClient } from "@/domains/session";
 
 export type Mutation<Input = void> = UseMutationResult<unknown, Error, Input>;
 

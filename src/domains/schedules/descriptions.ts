@@ -1,5 +1,5 @@
 import type { ScheduleSummary } from "@/api";
-import { formatDate, formatDay, formatSiteTime, getLocalDate } from "@/utils/dates";
+import { formatDate } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
 
 const MINUTES_PER_HOUR = 60;
@@ -75,12 +75,6 @@ function formatMinutes(minutes: number): string {
   if (minutes % MINUTES_PER_DAY === 0) return formatCount(minutes / MINUTES_PER_DAY, "day");
   if (minutes % MINUTES_PER_HOUR === 0) return formatCount(minutes / MINUTES_PER_HOUR, "hour");
   return formatCount(minutes, "minute");
-}
-
-/** Returns "Tomorrow, 09:00", with the zone when `timeZone` differs from the phone's. */
-export function formatDueTime(instant: string, timeZone: string, nowMs: number): string {
-  const day = formatDay(getLocalDate(instant, timeZone), getLocalDate(nowMs, timeZone));
-  return `${day}, ${formatSiteTime(instant, timeZone)}`;
 }
 
 /** Returns "A, B and C", or "A, B and 5 more" when `items` is longer than `maxItemCount`. */

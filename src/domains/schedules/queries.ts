@@ -28,7 +28,7 @@ import {
   setScheduleStatus,
   updateSchedule,
 } from "@/api";
-import { useApiClient, SEARCH_OPTIONS } from "@/domains/session";
+import { SEARCH_OPTIONS, useApiClient } from "@/domains/session";
 
 export function useSchedules(
   filter: ListSchedulesData["query"]

@@ -29,7 +29,7 @@ import {
   type TemplateStatus,
   type TemplateSummary,
 } from "@/api";
-import { useApiClient, useWorkspace, SEARCH_OPTIONS } from "@/domains/session";
+import { SEARCH_OPTIONS, useApiClient, useWorkspace } from "@/domains/session";
 
 import { type DraftSession, hasLocalChanges } from "./draft/draftSession";
 import { discardLocalDraft, openDraftSession } from "./draft/sessionRegistry";

@@ -15,7 +15,7 @@ import {
   type TrainingCoverage,
   type TrainingMemberPage,
 } from "@/api";
-import { useApiClient, useWorkspace, SEARCH_OPTIONS } from "@/domains/session";
+import { SEARCH_OPTIONS, useApiClient, useWorkspace } from "@/domains/session";
 import { loadTemplateVersion } from "@/sync";
 
 /** Reads the version from the phone, so it works offline. */

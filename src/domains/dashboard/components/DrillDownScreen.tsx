@@ -2,7 +2,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { EmptyState, PagedList, Screen, Text, PillRow } from "@/components";
+import { EmptyState, PagedList, PillRow, Screen, Text } from "@/components";
 import { formatDateRange } from "@/utils/dateRanges";
 
 import { useDrillDownScope } from "../drillDown";

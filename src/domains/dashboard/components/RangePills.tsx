@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { DateRangeSheet, Pill, PillRow } from "@/components";
-import { formatDateRange, getTrailingRange, type DateRange } from "@/utils/dateRanges";
+import { type DateRange, formatDateRange, getTrailingRange } from "@/utils/dateRanges";
 
 import { type RangeSelection, resolveRange } from "../scope";
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { Card, IconButton, ListCard, PagedList, SectionLabel, useFilterSheet } from "@/components";
 import { useLatestSiteDate } from "@/domains/history";
@@ -6,11 +6,11 @@ import { TabScreen, useSiteOptions } from "@/domains/session";
 import { formatCount, formatInteger } from "@/utils/numbers";
 
 import { BottleneckCards } from "../components/BottleneckCards";
+import { DashboardEmptyState } from "../components/DashboardEmptyState";
 import { PerformanceCards } from "../components/PerformanceCards";
 import { RangePills } from "../components/RangePills";
 import { RankedRow } from "../components/RankedRow";
 import { DEFAULT_DAY_COUNT, openDrillDown } from "../drillDown";
-import { DashboardEmptyState } from "../components/DashboardEmptyState";
 import { hasFigures } from "../figures";
 import { useDashboard } from "../queries";
 import { type RangeSelection, useSiteFilter } from "../scope";

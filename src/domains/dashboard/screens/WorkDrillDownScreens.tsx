@@ -2,15 +2,15 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import {
-  listDashboardAssignments,
-  listDashboardRuns,
-  zDashboardAssignmentFilter,
-  zDashboardRunFilter,
   type DashboardAssignmentFilter,
   type DashboardRunFilter,
+  listDashboardAssignments,
+  listDashboardRuns,
   type WorkRecord,
+  zDashboardAssignmentFilter,
+  zDashboardRunFilter,
 } from "@/api";
-import { PillGroup, type Option } from "@/components";
+import { type Option, PillGroup } from "@/components";
 import { WorkCard } from "@/domains/history";
 
 import { DrillDownScreen } from "../components/DrillDownScreen";

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import type { HistoryFilterOption } from "@/api";
 import {
@@ -12,7 +12,7 @@ import {
   useSearch,
 } from "@/components";
 
-import { useFilterOptions, type FilterSubject } from "../queries";
+import { type FilterSubject, useFilterOptions } from "../queries";
 
 const SUBJECT_LABELS = {
   template: { label: "Checklist", inactive: "Archived" },

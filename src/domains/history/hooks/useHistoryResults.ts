@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { isConnectionError, type HistoryItem } from "@/api";
+import { type HistoryItem, isConnectionError } from "@/api";
 import { useWorkspaceState } from "@/domains/session";
 
 import type { HistoryQuery } from "../filters";

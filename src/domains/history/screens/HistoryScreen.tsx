@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useMemo, useState, type ReactNode } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 
 import {
   Banner,
@@ -15,7 +15,7 @@ import { MANAGER_ROLES, OVERSIGHT_ROLES, TabScreen, useHasRole } from "@/domains
 
 import { HistoryFilterBar } from "../components/HistoryFilterBar";
 import { WorkCard } from "../components/WorkCard";
-import { buildHistoryQuery, NO_FILTERS, type HistoryQuery } from "../filters";
+import { buildHistoryQuery, type HistoryQuery, NO_FILTERS } from "../filters";
 import { useHistoryResults } from "../hooks/useHistoryResults";
 
 export function HistoryScreen(): ReactNode {

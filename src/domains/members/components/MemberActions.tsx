@@ -2,15 +2,15 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import type { Member } from "@/api";
-import { Banner, Button, ListRow, RowGroup, ConfirmRow } from "@/components";
+import { Banner, Button, ConfirmRow, ListRow, RowGroup } from "@/components";
 
+import { ERROR_MESSAGES } from "../messages";
 import {
   useDeactivateMember,
   useHasUpcomingWork,
   useReactivateMember,
   useSignOutMember,
 } from "../queries";
-import { ERROR_MESSAGES } from "../messages";
 
 export function MemberActions({ member }: { member: Member }): ReactNode {
   const { id, name, role, active: isActive } = member;

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import {
+  ConfirmRow,
   EmptyState,
   goBack,
   QueryPlaceholder,
@@ -9,12 +10,11 @@ import {
   Screen,
   ScrollBody,
   StaleDataBanner,
-  ConfirmRow,
 } from "@/components";
 import { formatDate, getLocalDate } from "@/utils/dates";
 
-import { ERROR_MESSAGES } from "../messages";
 import { MemberEditor } from "../components/MemberEditor";
+import { ERROR_MESSAGES } from "../messages";
 import { useInvites, useResendInvite, useRevokeInvite, useUpdateInvite } from "../queries";
 
 export function PendingInviteScreen(): ReactNode {

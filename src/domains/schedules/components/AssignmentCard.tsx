@@ -5,8 +5,7 @@ import type { ReactNode } from "react";
 import type { AssignmentDetail } from "@/api";
 import { Chip, ListCard } from "@/components";
 import { CATEGORY_ICONS, StatusChip } from "@/domains/assignments";
-
-import { formatDueTime } from "../descriptions";
+import { formatRecentTime } from "@/utils/dates";
 
 interface AssignmentCardProps {
   detail: AssignmentDetail;
@@ -18,7 +17,7 @@ export function AssignmentCard({ detail, nowMs }: AssignmentCardProps): ReactNod
   return (
     <ListCard
       title={assignment.templateName}
-      subtitle={formatDueTime(assignment.dueAt, detail.siteTimeZone, nowMs)}
+      subtitle={formatRecentTime(assignment.dueAt, detail.siteTimeZone, nowMs)}
       icon={CATEGORY_ICONS[assignment.category]}
       onPress={() => router.navigate(`/oversight/assignments/${assignment.id}`)}
     >

@@ -5,10 +5,8 @@ import type { Assignment, AssignmentDetail, CancelCause } from "@/api";
 import { Banner, type IconName, ListCard, PropertyRow, RowGroup } from "@/components";
 import { CATEGORY_ICONS, CATEGORY_LABELS, StatusChip } from "@/domains/assignments";
 import { useNowMs } from "@/domains/session";
-import { formatAge } from "@/utils/dates";
+import { formatAge, formatRecentTime } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
-
-import { formatDueTime } from "../descriptions";
 
 const CANCEL_CAUSE_MESSAGES: Record<CancelCause, string> = {
   manual: "A manager cancelled this.",
@@ -61,7 +59,7 @@ export function AssignmentDetails({ detail }: { detail: AssignmentDetail }): Rea
                 key={key}
                 icon={icon}
                 label={label}
-                value={formatDueTime(time, detail.siteTimeZone, nowMs)}
+                value={formatRecentTime(time, detail.siteTimeZone, nowMs)}
               />
             )
           );

@@ -4,9 +4,9 @@ import type { ReactNode } from "react";
 import { describeError, isRefusal, type SchedulePreview } from "@/api";
 import { Banner, Card, Divider, Icon, Skeleton, Text } from "@/components";
 import { useNowMs } from "@/domains/session";
+import { formatRecentTime } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
 
-import { formatDueTime } from "../descriptions";
 import type { FormPreview } from "../hooks/useFormPreview";
 import { SCHEDULE_ERROR_MESSAGES } from "../scheduleForm";
 
@@ -45,7 +45,7 @@ function DueTimeList({
         {preview.nextDueTimes.map((dueAt) => (
           <XStack key={dueAt} role="listitem" alignItems="center" gap="sm">
             <Icon name="time-outline" size={18} color="primary" />
-            <Text flexShrink={1}>{formatDueTime(dueAt, preview.timeZone, nowMs)}</Text>
+            <Text flexShrink={1}>{formatRecentTime(dueAt, preview.timeZone, nowMs)}</Text>
           </XStack>
         ))}
       </YStack>

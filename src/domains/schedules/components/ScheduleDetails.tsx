@@ -3,14 +3,13 @@ import { type ReactNode, useState } from "react";
 import type { Schedule } from "@/api";
 import { PropertyRow, RowGroup } from "@/components";
 import { useNowMs } from "@/domains/session";
-import { formatDate } from "@/utils/dates";
+import { formatDate, formatRecentTime } from "@/utils/dates";
 
 import {
   describeAssignees,
   describeSites,
   describeWindowEnd,
   describeWindowStart,
-  formatDueTime,
 } from "../descriptions";
 import { NameListSheet } from "./NameListSheet";
 
@@ -27,7 +26,7 @@ export function ScheduleDetails({ schedule }: { schedule: Schedule }): ReactNode
           <PropertyRow
             icon="time-outline"
             label="Next due"
-            value={formatDueTime(nextDueAt, summary.firstSite.timeZone, nowMs)}
+            value={formatRecentTime(nextDueAt, summary.firstSite.timeZone, nowMs)}
           />
         )}
         <PropertyRow
