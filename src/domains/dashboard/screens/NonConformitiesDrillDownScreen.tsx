@@ -27,7 +27,10 @@ export function NonConformitiesDrillDownScreen(): ReactNode {
   return (
     <DrillDownScreen
       title="Open non-conformities"
-      subtitle={joinDetails([age && AGE_BUCKETS[age].label, `Raised by ${formatDate(scope.to)}`])}
+      subtitle={joinDetails([
+        age && AGE_BUCKETS[age].label,
+        `Raised up to ${formatDate(scope.to)}`,
+      ])}
       query={query}
       filters={
         <PillGroup
