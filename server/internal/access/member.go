@@ -64,7 +64,7 @@ func (m Member) CheckSite(orgID, siteID uuid.UUID) error {
 		return err
 	}
 	if !m.HasAllSites() && !slices.Contains(m.SiteIDs, siteID) {
-		return apperror.NewForbiddenError("site_forbidden", "member has no access to site %s", siteID)
+		return apperror.NewForbiddenError("site_forbidden", "record belongs to a site that is not the member's")
 	}
 	return nil
 }

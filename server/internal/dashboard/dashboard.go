@@ -75,6 +75,8 @@ func (r reader) listOverdueSites(ctx context.Context, cursor *string, pageSize i
 	if err != nil {
 		return api.Dashboard{}, err
 	}
+	// An altered cursor can hold a count that the query's integer parameter cannot.
+	after.OverdueCount = min(max(after.OverdueCount, 0), math.MaxInt32)
 	rows, err := r.queries.ListDashboardOverdueSites(ctx, database.ListDashboardOverdueSitesParams{
 		OrgID: r.member.OrgID, AllSites: r.allSites, SiteIds: r.siteIDs,
 		FromDate: r.dates.from, ToDate: r.dates.to, Now: r.now,

@@ -44,9 +44,7 @@ func selectGroup(operation *openapi3.Operation, r *http.Request) string {
 	if group, isDeclared := operation.Extensions["x-concurrency-group"].(string); isDeclared {
 		return group
 	}
-	_, allowsLargeBody := operation.Extensions["x-max-body-bytes"]
-	isLengthUnknown := r.ContentLength < 0
-	if allowsLargeBody && (isLengthUnknown || r.ContentLength > defaultMaxBodyBytes) {
+	if hasLargeJSONBody(operation, r) {
 		return largeBodyGroup
 	}
 	return defaultGroup

@@ -42,7 +42,7 @@ func (c *contractRouter) HandleFunc(pattern string, next func(http.ResponseWrite
 	operation := pathItem.GetOperation(method)
 	route := &routers.Route{Spec: c.contract, Path: path, PathItem: pathItem, Method: method, Operation: operation}
 
-	handler := validateRequest(route, http.HandlerFunc(next))
+	handler := limitJSONValueCount(operation, validateRequest(route, http.HandlerFunc(next)))
 	handler = limitBodySize(getIntExtension(operation, "x-max-body-bytes", defaultMaxBodyBytes), handler)
 	if isPublic := operation.Security != nil && len(*operation.Security) == 0; !isPublic {
 		handler = c.limitConcurrency(operation, c.requireToken(handler))
