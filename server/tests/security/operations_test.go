@@ -121,7 +121,7 @@ var scheduleRequests = []request{
 	},
 	{line: "GET /schedules/$schedule", roles: managers},
 	{
-		line: "PUT /schedules/$schedule", roles: managers, body: scheduleBody,
+		line: "PUT /schedules/$schedule?revision=1", roles: managers, body: scheduleBody,
 		otherSiteStatuses: map[string]int{"member": invalidInput},
 	},
 	{line: "PUT /schedules/$schedule/status", roles: managers, body: `{"status": "paused"}`},
