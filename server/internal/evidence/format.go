@@ -19,6 +19,8 @@ const (
 	ManifestPath         = "manifest.json"
 	ReadmePath           = "README.txt"
 	TemplateVersionsPath = "template-versions.jsonl"
+	// MissingPhotosPath exists only if the media store lacks the file of an uploaded photo.
+	MissingPhotosPath = "missing-photos.txt"
 )
 
 // The names of the files in each site's directory.

@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gocloud.dev/gcerrors"
 
 	"roundmark/server/internal/api"
 	"roundmark/server/internal/auditlog"
@@ -88,10 +89,8 @@ func (a *archiveExport) writeArchive(ctx context.Context, w io.Writer) (err erro
 	if err := a.tables.copyFiles(a.zip); err != nil {
 		return err
 	}
-	for _, photo := range a.photos {
-		if err := a.writePhoto(ctx, photo); err != nil {
-			return err
-		}
+	if err := a.writePhotos(ctx); err != nil {
+		return err
 	}
 	if err := a.zip.copyFile(evidence.ReadmePath, strings.NewReader(archiveReadme)); err != nil {
 		return err
@@ -196,6 +195,24 @@ func (a *archiveExport) writeTemplateVersions(ctx context.Context) error {
 		}
 		return nil
 	})
+}
+
+// writePhotos lists the files that the media store no longer has, so that one lost file does not
+// prevent the export of every other record. Any other store error may be temporary, and is returned.
+func (a *archiveExport) writePhotos(ctx context.Context) error {
+	var missingPaths []string
+	for _, photo := range a.photos {
+		err := a.writePhoto(ctx, photo)
+		if gcerrors.Code(err) == gcerrors.NotFound {
+			missingPaths = append(missingPaths, photo.path)
+		} else if err != nil {
+			return err
+		}
+	}
+	if len(missingPaths) == 0 {
+		return nil
+	}
+	return a.zip.copyFile(evidence.MissingPhotosPath, strings.NewReader(strings.Join(missingPaths, "\n")+"\n"))
 }
 
 func (a *archiveExport) writePhoto(ctx context.Context, photo archivePhoto) error {

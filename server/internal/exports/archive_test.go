@@ -3,7 +3,6 @@ package exports_test
 import (
 	"archive/zip"
 	"bytes"
-	"io"
 	"io/fs"
 	"net/http"
 	"testing"
@@ -60,20 +59,32 @@ func TestPhotosColumnNamesFileInArchive(t *testing.T) {
 	require.Equal(t, content, archived)
 }
 
-func TestUnreadablePhotoAbortsArchive(t *testing.T) {
+func TestArchiveListsPhotoMissingFromStore(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	firstID, firstContent := f.submitRunWithPhoto(t)
-	f.manager.UploadPhoto(t, firstID, firstContent)
-	secondID, secondContent := f.submitRunWithPhoto(t)
-	f.manager.UploadPhoto(t, secondID, secondContent)
-	second, err := f.Queries.GetPhotoRecord(t.Context(), secondID)
+	photoID, content := f.submitRunWithPhoto(t)
+	f.manager.UploadPhoto(t, photoID, content)
+	photo, err := f.Queries.GetPhotoRecord(t.Context(), photoID)
 	require.NoError(t, err)
-	require.NoError(t, f.MediaBucket.Delete(t.Context(), media.GetPhotoKey(second)))
+	require.NoError(t, f.MediaBucket.Delete(t.Context(), media.GetPhotoKey(photo)))
 
-	_, err = f.manager.DownloadEvidenceWithResponse(t.Context(), new(api.DownloadEvidenceParams(f.filter)))
+	missingPaths, err := fs.ReadFile(f.fetchArchive(t), "missing-photos.txt")
 
-	require.ErrorIs(t, err, io.ErrUnexpectedEOF)
+	require.NoError(t, err)
+	require.Equal(t, "photos/"+photoID.String()+".jpg\n", string(missingPaths))
+}
+
+func TestUnavailableMediaStoreFailsArchive(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	photoID, content := f.submitRunWithPhoto(t)
+	f.manager.UploadPhoto(t, photoID, content)
+	require.NoError(t, f.MediaBucket.Close())
+
+	response, err := f.manager.DownloadEvidenceWithResponse(t.Context(), new(api.DownloadEvidenceParams(f.filter)))
+
+	require.NoError(t, err)
+	require.Equal(t, http.StatusServiceUnavailable, response.StatusCode())
 }
 
 func TestArchivePastPhotoLimitIsRefused(t *testing.T) {

@@ -15,6 +15,7 @@ import (
 
 	"roundmark/server/internal/auditlog"
 	"roundmark/server/internal/evidence"
+	"roundmark/server/internal/media"
 	"roundmark/server/internal/verification"
 )
 
@@ -97,6 +98,18 @@ func TestChangeToArchiveIsDetected(t *testing.T) {
 			requireMismatch(t, err, test.expectedPattern)
 		})
 	}
+}
+
+func TestArchiveWithMissingPhotoDoesNotVerify(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	photo, err := f.Queries.GetPhotoRecord(t.Context(), f.run.Photos[0].ID)
+	require.NoError(t, err)
+	require.NoError(t, f.MediaBucket.Delete(t.Context(), media.GetPhotoKey(photo)))
+
+	_, err = verifyArchive(t, f.manager.FetchEvidence(t))
+
+	requireMismatch(t, err, `photo .*: file is missing`)
 }
 
 func TestArchiveOfRewrittenHistoryLacksEarlierHead(t *testing.T) {
