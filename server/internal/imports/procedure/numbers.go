@@ -34,8 +34,10 @@ var (
 		`(?: ?(?:-|~|\.{2,3}|…) ?| (?:to|and|bis|à|a|et|y|tot|do) )` + quantityExpression + `$`)
 	tolerancePattern = regexp.MustCompile(`^` + quantityExpression + ` ?± ?` + quantityExpression + `$`)
 
-	maximumPattern = compileBoundPattern(`<=?|max\.?|maximum|below|under|up to|at most`, `or below|or less|or colder|max`)
-	minimumPattern = compileBoundPattern(`>=?|min\.?|minimum|above|over|at least`, `or above|or more|or hotter`)
+	maximumPattern = compileBoundPattern(`<=?|max\.?|maximum|below|under|up to|at most|maximal|höchstens|au plus`,
+		`or below|or less|or colder|max`)
+	minimumPattern = compileBoundPattern(`>=?|min\.?|minimum|above|over|at least|mind\.?|mindestens|au moins`,
+		`or above|or more|or hotter`)
 )
 
 func compileBoundPattern(prefixes, suffixes string) *regexp.Regexp {

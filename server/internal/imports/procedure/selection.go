@@ -102,9 +102,26 @@ func rankTable(mapping columns.Mapping) tableRank {
 		return rankChecklist
 	case 2*detailRowCount >= len(mapping.Body):
 		return rankDetails
+	case isNumberedForm(mapping):
+		return rankChecklist
 	default:
 		return rankUnlabelled
 	}
+}
+
+// isNumberedForm recognises a checklist whose header has no known name: the prompt column has
+// reference numbers before it, and a named column that is not filled in after it.
+func isNumberedForm(mapping columns.Mapping) bool {
+	promptIndex := mapping.GetColumnIndex(api.ColumnMeaningPrompt)
+	references := columns.ListSampleValues(mapping.Body, promptIndex-1)
+	answers := columns.ListSampleValues(mapping.Body, promptIndex+1)
+	return slices.ContainsFunc(references, referencePattern.MatchString) &&
+		mapping.Header.GetCell(promptIndex+1) != "" && !slices.ContainsFunc(answers, isFilledIn)
+}
+
+// isFilledIn is false for an empty tick box or a line to write on.
+func isFilledIn(cell string) bool {
+	return document.ToKeyword(cell) != ""
 }
 
 func getPromptHeader(mapping columns.Mapping) string {

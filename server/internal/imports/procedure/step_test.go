@@ -15,6 +15,7 @@ var stepsByRange = map[string]api.Step{
 	"-22--18":         {Min: new(-22.0), Max: new(-18.0)},
 	"400 - 1 200":     {Min: new(400.0), Max: new(1200.0)},
 	"2 bis 7":         {Min: new(2.0), Max: new(7.0)},
+	"mind. 65 °C":     {Min: new(65.0), Unit: "°C"},
 	"≤ -18":           {Max: new(-18.0)},
 	"63 °C or above":  {Min: new(63.0), Unit: "°C"},
 	"4.1 ± 0.1":       {Min: new(4.0), Max: new(4.2)},
@@ -44,6 +45,16 @@ func TestColumnsSetStepProperties(t *testing.T) {
 		Critical: true,
 		Training: []api.TrainingItem{{ID: step.Training[0].ID, Kind: api.TrainingItemKindText, Body: "Wipe it first."}},
 	}, step)
+}
+
+func TestFrenchColumnsSetRangeAndWeight(t *testing.T) {
+	t.Parallel()
+
+	step := getFirstStep(previewLines(t, "File.csv",
+		"Réf.;Points à contrôler;Valeur cible;Coef.", "F-01;Chambre froide;0 à +3 °C;5"))
+
+	require.Equal(t, api.Step{Min: new(0.0), Max: new(3.0), Weight: 5},
+		api.Step{Min: step.Min, Max: step.Max, Weight: step.Weight})
 }
 
 func TestTypeColumnIsFoundWithoutHeader(t *testing.T) {

@@ -160,3 +160,13 @@ func TestPreviewReadsOnlyChosenTableOfDocument(t *testing.T) {
 
 	require.Equal(t, "File [File] Sweep", formatOutline(t, preview))
 }
+
+func TestNumberedFormWithUnknownHeaderIsPreferredToLongerDetailsTable(t *testing.T) {
+	t.Parallel()
+
+	preview := previewLines(t, "File.md",
+		"| Osasto | Varasto |", "|-|-|", "| Vastuuhenkilö | Aino Virtanen |", "| Vuoro | Aamu |", "",
+		"| Nro | Tarkastuskohde | Kunnossa |", "|-|-|-|", "| 1 | Ovi on lukittu | |", "| 2 | Lattia on puhdas | |")
+
+	require.Equal(t, "File [File] Ovi on lukittu; Lattia on puhdas", formatOutline(t, preview))
+}

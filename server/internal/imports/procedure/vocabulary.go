@@ -19,8 +19,9 @@ var promptHeaders = columns.NewVocabulary(`prompt, question, questions, question
 	checklist item, check item, item to check, items to check, item to be checked, items to be checked, what to check,
 	inspection item, inspection items, inspection point, audit item, checkpoint, task, tasks, task description,
 	step, steps, step description, requirement, criteria, criterion, activity,
-	frage, prüfpunkt, prüfung, kontrollpunkt, aufgabe, tätigkeit, schritt, kriterium,
-	point de contrôle, points de contrôle, contrôle, vérification, tâche, étape, critère,
+	frage, prüfpunkt, prüfpunkte, prüfkriterium, prüfung, kontrollpunkt, aufgabe, tätigkeit, schritt, kriterium,
+	point de contrôle, points de contrôle, points à contrôler, points à vérifier, éléments à vérifier,
+	contrôle, vérification, tâche, étape, critère, critères,
 	pregunta, punto de control, comprobación, verificación, tarea, paso, domanda, controllo, verifica, attività,
 	pergunta, verificação, tarefa, vraag, controlepunt, taak, pytanie, zadanie, czynność, ` +
 	descriptionTerms + `, item, items`)
@@ -44,13 +45,14 @@ var schema = columns.Schema{
 		{Meaning: api.ColumnMeaningMax, Headers: columns.NewVocabulary(`max, maximum, max value, maximum value,
 			max temp, upper limit, obergrenze, höchstwert, maxi, máximo, massimo, maks, maksimum`)},
 		{Meaning: api.ColumnMeaningRange, Headers: columns.NewVocabulary(`range, pass range, acceptable range,
-			target range, safe range, limits, limit, critical limit, sollbereich, sollwert, grenzwert, plage, rango,
+			target range, safe range, limits, limit, critical limit, critical limits, target, target temperature,
+			sollbereich, sollwert, solltemperatur, soll, grenzwert, plage, valeur cible, limite critique, rango,
 			intervallo, intervalo, bereik, zakres`)},
 		{Meaning: api.ColumnMeaningUnit, Headers: columns.NewVocabulary(`unit, units, uom, einheit, unité, unidad,
 			unità, unidade, eenheid, jednostka`)},
 		{Meaning: api.ColumnMeaningWeight, Headers: columns.NewVocabulary(`weight, weighting, max points,
-			points possible, possible points, max score, points, gewicht, gewichtung, punkte, poids, pondération, peso,
-			puntos, punti, pontos, weging, waga`)},
+			points possible, possible points, max score, points, gewicht, gewichtung, punkte, poids, pondération,
+			coefficient, coef, coeff, peso, puntos, punti, pontos, weging, waga`)},
 		{Meaning: api.ColumnMeaningGuidance, IsPlausible: isText, Headers: columns.NewVocabulary(`guidance,
 			guidance notes, training, instructions, instruction, how to check, what to look for, help, help text, hint,
 			method, details, anleitung, hinweis, hinweise, consigne, consignes, instrucciones, guía, istruzioni,
@@ -96,8 +98,8 @@ var detailLabels = columns.NewVocabulary(`date, time, date/time, name, site, sit
 
 // answerHeaders name the columns that are filled in on paper.
 var answerHeaders = columns.NewVocabulary(`yes, no, y, n, n/a, yes/no, y/n, ok, not ok, pass, fail, pass/fail, done,
-	result, comment, comments, notes, remarks, action, initials, ja, nein, bemerkung, oui, non, sí, sim, não, nee,
-	tak, nie`)
+	result, comment, comments, notes, remarks, action, initials, compliant, ja, nein, i.O., n.i.O., bemerkung,
+	oui, non, conforme, non conforme, sí, sim, não, nee, tak, nie`)
 
 // revisionHeaders mark the table of a document's change history.
 var revisionHeaders = columns.NewVocabulary(`version, revision, rev, versione, versão, versie, wersja`)
