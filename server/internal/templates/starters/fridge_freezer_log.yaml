@@ -36,6 +36,7 @@ content:
             - { label: "Food still in range, left in place", outcome: pass }
             - { label: Moved to another unit, outcome: pass }
             - { label: Taken off sale, outcome: pass }
+            - { label: Thrown away, outcome: pass }
         - prompt: Meat and fish fridge temperature
           id: &meat 00000000-0000-0000-0000-000000000002
           type: number
@@ -59,7 +60,9 @@ content:
             - { label: "Food still in range, left in place", outcome: pass }
             - { label: Moved to another unit, outcome: pass }
             - { label: Taken off sale, outcome: pass }
+            - { label: Thrown away, outcome: pass }
         - prompt: Walk-in cold room temperature
+          id: &coldRoom 00000000-0000-0000-0000-000000000005
           type: number
           required: true
           weight: 3
@@ -67,6 +70,16 @@ content:
           max: 5
           unit: °C
           allowNa: true
+        - prompt: What did you do with the cold room stock?
+          type: choice
+          required: true
+          weight: 0
+          condition: { stepId: *coldRoom, outcome: fail }
+          options:
+            - { label: "Food still in range, left in place", outcome: pass }
+            - { label: Moved to another unit, outcome: pass }
+            - { label: Taken off sale, outcome: pass }
+            - { label: Thrown away, outcome: pass }
     - title: Freezers
       steps:
         - prompt: Display freezer temperature
