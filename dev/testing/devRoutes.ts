@@ -1,6 +1,8 @@
 // Calls to the dev server's /dev routes.
 import axios from "axios";
 
+const SIGN_IN_CODE = /\d{6}/;
+
 interface Email {
   to: string;
   subject: string;
@@ -23,16 +25,17 @@ export interface Fault {
 
 export async function findLastEmail(
   serverUrl: string,
-  address: string
+  address: string,
+  subjectPattern = /./
 ): Promise<Email | undefined> {
   const { data } = await axios.get<Email[]>(`${serverUrl}/dev/mailbox`);
-  return data.findLast((email) => email.to === address);
+  return data.findLast(({ to, subject }) => to === address && subjectPattern.test(subject));
 }
 
-/** Returns the code in the last email to `address`, or an empty string if there is none. */
+/** Returns the last sign-in code sent to `address`, or an empty string if there is none. */
 export async function findSignInCode(serverUrl: string, address: string): Promise<string> {
-  const email = await findLastEmail(serverUrl, address);
-  return email?.subject.match(/\d{6}/)?.[0] ?? "";
+  const email = await findLastEmail(serverUrl, address, SIGN_IN_CODE);
+  return email?.subject.match(SIGN_IN_CODE)?.[0] ?? "";
 }
 
 export async function listPushes(serverUrl: string): Promise<Push[]> {
