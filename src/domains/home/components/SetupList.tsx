@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Chip, ListRow, RowGroup, SectionLabel } from "@/components";
-import { useWorkspaceState } from "@/domains/session";
+import { ADMIN_ROLES, useHasRole, useWorkspaceState } from "@/domains/session";
 
 import { useSetupProgress } from "../queries";
 
-const SETUP_TASKS = [
+const ADMIN_TASKS = [
   {
     key: "hasSite",
     title: "Add a site",
@@ -21,6 +21,9 @@ const SETUP_TASKS = [
     icon: "people-outline",
     path: "/admin/members/invite",
   },
+] as const;
+
+const MANAGER_TASKS = [
   {
     key: "hasTemplate",
     title: "Create a checklist",
@@ -37,21 +40,22 @@ const SETUP_TASKS = [
   },
 ] as const;
 
-/** Guides an admin through a new organisation, until it has its first schedule. */
+/** Guides an admin or manager until their sites have a first schedule. */
 export function SetupList(): ReactNode {
   const hasSite = useWorkspaceState((state) => state.workingSet.sites.length > 0);
   const hasTemplate = useWorkspaceState((state) => state.workingSet.templates.length > 0);
+  const tasks = [...(useHasRole(ADMIN_ROLES) ? ADMIN_TASKS : []), ...MANAGER_TASKS];
   const { data } = useSetupProgress();
   const isSetUp = data ? data.hasSchedule : hasSite && hasTemplate;
   if (isSetUp) return null;
 
   const progress = { hasSite, hasTemplate, hasTeam: false, hasSchedule: false, ...data };
-  const doneCount = SETUP_TASKS.filter(({ key }) => progress[key]).length;
+  const doneCount = tasks.filter(({ key }) => progress[key]).length;
   return (
     <>
-      <SectionLabel>{`Get set up · ${doneCount} of ${SETUP_TASKS.length} done`}</SectionLabel>
+      <SectionLabel>{`Get set up · ${doneCount} of ${tasks.length} done`}</SectionLabel>
       <RowGroup>
-        {SETUP_TASKS.map(({ key, title, subtitle, icon, path }) => (
+        {tasks.map(({ key, title, subtitle, icon, path }) => (
           <ListRow
             key={key}
             title={title}

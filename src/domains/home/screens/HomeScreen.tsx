@@ -10,7 +10,13 @@ import {
   type WorkList,
 } from "@/domains/assignments";
 import { NotificationPrompt } from "@/domains/notifications";
-import { TabScreen, useNowMs, useSyncLoop, useWorkspaceState } from "@/domains/session";
+import {
+  MANAGER_ROLES,
+  TabScreen,
+  useNowMs,
+  useSyncLoop,
+  useWorkspaceState,
+} from "@/domains/session";
 import { formatAge, formatDate, getLocalDate } from "@/utils/dates";
 
 import { DaySummary } from "../components/DaySummary";
@@ -90,7 +96,7 @@ export function HomeScreen(): ReactNode {
         footer={
           hasSynced && (
             <>
-              {workingSet.profile.role === "admin" && <SetupList />}
+              {MANAGER_ROLES.includes(workingSet.profile.role) && <SetupList />}
               {isStale && (
                 <Text variant="caption" color="secondary" textAlign="center">
                   {`Last updated ${formatAge(workingSet.serverTime, nowMs)}`}
