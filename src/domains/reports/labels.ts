@@ -60,7 +60,8 @@ export function describePeriod(
   const endDate = formatDate(getLocalDate(completedAt, siteTimeZone));
   const endTime = formatSiteTime(completedAt, siteTimeZone);
   const end = endDate === startDate ? endTime : `${endDate}, ${endTime}`;
-  return `${startDate}, ${formatTime(startedAt, siteTimeZone)} to ${end}`;
+  const startTime = formatTime(startedAt, siteTimeZone);
+  return `${startDate}, ${end.startsWith(startTime) ? end : `${startTime} to ${end}`}`;
 }
 
 /** Returns why a step failed: "7.5 °C, above the 5 °C limit" or "Answered: No". */
