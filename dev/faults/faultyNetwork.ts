@@ -1,8 +1,8 @@
 import {
   AxiosError,
-  getAdapter,
   type AxiosInstance,
   type AxiosResponse,
+  getAdapter,
   type InternalAxiosRequestConfig,
 } from "axios";
 

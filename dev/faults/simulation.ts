@@ -5,11 +5,11 @@ import { setServerTime } from "@dev/testing/devRoutes";
 import { TestOrganisation } from "@dev/testing/testOrganisation";
 import { TestPhone } from "@dev/testing/testPhone";
 
-import { pullWorkingSet, type PhotoInput, type Step } from "@/api";
+import { type PhotoInput, pullWorkingSet, type Step } from "@/api";
 import { createId } from "@/utils/ids";
 
 import { injectNetworkFaults } from "./faultyNetwork";
-import { PHONE_COUNT, SHARED_RUN_COUNT, STEP_COUNT, type Operation } from "./operations";
+import { type Operation,PHONE_COUNT, SHARED_RUN_COUNT, STEP_COUNT } from "./operations";
 
 /** Longer than an access token lasts. */
 const TOKEN_EXPIRY_MS = 16 * 60_000;

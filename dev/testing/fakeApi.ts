@@ -4,8 +4,8 @@ import type { Assignment, Session, Site, Step, TemplateVersion } from "@/api";
 
 import { buildContent, buildStep } from "./builders";
 import type { Fault } from "./devRoutes";
-import { startServerProcess, type ServerProcess } from "./serverProcess";
-import { toTestMember, type TestMember } from "./testOrganisation";
+import { type ServerProcess,startServerProcess } from "./serverProcess";
+import { type TestMember,toTestMember } from "./testOrganisation";
 import { TestPhone } from "./testPhone";
 
 export interface FieldScenario {

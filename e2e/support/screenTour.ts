@@ -1,6 +1,6 @@
 import { resolveScreenPath, type ScreenEntry } from "@dev/showcase/screens";
 import type { Showcase } from "@dev/showcase/showcase";
-import { expect, type BrowserContextOptions, type Page } from "@playwright/test";
+import { type BrowserContextOptions, expect, type Page } from "@playwright/test";
 
 import type { Session } from "@/api";
 

@@ -189,7 +189,8 @@ components:
         failureCount: { type: integer }
     DashboardMetrics:
       type: object
-      required: [siteCount, current, previous, trendInterval, trend, openNonConformities, mostFailedSteps]
+      required:
+        [siteCount, current, previous, trendInterval, trend, openNonConformities, mostFailedSteps]
       properties:
         siteCount: { type: integer, description: The number of sites covered. }
         current: { $ref: "#/components/schemas/PeriodFigures" }

@@ -125,7 +125,8 @@ components:
         inviteId: { type: string, format: uuid, description: An invite listed by `getAccount`. }
     Invite:
       type: object
-      required: [id, email, name, role, siteIds, siteNames, invitedByName, sentAt, expiresAt, expired]
+      required:
+        [id, email, name, role, siteIds, siteNames, invitedByName, sentAt, expiresAt, expired]
       properties:
         id: { type: string, format: uuid }
         email: { type: string }

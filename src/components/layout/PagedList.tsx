@@ -24,7 +24,8 @@ export function PagedList<Item>({
   ...listProps
 }: PagedListProps<Item>): ReactNode {
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]) ?? fallbackItems;
+  const loadedItems = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  const items = loadedItems ?? fallbackItems;
   return (
     <List
       {...listProps}

@@ -15,7 +15,6 @@ const EXPECTED_ANSWER_OPTIONS = [
   { value: "no", label: "No" },
 ] as const;
 
-
 /** The degree sign is hard to find on a phone's keyboard. */
 const UNIT_OPTIONS = ["°C", "°F", "%", "kg"].map((unit) => ({ value: unit, label: unit }));
 
