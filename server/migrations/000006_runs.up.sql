@@ -40,6 +40,8 @@ CREATE TABLE answers (
     non_conformity boolean NOT NULL, -- false for a step that a condition hides
     value text NOT NULL,
     note text NOT NULL,
+    -- Identifies the phone that sent the edit. The nil UUID means unknown.
+    session_id uuid NOT NULL DEFAULT '00000000-0000-0000-0000-000000000000',
     PRIMARY KEY (run_id, step_id)
 );
 

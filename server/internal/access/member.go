@@ -22,6 +22,8 @@ type Member struct {
 	Role             api.Role
 	// SiteIDs lists the member's own sites. It does not apply when HasAllSites is true.
 	SiteIDs []uuid.UUID
+	// SessionID tells apart the phones on which the member is signed in.
+	SessionID uuid.UUID
 }
 
 // ToActor returns the member as the author of audit entries.

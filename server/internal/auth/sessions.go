@@ -110,6 +110,7 @@ func loadSession(
 		Name:             *row.Name,
 		Role:             api.Role(*row.Role),
 		SiteIDs:          row.SiteIds,
+		SessionID:        sessionID,
 	}
 	return session, nil
 }

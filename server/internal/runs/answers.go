@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"cmp"
 	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,6 +12,7 @@ import (
 	"roundmark/server/internal/api"
 	"roundmark/server/internal/apperror"
 	"roundmark/server/internal/auditlog"
+	"roundmark/server/internal/clock"
 	"roundmark/server/internal/database"
 	"roundmark/server/internal/scoring"
 	"roundmark/server/internal/templates"
@@ -91,18 +93,21 @@ func (p *Push) buildAnswer(input api.AnswerEdit) database.Answer {
 		Na:         input.Na,
 		Value:      input.Value,
 		Note:       input.Note,
+		SessionID:  p.Member.SessionID,
 	}
 }
 
-// correctAnsweredAt converts the edit's time to the server's. If the phone's clock jumped forward
-// after the edit was made, the stamp was right, and removing the skew could put the edit before its
-// author's previous one. In that case the stamp is kept.
+// correctAnsweredAt converts the edit's time to the server's. Once a phone's clock has jumped, its
+// edits are shifted by different amounts, which could put a new edit before the one that it
+// replaces. A phone sends its edits in order, so the new one is then dated just after the other.
 func (p *Push) correctAnsweredAt(input api.AnswerEdit) time.Time {
 	corrected := p.Clock.CorrectTime(input.AnsweredAt)
 	previous := p.StoredAnswers[input.StepID]
-	isReordered := corrected.Before(previous.AnsweredAt) && input.AnsweredAt.After(previous.AnsweredAt)
-	if isReordered && previous.AuthorID == p.Member.ID && !input.AnsweredAt.After(p.Clock.Now) {
-		return input.AnsweredAt.UTC().Truncate(time.Microsecond)
+	if previous.AuthorID != p.Member.ID || previous.SessionID != p.Member.SessionID {
+		return corrected
+	}
+	if p.Clock.IsUnreliable(input.AnsweredAt) || slices.Contains(p.StoredRun.Flags, string(api.RunFlagClockChanged)) {
+		return clock.GetLater(corrected, previous.AnsweredAt.Add(time.Microsecond))
 	}
 	return corrected
 }

@@ -102,6 +102,7 @@ func (p *Push) writeAnswers(ctx context.Context, tx *auditlog.Transaction, answe
 		params.NonConformities = append(params.NonConformities, answer.NonConformity)
 		params.AnswerValues = append(params.AnswerValues, answer.Value)
 		params.Notes = append(params.Notes, answer.Note)
+		params.SessionIds = append(params.SessionIds, answer.SessionID)
 	}
 	if err := tx.UpsertAnswers(ctx, params); err != nil {
 		return fmt.Errorf("store %d answers of run %s: %w", len(answers), p.Input.ID, err)

@@ -92,6 +92,30 @@ func TestClockJumpAfterEditKeepsAuthorsOwnOrder(t *testing.T) {
 	require.Equal(t, "fail", f.fetchRun().Answers[0].Value)
 }
 
+func TestEditAfterClockCorrectionReplacesSamePhonesShiftedEdit(t *testing.T) {
+	t.Parallel()
+	f := newRunFixture(t)
+	f.pushWithSkew(f.buildSkewedInput("pass", -time.Hour), -time.Hour)
+
+	f.worker.PushRun(t, f.buildSkewedInput("fail", -30*time.Minute))
+
+	require.Equal(t, "fail", f.fetchRun().Answers[0].Value)
+}
+
+func TestFastClockDoesNotWinOverSameMembersOtherPhone(t *testing.T) {
+	t.Parallel()
+	f := newRunFixture(t)
+	session, err := f.Sessions.CreateSession(t.Context(), f.Queries, f.worker.UserID, &f.worker.ID)
+	require.NoError(t, err)
+	otherPhone := testserver.Member{Client: f.NewClient(t, &session)}
+	earlier := f.buildSkewedInput("pass", 24*time.Hour)
+	otherPhone.PushRun(t, f.buildInput(f.editAnswer(0, "fail")))
+
+	f.pushWithSkew(earlier, 24*time.Hour)
+
+	require.Equal(t, "fail", f.fetchRun().Answers[0].Value)
+}
+
 func TestClockJumpDoesNotMoveStoredStart(t *testing.T) {
 	t.Parallel()
 	f := newRunFixture(t)

@@ -48,17 +48,19 @@ UPDATE runs SET revision = revision + 1 WHERE id = @id;
 
 -- name: UpsertAnswers :exec
 INSERT INTO answers (
-    org_id, run_id, step_id, id, author_id, answered_at, received_at, na, non_conformity, value, note
+    org_id, run_id, step_id, id, author_id, answered_at, received_at, na, non_conformity, value,
+    note, session_id
 )
 SELECT
     @org_id::uuid, @run_id::uuid, unnest(@step_ids::uuid[]), unnest(@ids::uuid[]),
     unnest(@author_ids::uuid[]), unnest(@answered_ats::timestamptz[]),
     unnest(@received_ats::timestamptz[]), unnest(@nas::boolean[]),
-    unnest(@non_conformities::boolean[]), unnest(@answer_values::text[]), unnest(@notes::text[])
+    unnest(@non_conformities::boolean[]), unnest(@answer_values::text[]), unnest(@notes::text[]),
+    unnest(@session_ids::uuid[])
 ON CONFLICT (run_id, step_id) DO UPDATE SET
     id = excluded.id, author_id = excluded.author_id, answered_at = excluded.answered_at,
     received_at = excluded.received_at, na = excluded.na, non_conformity = excluded.non_conformity,
-    value = excluded.value, note = excluded.note;
+    value = excluded.value, note = excluded.note, session_id = excluded.session_id;
 
 -- name: CreateReport :exec
 INSERT INTO reports (run_id, org_id, digest, generated_at) VALUES (@run_id, @org_id, @digest, @now);
