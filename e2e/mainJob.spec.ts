@@ -4,7 +4,7 @@ import { createOrganisation, sendInvite, signInByCode } from "./support/accounts
 import { expect, test } from "./support/fixtures";
 import { RunPage } from "./support/runPage";
 import { ScheduleFormPage } from "./support/schedules";
-import { publishDraft, type TemplateInput,typeTemplate } from "./support/templateEditor";
+import { publishDraft, type TemplateInput, typeTemplate } from "./support/templateEditor";
 
 const PASS_FAIL_PROMPTS = {
   Outside: [

@@ -9,7 +9,7 @@ import { type PhotoInput, pullWorkingSet, type Step } from "@/api";
 import { createId } from "@/utils/ids";
 
 import { injectNetworkFaults } from "./faultyNetwork";
-import { type Operation,PHONE_COUNT, SHARED_RUN_COUNT, STEP_COUNT } from "./operations";
+import { type Operation, PHONE_COUNT, SHARED_RUN_COUNT, STEP_COUNT } from "./operations";
 
 /** Longer than an access token lasts. */
 const TOKEN_EXPIRY_MS = 16 * 60_000;

@@ -4,8 +4,8 @@ import type { Assignment, Session, Site, Step, TemplateVersion } from "@/api";
 
 import { buildContent, buildStep } from "./builders";
 import type { Fault } from "./devRoutes";
-import { type ServerProcess,startServerProcess } from "./serverProcess";
-import { type TestMember,toTestMember } from "./testOrganisation";
+import { type ServerProcess, startServerProcess } from "./serverProcess";
+import { type TestMember, toTestMember } from "./testOrganisation";
 import { TestPhone } from "./testPhone";
 
 export interface FieldScenario {

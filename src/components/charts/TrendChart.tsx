@@ -1,5 +1,5 @@
 import { XStack } from "@tamagui/stacks";
-import { type ReactNode,useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 

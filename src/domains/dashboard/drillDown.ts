@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from "expo-router";
 import { z } from "zod";
 
 import { useLatestSiteDate } from "@/domains/history";
-import { type DateRange,getTrailingRange } from "@/utils/dateRanges";
+import { type DateRange, getTrailingRange } from "@/utils/dateRanges";
 
-import { buildScope, type DashboardScope,useSiteFilter } from "./scope";
+import { buildScope, type DashboardScope, useSiteFilter } from "./scope";
 
 export const DEFAULT_DAY_COUNT = 30;
 

@@ -1,7 +1,7 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 
-import { Card, Chip, type ChipProps,Icon, Text, Touchable } from "@/components";
+import { Card, Chip, type ChipProps, Icon, Text, Touchable } from "@/components";
 
 const MIN_CARD_WIDTH = 136;
 

@@ -1,4 +1,4 @@
-import { type ReactNode,useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import type { HistoryKind } from "@/api";
 import { DateRangeSheet, FilterPill, Pill, PillRow } from "@/components";

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import type { WorkRecord } from "@/api";
-import { Chip, type ChipProps,ListCard, Text } from "@/components";
+import { Chip, type ChipProps, ListCard, Text } from "@/components";
 import { CATEGORY_ICONS, getScoreTone, StatusChip, VERDICT_CHIPS } from "@/domains/assignments";
 import { OVERSIGHT_ROLES, useHasRole, useNowMs } from "@/domains/session";
 import { formatRecentTime } from "@/utils/dates";

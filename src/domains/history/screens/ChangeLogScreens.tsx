@@ -2,7 +2,7 @@ import { XStack, YStack } from "@tamagui/stacks";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { type ChangeLogEntry,getProblem } from "@/api";
+import { type ChangeLogEntry, getProblem } from "@/api";
 import { Card, EmptyState, IconCircle, PagedList, Screen, Text } from "@/components";
 import { PhotoThumbnail } from "@/domains/photos";
 import { RUN_FLAG_LABELS } from "@/domains/reports";
@@ -15,7 +15,7 @@ import {
   describeEntryTime,
   describeFieldChange,
 } from "../changeSentences";
-import { type ChangeSubject,useChangeLog } from "../queries";
+import { type ChangeSubject, useChangeLog } from "../queries";
 
 export function RunChangesScreen(): ReactNode {
   return <ChangeLogScreen subject="run" />;
