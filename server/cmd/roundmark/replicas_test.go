@@ -24,7 +24,9 @@ func TestMainFlowAlternatesBetweenTwoReplicas(t *testing.T) {
 	admin := c.CreateMember(t, api.RoleAdmin)
 	session := c.joinByInvite(t, admin, "ana@example.com")
 	worker, version := c.NewClient(t, session), publishChecklist(t, admin)
-	admin.CreateTestSchedule(t, c.buildDailySchedule(version, session.Profile))
+	schedule := c.buildDailySchedule(version, session.Profile)
+	schedule.WindowBeforeMinutes = new(7 * 24 * 60) // Opens the first assignment now.
+	admin.CreateTestSchedule(t, schedule)
 
 	assignment := (*worker.PullSince(t, "").Assignments)[0]
 	input := testserver.WithAssignment(testserver.BuildRunInput(version, c.Site.ID, c.Clock.Now(), "fail"), assignment.ID)

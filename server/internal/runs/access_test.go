@@ -44,7 +44,7 @@ func TestSharedAssignmentThatDoesNotNameMemberIsAcceptedAndFlagged(t *testing.T)
 	t.Parallel()
 	f := newRunFixture(t)
 	schedule := testserver.BuildScheduleInput(f.version.TemplateID, f.Site.ID, f.other.ID)
-	schedule.Shared = true
+	schedule.Shared, schedule.Recurrence, schedule.DueTimes = true, api.RecurrenceOnce, []string{"23:00"}
 	f.CreateMember(t, api.RoleManager).CreateTestSchedule(t, schedule)
 	assignments := *f.other.PullSince(t, "").Assignments
 	f.runID = assignments[len(assignments)-1].ID
