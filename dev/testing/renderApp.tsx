@@ -1,4 +1,4 @@
-import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { render, screen, waitFor } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 
 import type { Session } from "@/api";
@@ -31,7 +31,7 @@ export async function renderApp(
       <ExpoRoot context={routeContext} location={path} />
     </AppProviders>
   );
-  await act(() => sessionManager.syncInBackground());
+  await sessionManager.syncInBackground();
   await waitFor(() => expect(screen.queryAllByRole("heading")).not.toHaveLength(0));
   return sessionManager;
 }

@@ -25,3 +25,8 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   ...timers,
   setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
 });
+
+// Responses and layout timers arrive at any time, so their updates cannot be wrapped in act().
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
