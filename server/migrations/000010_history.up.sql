@@ -2,6 +2,9 @@
 CREATE INDEX assignments_dashboard_index ON assignments (org_id, due_date, due_at, id)
 INCLUDE (site_id, completed_at) WHERE completed_at IS NOT NULL OR cancelled_at IS NULL;
 
+CREATE INDEX assignments_late_index ON assignments (org_id, due_date, due_at, id)
+INCLUDE (site_id, completed_at) WHERE completed_at > due_at;
+
 CREATE INDEX assignments_incomplete_index ON assignments (org_id, due_at, id)
 INCLUDE (site_id, due_date, template_id, template_version_id, assignee_id)
 WHERE completed_at IS NULL AND cancelled_at IS NULL;
