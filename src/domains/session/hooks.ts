@@ -68,8 +68,11 @@ export function useSiteOptions({ includeDeactivated = false } = {}): Option[] {
 export function useNowMs(intervalMs = 15_000): number {
   const workspace = useWorkspace();
   const [nowMs, setNowMs] = useState(() => getServerTimeMs(workspace));
+  const [initialServerTime] = useState(workspace.store.getState().workingSet.serverTime);
   useEffect(() => {
     const updateTime = (): void => setNowMs(getServerTimeMs(workspace));
+    // A pull may have arrived between the first render and this effect.
+    if (workspace.store.getState().workingSet.serverTime !== initialServerTime) updateTime();
     const timer = setInterval(updateTime, intervalMs);
     const unsubscribe = workspace.store.subscribe((state, previousState) => {
       if (state.workingSet !== previousState.workingSet) updateTime();
@@ -78,7 +81,7 @@ export function useNowMs(intervalMs = 15_000): number {
       clearInterval(timer);
       unsubscribe();
     };
-  }, [workspace, intervalMs]);
+  }, [workspace, intervalMs, initialServerTime]);
   return nowMs;
 }
 
