@@ -2,7 +2,6 @@ package datasync
 
 import (
 	"bytes"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"math"
@@ -10,6 +9,8 @@ import (
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/goccy/go-json/jsontext"
+	"github.com/goccy/go-json/v2"
 
 	"roundmark/server"
 	"roundmark/server/internal/api"
@@ -27,6 +28,9 @@ const (
 // backslash first, so that a backslash followed by the letters u0000 stays.
 var nulRemover = strings.NewReplacer(`\\`, `\\`, `\u0000`, ``)
 
+// replaceInvalidUTF8 accepts text that a length limit cut in the middle of a surrogate pair.
+var replaceInvalidUTF8 = jsontext.AllowInvalidUTF8(true)
+
 // ValidateBatch checks everything but the items, and returns the clock that stamped them.
 func ValidateBatch(batch api.PushBatch, now time.Time) (clock.Device, error) {
 	switch {
@@ -42,24 +46,25 @@ func ValidateBatch(batch api.PushBatch, now time.Time) (clock.Device, error) {
 	return clock.NewDevice(now, batch.DeviceTime.Add(time.Duration(batch.ClockOffsetMs)*time.Millisecond)), nil
 }
 
-// DecodeItem removes NUL from the item's text and checks it against the PushItem schema.
-func DecodeItem(itemJSON json.RawMessage) (api.PushItem, error) {
+// DecodeItem removes NUL from the item's text and checks it against the PushItem schema. Like the
+// schema, json/v2 matches property names exactly, so the result holds no unchecked value.
+func DecodeItem(itemJSON []byte) (api.PushItem, error) {
 	contract, err := server.LoadContract()
 	if err != nil {
 		return api.PushItem{}, fmt.Errorf("load openapi.yaml: %w", err)
 	}
 	if bytes.Contains(itemJSON, []byte(`\u0000`)) {
-		itemJSON = json.RawMessage(nulRemover.Replace(string(itemJSON)))
+		itemJSON = []byte(nulRemover.Replace(string(itemJSON)))
 	}
 	var document any
-	if err := json.Unmarshal(itemJSON, &document); err != nil {
+	if err := json.Unmarshal(itemJSON, &document, replaceInvalidUTF8); err != nil {
 		return api.PushItem{}, newItemError(err)
 	}
 	if err := contract.Components.Schemas["PushItem"].Value.VisitJSON(document); err != nil {
 		return api.PushItem{}, newItemError(err)
 	}
 	var item api.PushItem
-	if err := json.Unmarshal(itemJSON, &item); err != nil {
+	if err := json.Unmarshal(itemJSON, &item, replaceInvalidUTF8); err != nil {
 		return api.PushItem{}, newItemError(err)
 	}
 	return item, nil

@@ -1,6 +1,7 @@
 package datasync_test
 
 import (
+	"bytes"
 	"encoding/json"
 	"net/http"
 	"slices"
@@ -106,6 +107,28 @@ func TestPushRejectsMalformedItems(t *testing.T) {
 
 		testserver.RequireRejected(t, f.worker.SendBatch(t, batch)[0], "item_invalid")
 	}
+}
+
+func TestPushIgnoresPropertyInAnotherLetterCase(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	batch := testserver.BuildPushBatch(t, f.Clock.Now(), api.PushItem{Run: f.buildRun("Clean")})
+	batch.Items[0] = bytes.Replace(batch.Items[0], []byte(`"Clean"`), []byte(`"Clean", "VALUE": "Not validated"`), 1)
+
+	testserver.RequireApplied(t, f.worker.SendBatch(t, batch)...)
+
+	require.Equal(t, 1, f.CountRows(t, "answers WHERE value = 'Clean'"))
+}
+
+func TestPushAcceptsTextThatEndsInHalfOfSurrogatePair(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	batch := testserver.BuildPushBatch(t, f.Clock.Now(), api.PushItem{Run: f.buildRun("Clean")})
+	batch.Items[0] = bytes.Replace(batch.Items[0], []byte(`"Clean"`), []byte(`"Clean \ud83d"`), 1)
+
+	testserver.RequireApplied(t, f.worker.SendBatch(t, batch)...)
+
+	require.Equal(t, 1, f.CountRows(t, "answers WHERE value = 'Clean \uFFFD'"))
 }
 
 func TestPushRemovesOnlyNulFromText(t *testing.T) {

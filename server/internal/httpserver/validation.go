@@ -17,6 +17,9 @@ func validateRequest(route *routers.Route, next http.Handler) http.Handler {
 	options := &openapi3filter.Options{
 		ExcludeRequestBody:  route.Operation.Extensions["x-handler-validates-body"] == true,
 		SkipSettingDefaults: true,
+		// The handler gets the value that was validated. Decoding the body again would also match
+		// property names in another letter case, which no schema has checked.
+		KeepValidatedValue: true,
 	}
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		if err := checkSchemas(r, route, options); err != nil {
