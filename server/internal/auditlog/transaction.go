@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/goccy/go-json"
@@ -29,9 +30,9 @@ type Transaction struct {
 	entries []Entry
 }
 
-// RecordChange adds entry to the audit log when the transaction commits.
-func (t *Transaction) RecordChange(entry Entry) {
-	t.entries = append(t.entries, entry)
+// RecordChange adds entries to the audit log when the transaction commits.
+func (t *Transaction) RecordChange(entries ...Entry) {
+	t.entries = append(t.entries, entries...)
 }
 
 // RunTransaction commits the writes of work together with the entries that it recorded. The
@@ -52,36 +53,44 @@ func (t *Transaction) appendEntries(ctx context.Context) error {
 	if len(t.entries) == 0 {
 		return nil
 	}
-	params := database.AppendAuditEntriesParams{OrgID: t.OrgID, ActorID: t.MemberID, ReceivedAt: t.Now}
 	rows := make([]database.AuditLog, len(t.entries))
 	for index, entry := range t.entries {
-		row, err := t.buildRow(entry)
-		if err != nil {
+		var err error
+		if rows[index], err = t.buildRow(entry); err != nil {
 			return err
 		}
-		rows[index] = row
-		params.ChainIds = append(params.ChainIds, row.ChainID)
-		params.Entities = append(params.Entities, row.Entity)
-		params.EntityIds = append(params.EntityIds, row.EntityID)
-		params.SubjectIds = append(params.SubjectIds, row.SubjectID)
-		params.Actions = append(params.Actions, row.Action)
-		params.OccurredAts = append(params.OccurredAts, row.OccurredAt)
-		params.Diffs = append(params.Diffs, row.Diff)
 	}
-
-	heads, err := t.lockChainHeads(ctx, params.ChainIds)
+	heads, err := t.lockChainHeads(ctx, rows)
 	if err != nil {
 		return err
 	}
-	for _, row := range rows {
-		head := heads[row.ChainID]
-		head.LastSequence++
-		row.Sequence = head.LastSequence
-		head.LastHash = CalculateHash(head.LastHash, row)
-		params.Sequences = append(params.Sequences, head.LastSequence)
-		params.Hashes = append(params.Hashes, head.LastHash)
+	for index := range rows {
+		row, head := &rows[index], heads[rows[index].ChainID]
+		row.Sequence = head.LastSequence + 1
+		row.Hash = CalculateHash(head.LastHash, *row)
+		head.LastSequence, head.LastHash = row.Sequence, row.Hash
 	}
-	if err := t.AppendAuditEntries(ctx, params); err != nil {
+	return t.insertRows(ctx, rows)
+}
+
+// insertRows stores rows and moves the heads of their chains.
+func (t *Transaction) insertRows(ctx context.Context, rows []database.AuditLog) error {
+	type row = database.AuditLog
+	err := t.AppendAuditEntries(ctx, database.AppendAuditEntriesParams{
+		OrgID:       t.OrgID,
+		ActorID:     t.MemberID,
+		ReceivedAt:  t.Now,
+		ChainIds:    database.MapRows(rows, func(r row) uuid.UUID { return r.ChainID }),
+		Sequences:   database.MapRows(rows, func(r row) int64 { return r.Sequence }),
+		Entities:    database.MapRows(rows, func(r row) string { return r.Entity }),
+		EntityIds:   database.MapRows(rows, func(r row) uuid.UUID { return r.EntityID }),
+		SubjectIds:  database.MapRows(rows, func(r row) uuid.UUID { return r.SubjectID }),
+		Actions:     database.MapRows(rows, func(r row) string { return r.Action }),
+		OccurredAts: database.MapRows(rows, func(r row) time.Time { return r.OccurredAt }),
+		Diffs:       database.MapRows(rows, func(r row) string { return r.Diff }),
+		Hashes:      database.MapRows(rows, func(r row) []byte { return r.Hash }),
+	})
+	if err != nil {
 		return fmt.Errorf("append %d audit entries: %w", len(rows), err)
 	}
 	return nil
@@ -111,8 +120,9 @@ func (t *Transaction) buildRow(entry Entry) (database.AuditLog, error) {
 }
 
 func (t *Transaction) lockChainHeads(
-	ctx context.Context, chainIDs []uuid.UUID,
+	ctx context.Context, rows []database.AuditLog,
 ) (map[uuid.UUID]*database.AuditChain, error) {
+	chainIDs := slices.Compact(database.MapRows(rows, func(row database.AuditLog) uuid.UUID { return row.ChainID }))
 	chains, err := t.LockAuditChains(ctx, database.LockAuditChainsParams{OrgID: t.OrgID, ChainIds: chainIDs})
 	if err != nil {
 		return nil, fmt.Errorf("lock audit chains: %w", err)

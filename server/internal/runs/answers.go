@@ -29,6 +29,10 @@ func (a AnswersByStep) evaluateRun(content api.TemplateContent) scoring.Evaluati
 	return scoring.EvaluateRun(content, responses)
 }
 
+func (a AnswersByStep) listAnswers() []database.Answer {
+	return slices.AppendSeq(make([]database.Answer, 0, len(a)), maps.Values(a))
+}
+
 // overlayEdits returns a copy in which each edit replaces the answer to its step.
 func (a AnswersByStep) overlayEdits(edits []edit) AnswersByStep {
 	answers := make(AnswersByStep, max(len(a), len(edits)))

@@ -3,6 +3,9 @@ package runs
 import (
 	"context"
 	"fmt"
+	"time"
+
+	"github.com/google/uuid"
 
 	"roundmark/server/internal/access"
 	"roundmark/server/internal/api"
@@ -50,9 +53,7 @@ func (p *Push) writeChanges(ctx context.Context, tx *auditlog.Transaction, chang
 			return err
 		}
 	}
-	for _, entry := range changes.Entries {
-		tx.RecordChange(entry)
-	}
+	tx.RecordChange(changes.Entries...)
 	owner := media.PhotoOwner{SiteID: p.Site.ID, RunID: &p.Input.ID, AfterCompletion: changes.IsAfterCompletion}
 	if _, err := media.StorePhotoRecords(ctx, tx, owner, database.MapRows(changes.Photos, toPhotoInput)); err != nil {
 		return err
@@ -91,20 +92,28 @@ func (p *Push) writeAnswers(ctx context.Context, tx *auditlog.Transaction, answe
 	if len(answers) == 0 {
 		return nil
 	}
-	params := database.UpsertAnswersParams{OrgID: tx.OrgID, RunID: p.Input.ID}
-	for _, answer := range answers {
-		params.StepIds = append(params.StepIds, answer.StepID)
-		params.Ids = append(params.Ids, answer.ID)
-		params.AuthorIds = append(params.AuthorIds, answer.AuthorID)
-		params.AnsweredAts = append(params.AnsweredAts, answer.AnsweredAt)
-		params.ReceivedAts = append(params.ReceivedAts, answer.ReceivedAt)
-		params.Nas = append(params.Nas, answer.Na)
-		params.NonConformities = append(params.NonConformities, answer.NonConformity)
-		params.AnswerValues = append(params.AnswerValues, answer.Value)
-		params.Notes = append(params.Notes, answer.Note)
-		params.SessionIds = append(params.SessionIds, answer.SessionID)
+	type answer = database.Answer
+	params := database.UpsertAnswersParams{
+		OrgID:           tx.OrgID,
+		RunID:           p.Input.ID,
+		StepIds:         database.MapRows(answers, func(a answer) uuid.UUID { return a.StepID }),
+		Ids:             database.MapRows(answers, func(a answer) uuid.UUID { return a.ID }),
+		AuthorIds:       database.MapRows(answers, func(a answer) uuid.UUID { return a.AuthorID }),
+		AnsweredAts:     database.MapRows(answers, func(a answer) time.Time { return a.AnsweredAt }),
+		ReceivedAts:     database.MapRows(answers, func(a answer) time.Time { return a.ReceivedAt }),
+		Nas:             database.MapRows(answers, func(a answer) bool { return a.Na }),
+		NonConformities: database.MapRows(answers, func(a answer) bool { return a.NonConformity }),
+		AnswerValues:    database.MapRows(answers, func(a answer) string { return a.Value }),
+		Notes:           database.MapRows(answers, func(a answer) string { return a.Note }),
+		SessionIds:      database.MapRows(answers, func(a answer) uuid.UUID { return a.SessionID }),
 	}
-	if err := tx.UpsertAnswers(ctx, params); err != nil {
+	var err error
+	if p.StoredRun == nil {
+		err = tx.InsertAnswers(ctx, database.InsertAnswersParams(params))
+	} else {
+		err = tx.UpsertAnswers(ctx, params)
+	}
+	if err != nil {
 		return fmt.Errorf("store %d answers of run %s: %w", len(answers), p.Input.ID, err)
 	}
 	return nil

@@ -27,11 +27,15 @@ func (p *Push) loadState(ctx context.Context, queries *database.Queries) error {
 	}
 	p.Site, p.WasSiteMember, p.IsTemplateArchived = state.Site, state.WasSiteMember, state.IsTemplateArchived
 
-	if err := queries.LockRunID(ctx, p.Input.ID); err != nil {
-		return fmt.Errorf("lock run %s: %w", p.Input.ID, err)
-	}
 	if err := p.loadAssignment(ctx, queries); err != nil {
 		return err
+	}
+	// An unstarted assignment has no run, and its row lock holds back any other first push.
+	if p.Assignment != nil && p.Assignment.StartedAt == nil {
+		return nil
+	}
+	if err := queries.LockRunID(ctx, p.Input.ID); err != nil {
+		return fmt.Errorf("lock run %s: %w", p.Input.ID, err)
 	}
 	return p.loadStoredRun(ctx, queries)
 }

@@ -3,7 +3,6 @@ package runs
 import (
 	"encoding/hex"
 	"fmt"
-	"maps"
 	"slices"
 	"time"
 
@@ -128,7 +127,7 @@ func (p *Push) planProgress(edits []edit, photos mergedPhotos) (Changes, error) 
 	p.planFailures(&changes, answers, evaluation, photos)
 	p.planSupersededFailures(&changes, edits, answers, evaluation, photos)
 	if p.Input.Submission != nil {
-		digest := CalculateDigest(slices.Collect(maps.Values(answers)), photos.all)
+		digest := CalculateDigest(answers.listAnswers(), photos.all)
 		changes.Completion = p.completeRun(changes.Run, evaluation, digest)
 	}
 	return changes, nil

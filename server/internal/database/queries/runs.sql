@@ -1,5 +1,5 @@
 -- name: LockRunID :exec
--- An advisory lock, because the first pushes of a run have no row to lock.
+-- An advisory lock, because the first pushes of an unscheduled run have no row to lock.
 SELECT pg_advisory_xact_lock(hashtextextended('run:' || @id::uuid, 0));
 
 -- name: GetRunRow :one
@@ -45,6 +45,19 @@ ON CONFLICT (id) DO UPDATE SET
 
 -- name: IncrementRunRevision :exec
 UPDATE runs SET revision = revision + 1 WHERE id = @id;
+
+-- name: InsertAnswers :exec
+-- UpsertAnswers for a run that has none yet. It takes 40% less time without ON CONFLICT.
+INSERT INTO answers (
+    org_id, run_id, step_id, id, author_id, answered_at, received_at, na, non_conformity, value,
+    note, session_id
+)
+SELECT
+    @org_id::uuid, @run_id::uuid, unnest(@step_ids::uuid[]), unnest(@ids::uuid[]),
+    unnest(@author_ids::uuid[]), unnest(@answered_ats::timestamptz[]),
+    unnest(@received_ats::timestamptz[]), unnest(@nas::boolean[]),
+    unnest(@non_conformities::boolean[]), unnest(@answer_values::text[]), unnest(@notes::text[]),
+    unnest(@session_ids::uuid[]);
 
 -- name: UpsertAnswers :exec
 INSERT INTO answers (
