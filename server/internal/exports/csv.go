@@ -79,9 +79,10 @@ func writeTable[Record any](
 	if _, err := w.Write(table.EncodeHeader()); err != nil {
 		return err
 	}
-	var slots [parallelBatchCount]batchSlot
+	// One more slot holds the batch that is being written.
+	var slots [parallelBatchCount + 1]batchSlot
 	startBatch := func(index int) {
-		slot, batch := &slots[index%parallelBatchCount], batches[index]
+		slot, batch := &slots[index%len(slots)], batches[index]
 		slot.encoding.Go(func() error {
 			records, err := loadBatch(ctx, pool, loadRecords, batch.recordIDs)
 			if err != nil {
@@ -94,15 +95,15 @@ func writeTable[Record any](
 		startBatch(index)
 	}
 	for index := range batches {
-		slot := &slots[index%parallelBatchCount]
+		slot := &slots[index%len(slots)]
 		if err := slot.encoding.Wait(); err != nil {
-			return err
-		}
-		if _, err := slot.rows.WriteTo(w); err != nil {
 			return err
 		}
 		if nextIndex := index + parallelBatchCount; nextIndex < len(batches) {
 			startBatch(nextIndex)
+		}
+		if _, err := slot.rows.WriteTo(w); err != nil {
+			return err
 		}
 	}
 	return nil
