@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { type ColorName, useColors } from "@/theme";
 
@@ -12,6 +12,6 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the meaning. */
-export function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { useDebouncedCallback } from "use-debounce";
 import { z } from "zod";
 import { shallow } from "zustand/shallow";
 
@@ -9,6 +10,8 @@ import type { Workspace } from "@/sync";
 
 import type { ChecklistController } from "./checklistController";
 import type { ChecklistState } from "./checklistState";
+
+const WRITE_DELAY_MS = 300;
 
 const progressSchema = zRunSummary
   .pick({ stepCount: true, answeredCount: true, scoreTenths: true, verdict: true })
@@ -40,30 +43,32 @@ export function useRunProgress(runId: string, isEnabled: boolean): RunProgress |
   return (isEnabled && data) || undefined;
 }
 
-/** Stores the progress of the run whenever it changes. */
+/**
+ * Stores the progress of the run: at once when another step opens, and otherwise after a delay,
+ * so that the write does not hold up the frame that shows an answer as chosen.
+ */
 export function useProgressRecorder(runId: string, { store }: ChecklistController): void {
   const { documents } = useWorkspace();
   const queryClient = useQueryClient();
+  const scheduleWrite = useDebouncedCallback((progress: RunProgress) => {
+    // The document holds no answer, and the next change replaces a write that failed.
+    documents.writeDocument(getDocumentName(runId), progress).catch(() => undefined);
+  }, WRITE_DELAY_MS);
+
   useEffect(() => {
-    let storedProgress: RunProgress | undefined;
-
-    function recordProgress(state: ChecklistState): void {
+    const unsubscribe = store.subscribe((state, previousState) => {
       const progress = buildProgress(state);
-      if (shallow(progress, storedProgress)) return;
-      storedProgress = progress;
-      // The document holds no answer, so a failed write is only repeated at the next change.
-      documents.writeDocument(getDocumentName(runId), progress).catch(() => {
-        storedProgress = undefined;
-      });
-    }
-
-    const unsubscribe = store.subscribe(recordProgress);
+      const previousProgress = buildProgress(previousState);
+      if (!shallow(progress, previousProgress)) scheduleWrite(progress);
+      if (progress.stepId !== previousProgress.stepId) scheduleWrite.flush();
+    });
     return () => {
       unsubscribe();
+      scheduleWrite.flush();
       // Updating the query any earlier would render Home's card under the checklist on every tap.
       queryClient.setQueryData(["runProgress", runId], buildProgress(store.getState()));
     };
-  }, [runId, store, documents, queryClient]);
+  }, [runId, store, scheduleWrite, queryClient]);
 }
 
 function buildProgress({ current, evaluation }: ChecklistState): RunProgress {

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 import type { Step } from "@/api";
 import { MAX_STEP_PHOTO_COUNT, PhotoStrip, usePhotoCapture } from "@/domains/photos";
@@ -17,20 +18,25 @@ interface StepPhotos {
 
 export function useStepPhotos(step: Step): StepPhotos {
   const { controller, run } = useChecklist();
-  const record = useChecklistState((state) => state.record);
-  const photos = listStepPhotos(record, step);
+  const photos = useChecklistState(useShallow(({ record }) => listStepPhotos(record, step)));
   const capture = usePhotoCapture({
     allowGallery: step.type !== "photo",
     remainingCount: Math.max(MAX_STEP_PHOTO_COUNT - photos.length, 0),
     onPhoto: (photo) => controller.savePhotoEdit(step, buildAddPhotoEdit(step, photo)),
   });
+
+  function deletePhoto(photoId: string): Promise<void> {
+    const { record } = controller.store.getState();
+    return controller.savePhotoEdit(step, buildDeletePhotoEdit(record, step, photoId));
+  }
+
   const strip = (
     <PhotoStrip
       photos={photos}
       maxCount={MAX_STEP_PHOTO_COUNT}
       isDraft={!run}
       onAdd={capture.open}
-      onDelete={({ id }) => controller.savePhotoEdit(step, buildDeletePhotoEdit(record, step, id))}
+      onDelete={({ id }) => deletePhoto(id)}
     />
   );
   return { hasPhotos: photos.length > 0, openCamera: capture.open, strip, camera: capture.element };

@@ -5,7 +5,7 @@ import type { Step } from "@/api";
 import { Button, type IconName } from "@/components";
 import { getOutcome, isNaAllowed } from "@/scoring";
 
-import { useChooseAnswer, useStepAnswer } from "../../hooks/useChecklist";
+import { useChecklistState, useChooseAnswer, useStepAnswer } from "../../hooks/useChecklist";
 import { AnswerButton } from "./AnswerButton";
 
 export interface AnswerOption {
@@ -30,8 +30,6 @@ interface AnswerOptionsProps {
 
 /** One button for each of `options`, and for N.A. if the step allows it. */
 export function AnswerOptions({ step, options, layout }: AnswerOptionsProps): ReactNode {
-  const answer = useStepAnswer(step);
-  const chooseAnswer = useChooseAnswer();
   const allOptions = isNaAllowed(step) ? [...options, NA_OPTION] : options;
   return (
     <>
@@ -41,25 +39,48 @@ export function AnswerOptions({ step, options, layout }: AnswerOptionsProps): Re
         flexDirection={layout === "tile" ? "row" : "column"}
         gap="sm"
       >
-        {allOptions.map(({ label, icon, value, na = false }) => (
-          <AnswerButton
-            key={value}
-            label={label}
-            icon={icon}
-            layout={layout}
-            outcome={getOutcome(step, { value, na })}
-            isSelected={answer.value === value && answer.na === na}
-            onPress={() => chooseAnswer({ value, na })}
-          />
+        {allOptions.map((option) => (
+          <OptionButton key={option.value} step={step} option={option} layout={layout} />
         ))}
       </View>
-      {!step.required && getOutcome(step, answer) !== "unanswered" && (
-        <Button
-          label="Clear answer"
-          variant="link"
-          onPress={() => chooseAnswer({ value: "", na: false })}
-        />
-      )}
+      {!step.required && <ClearButton step={step} />}
     </>
+  );
+}
+
+interface OptionButtonProps extends Omit<AnswerOptionsProps, "options"> {
+  option: AnswerOption;
+}
+
+/** Reads only whether it is selected, so that a tap does not render the other options. */
+function OptionButton({ step, option, layout }: OptionButtonProps): ReactNode {
+  const { label, icon, value, na = false } = option;
+  const chooseAnswer = useChooseAnswer();
+  const isSelected = useChecklistState(({ record }) => {
+    const answer = record.answers[step.id];
+    return answer?.value === value && answer.na === na;
+  });
+  return (
+    <AnswerButton
+      label={label}
+      icon={icon}
+      layout={layout}
+      outcome={getOutcome(step, { value, na })}
+      isSelected={isSelected}
+      onPress={() => chooseAnswer({ value, na })}
+    />
+  );
+}
+
+function ClearButton({ step }: { step: Step }): ReactNode {
+  const answer = useStepAnswer(step);
+  const chooseAnswer = useChooseAnswer();
+  if (getOutcome(step, answer) === "unanswered") return null;
+  return (
+    <Button
+      label="Clear answer"
+      variant="link"
+      onPress={() => chooseAnswer({ value: "", na: false })}
+    />
   );
 }
