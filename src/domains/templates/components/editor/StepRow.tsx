@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Divider, Icon, IconCircle, Text, Touchable } from "@/components";
 import { SIZE, SPACE } from "@/theme";
 
+import type { DraftStep } from "../../draft/content";
 import { findStepEntry } from "../../draft/outline";
 import { useDraftState, useEditor } from "../../hooks/editorContext";
 import { useOutlineActions } from "../../hooks/useOutlineActions";
@@ -23,15 +24,16 @@ interface StepRowProps {
   onDragStart: () => void;
 }
 
+/** The row's texts read the step themselves, so that typing does not render the rest of it. */
 export function StepRow({ stepId, isDragged, onDragStart }: StepRowProps): ReactNode {
   const { setSheet } = useEditor();
   const { moveStep } = useOutlineActions();
   const errorMessage = useRowError(stepId);
-  const { step, isFirst } = useDraftState(({ content }) => {
+  const { type, isFirst } = useDraftState(({ content }) => {
     const entry = findStepEntry(content, stepId);
-    return { step: entry?.step, isFirst: entry?.position.afterStepId === undefined };
+    return { type: entry?.step.type, isFirst: entry?.position.afterStepId === undefined };
   });
-  if (!step) return null;
+  if (!type) return null;
 
   const topRadius = isFirst || isDragged ? "card" : 0;
   const bottomRadius = isDragged ? "card" : 0;
@@ -61,31 +63,60 @@ export function StepRow({ stepId, isDragged, onDragStart }: StepRowProps): React
           onLongPress={onDragStart}
         >
           <IconCircle
-            icon={errorMessage ? "alert-circle" : STEP_TYPES[step.type].icon}
+            icon={errorMessage ? "alert-circle" : STEP_TYPES[type].icon}
             tone={errorMessage ? "danger" : "primary"}
           />
           <YStack flex={1}>
-            <Text variant="label" numberOfLines={2}>
-              {getStepTitle(step)}
-            </Text>
-            <Text variant="caption" color={errorMessage ? "danger" : "secondary"}>
-              {errorMessage ?? describeStep(step)}
-            </Text>
+            <StepSummary stepId={stepId} errorMessage={errorMessage} />
           </YStack>
         </Touchable>
-        <Touchable
-          aria-label={`Step actions: ${getStepTitle(step)}`}
-          aria-busy={isDragged}
-          style={styles.handle}
-          delayLongPress={HANDLE_HOLD_DURATION_MS}
-          onPress={() => setSheet({ kind: "stepMenu", id: stepId })}
-          onLongPress={onDragStart}
-        >
-          <Icon name="reorder-three" size={24} color={isDragged ? "primary" : "text"} />
-        </Touchable>
+        <StepHandle stepId={stepId} isDragged={isDragged} onDragStart={onDragStart} />
       </XStack>
     </YStack>
   );
+}
+
+function StepSummary({
+  stepId,
+  errorMessage,
+}: {
+  stepId: string;
+  errorMessage?: string;
+}): ReactNode {
+  const step = useStep(stepId);
+  if (!step) return null;
+  return (
+    <>
+      <Text variant="label" numberOfLines={2}>
+        {getStepTitle(step)}
+      </Text>
+      <Text variant="caption" color={errorMessage ? "danger" : "secondary"}>
+        {errorMessage ?? describeStep(step)}
+      </Text>
+    </>
+  );
+}
+
+function StepHandle({ stepId, isDragged, onDragStart }: StepRowProps): ReactNode {
+  const { setSheet } = useEditor();
+  const step = useStep(stepId);
+  if (!step) return null;
+  return (
+    <Touchable
+      aria-label={`Step actions: ${getStepTitle(step)}`}
+      aria-busy={isDragged}
+      style={styles.handle}
+      delayLongPress={HANDLE_HOLD_DURATION_MS}
+      onPress={() => setSheet({ kind: "stepMenu", id: stepId })}
+      onLongPress={onDragStart}
+    >
+      <Icon name="reorder-three" size={24} color={isDragged ? "primary" : "text"} />
+    </Touchable>
+  );
+}
+
+function useStep(stepId: string): DraftStep | undefined {
+  return useDraftState(({ content }) => findStepEntry(content, stepId)?.step);
 }
 
 const styles = StyleSheet.create({
