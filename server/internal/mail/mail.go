@@ -1,7 +1,13 @@
 // Package mail sends email.
 package mail
 
-import "context"
+import (
+	"context"
+	"errors"
+)
+
+// ErrUnknownRecipient marks a refusal that no retry can change: the mailbox or its domain does not exist.
+var ErrUnknownRecipient = errors.New("unknown recipient")
 
 // Message is a plain-text email to one recipient.
 type Message struct {

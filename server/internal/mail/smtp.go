@@ -4,12 +4,17 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
 )
 
 const smtpTimeout = 10 * time.Second
+
+// unknownRecipientStatuses are the enhanced status codes for a bad destination address. Status 550
+// alone is not enough, since a server also gives it for a relay setting that the operator can correct.
+var unknownRecipientStatuses = []string{"5.1.1", "5.1.2", "5.1.3", "5.1.6", "5.1.10"}
 
 // SMTPConfig holds the settings of the mail server.
 type SMTPConfig struct {
@@ -67,13 +72,26 @@ func (s *SMTPSender) SendMail(ctx context.Context, message Message) error {
 	}
 	email.Subject(message.Subject)
 	email.SetBodyString(gomail.TypeTextPlain, message.Body)
-	return redactSendError(s.client.DialAndSendWithContext(ctx, email))
+	err := s.client.DialAndSendWithContext(ctx, email)
+	if email.IsDelivered() {
+		// Any error is from ending the session. A retry would send the message twice.
+		return nil
+	}
+	return redactSendError(err)
 }
 
 // redactSendError keeps only the status of a refusal, whose text can quote the recipient or message.
 func redactSendError(err error) error {
-	if sendErr, ok := errors.AsType[*gomail.SendError](err); ok {
-		return fmt.Errorf("%s: SMTP status %d %s", sendErr.Reason, sendErr.ErrorCode(), sendErr.EnhancedStatusCode())
+	sendErr, isSendErr := errors.AsType[*gomail.SendError](err)
+	if !isSendErr {
+		return err
 	}
-	return err
+	if sendErr.ErrorCode() == 0 {
+		return fmt.Errorf("%s: connection closed or timed out", sendErr.Reason)
+	}
+	refusal := fmt.Errorf("%s: SMTP status %d %s", sendErr.Reason, sendErr.ErrorCode(), sendErr.EnhancedStatusCode())
+	if sendErr.Reason == gomail.ErrSMTPRcptTo && slices.Contains(unknownRecipientStatuses, sendErr.EnhancedStatusCode()) {
+		return fmt.Errorf("%w: %w", ErrUnknownRecipient, refusal)
+	}
+	return refusal
 }
