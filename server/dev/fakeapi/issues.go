@@ -37,13 +37,16 @@ func (s *store) applyStatusChange(member access.Member, input api.StatusChangeIn
 	if err != nil || s.isApplied[input.ID] {
 		return err
 	}
-	row := database.Issue{ID: issue.ID, Status: string(issue.Status)}
+	row := database.Issue{ID: issue.ID, Status: string(issue.Status), ReopenedAt: s.reopenTimesByIssue[issue.ID]}
 	statuses, err := issues.PlanStatusChange(row, member, input, nil)
 	if err != nil {
 		return err
 	}
 	if len(statuses) > 0 {
 		issue.Status, issue.UpdatedAt = input.Status, input.CreatedAt
+		if input.Status == api.IssueStatusOpen {
+			s.reopenTimesByIssue[issue.ID] = &input.CreatedAt
+		}
 	}
 	s.issues[issue.ID], s.isApplied[input.ID] = issue, true
 	s.storeIssuePhotos(member, input.Photos)
@@ -74,10 +77,14 @@ func (s *store) storeIssuePhotos(member access.Member, inputs []api.PhotoInput) 
 	}
 }
 
-// syncNonConformities derives an issue's ID from its run and step, which gives one issue per step.
+// deriveIssueID gives a run one issue per step.
+func deriveIssueID(runID, stepID uuid.UUID) uuid.UUID {
+	return uuid.NewSHA1(runID, stepID[:])
+}
+
 func (s *store) syncNonConformities(push *runs.Push, changes runs.Changes) {
 	for _, failure := range changes.Failures {
-		issueID := uuid.NewSHA1(push.Input.ID, failure.Step.ID[:])
+		issueID := deriveIssueID(push.Input.ID, failure.Step.ID)
 		issue, isStored := s.issues[issueID]
 		if isStored && failure.AfterCompletion {
 			continue
@@ -92,7 +99,7 @@ func (s *store) syncNonConformities(push *runs.Push, changes runs.Changes) {
 		s.issues[issueID] = issue
 	}
 	for _, stepID := range changes.ClearedStepIDs {
-		if issue, isStored := s.issues[uuid.NewSHA1(push.Input.ID, stepID[:])]; isStored {
+		if issue, isStored := s.issues[deriveIssueID(push.Input.ID, stepID)]; isStored {
 			issue.Source = buildIssueSource(push, stepID, true)
 			s.issues[issue.ID] = issue
 		}

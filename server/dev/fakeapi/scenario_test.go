@@ -14,6 +14,7 @@ import (
 	"roundmark/server/dev/fakeapi"
 	"roundmark/server/dev/testserver"
 	"roundmark/server/internal/api"
+	"roundmark/server/internal/ids"
 )
 
 var (
@@ -32,6 +33,20 @@ type scenario struct {
 // buildRun returns the assignment's run, answered with value at the given age.
 func (s scenario) buildRun(value string, age time.Duration) api.RunInput {
 	return testserver.WithAssignment(testserver.BuildRunInput(s.version, s.siteID, now.Add(-age), value), s.runID)
+}
+
+func (s scenario) buildIssue(createdAt time.Time) api.IssueInput {
+	return api.IssueInput{
+		ID: ids.New(), SiteID: s.siteID, Title: "Wet floor", Severity: api.SeverityLow,
+		CreatedAt: createdAt, Photos: api.IssuePhotos{},
+	}
+}
+
+func buildStatusChange(issueID uuid.UUID, status api.IssueStatus, age time.Duration) *api.StatusChangeInput {
+	return &api.StatusChangeInput{
+		ID: ids.New(), IssueID: issueID, Status: status, Comment: "Checked",
+		CreatedAt: now.Add(-age), Photos: api.IssuePhotos{},
+	}
 }
 
 func buildContent() api.TemplateContent {

@@ -1,7 +1,9 @@
-// Package fakeapi is an in-memory stand-in for the API, for the app's sync tests. It replaces only
-// the storage: validation, merging, scoring and cursors are the server's own functions. Each
-// organisation has one site, nothing is paged or aged out, and training reads and previous failures
-// are not checked against templates or derived from runs.
+// Package fakeapi is an in-memory stand-in for the API, for the app's sync tests. Item schemas,
+// cursors and the rules of runs and status changes are the server's own functions.
+//
+// Unlike the server, it gives each organisation one site, pages and expires nothing, and lists no
+// previous failures. It accepts issues and comments with blank text or from an executive, and reads
+// of unknown training items.
 package fakeapi
 
 import (

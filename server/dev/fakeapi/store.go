@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"maps"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -59,6 +60,7 @@ type store struct {
 
 	// isApplied holds the IDs of the stored comments and status changes.
 	isApplied               map[uuid.UUID]bool
+	reopenTimesByIssue      map[uuid.UUID]*time.Time
 	trainingReadsByMember   map[uuid.UUID][]api.TrainingRead
 	notificationsByMember   map[uuid.UUID][]api.Notification
 	memberIDsByAccessToken  map[string]uuid.UUID
@@ -75,6 +77,7 @@ func newStore() *store {
 		photos:                  table[database.Photo]{},
 		issues:                  table[api.Issue]{},
 		isApplied:               map[uuid.UUID]bool{},
+		reopenTimesByIssue:      map[uuid.UUID]*time.Time{},
 		trainingReadsByMember:   map[uuid.UUID][]api.TrainingRead{},
 		notificationsByMember:   map[uuid.UUID][]api.Notification{},
 		memberIDsByAccessToken:  map[string]uuid.UUID{},
