@@ -88,6 +88,9 @@ func TestChangeToArchiveIsDetected(t *testing.T) {
 		"altered other file":    {evidence.ReadmePath, `Keep`, `Delete`, `README.txt: file has SHA-256`},
 		"added file":            {"photos/extra.jpg", `^`, `JFIF`, `photos/extra.jpg: .* not in the manifest`},
 
+		"due time added to unscheduled run": {
+			runsPath, `"startedAt"`, `"dueAt":"2027-12-01T00:00:00Z",$0`, `run \S+: dueAt`,
+		},
 		"correction passed off as later than the export": {
 			runsPath, `"logSequence":9(.*)"corrections"`, `"logSequence":8$1"ignored"`, `correction .* is missing`,
 		},

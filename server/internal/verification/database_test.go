@@ -19,6 +19,11 @@ const removeLastEntryAndResetHead = `
 	DELETE FROM audit_log WHERE sequence = 9;
 	UPDATE audit_chains SET last_sequence = 8, last_hash = (SELECT hash FROM audit_log WHERE sequence = 8);`
 
+const addAssignmentToUnscheduledRun = `
+	INSERT INTO assignments (id, org_id, template_id, template_version_id, site_id, due_at, due_date, created_at)
+	SELECT id, org_id, template_id, template_version_id, site_id, completed_at, local_date, started_at FROM runs;
+	UPDATE runs SET assignment_id = id;`
+
 func TestUnalteredDatabaseVerifies(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
@@ -61,6 +66,7 @@ func TestChangeByDatabaseOwnerIsDetected(t *testing.T) {
 		"removed chain":       {"DELETE FROM audit_log; DELETE FROM audit_chains", `run \S+: is not in the log`},
 
 		"removed last entry with reset head": {removeLastEntryAndResetHead, `correction .*: is not in the log`},
+		"due time added to unscheduled run":  {addAssignmentToUnscheduledRun, `run \S+: dueAt is .*, but the log has ""`},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
@@ -98,12 +104,7 @@ func TestRemovedPhotoFileIsDetected(t *testing.T) {
 func TestMovedDueTimeIsDetected(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	dueAt := f.Clock.Now().Add(-time.Hour)
-	assignmentID := f.CreateAssignment(t, f.version, f.Site.ID, nil, dueAt)
-	f.appendEntries(t, auditlog.Entry{
-		SiteID: f.Site.ID, Entity: auditlog.EntityAssignment, EntityID: assignmentID, Action: auditlog.ActionCreated,
-		Diff: auditlog.Diff{"dueAt": {To: dueAt}},
-	})
+	assignmentID := f.issueAssignment(t, f.Clock.Now().Add(-time.Hour))
 	f.manager.SubmitRun(t, testserver.WithAssignment(f.buildRun("pass", "Late"), assignmentID))
 	_, err := f.verifyDatabase(t)
 	require.NoError(t, err)
@@ -162,7 +163,7 @@ func TestConflictsAndLateWorkVerify(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	first, second := f.CreateMember(t, api.RoleWorker), f.CreateMember(t, api.RoleWorker)
-	assignmentID := f.CreateAssignment(t, f.version, f.Site.ID, nil, f.Clock.Now())
+	assignmentID := f.issueAssignment(t, f.Clock.Now())
 	content := testserver.BuildFile(testserver.JPEGPrefix, 500)
 	buildPush := func(values ...string) api.RunInput {
 		f.Clock.AdvanceTime(time.Minute)

@@ -6,10 +6,12 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"roundmark/server/dev/testserver"
 	"roundmark/server/internal/api"
+	"roundmark/server/internal/assignments"
 	"roundmark/server/internal/auditlog"
 	"roundmark/server/internal/database"
 	"roundmark/server/internal/ids"
@@ -55,6 +57,20 @@ func newFixture(t *testing.T) *fixture {
 
 func (f *fixture) buildRun(values ...string) api.RunInput {
 	return testserver.BuildRunInput(f.version, f.Site.ID, f.Clock.Now(), values...)
+}
+
+// issueAssignment stores a shared assignment with its log entry, as a schedule does.
+func (f *fixture) issueAssignment(t *testing.T, dueAt time.Time) uuid.UUID {
+	t.Helper()
+	draft := assignments.Draft{
+		ID: ids.New(), TemplateID: f.version.TemplateID, TemplateVersionID: f.version.ID, SiteID: f.Site.ID,
+		DueAt: dueAt, DueDate: dueAt,
+	}
+	f.runTransaction(t, func(tx *auditlog.Transaction) error {
+		_, err := assignments.ApplyChanges(t.Context(), tx, assignments.ChangeSet{Additions: []assignments.Draft{draft}})
+		return err
+	})
+	return draft.ID
 }
 
 func (f *fixture) correctText(t *testing.T, value string) {
@@ -120,12 +136,16 @@ func requireMismatch(t *testing.T, err error, expectedPattern string) {
 
 func (f *fixture) appendEntries(t *testing.T, entries ...auditlog.Entry) {
 	t.Helper()
-	actor := auditlog.Actor{OrgID: f.Organisation.ID}
-	err := auditlog.RunTransaction(t.Context(), f.Pool, actor, f.Clock.Now(), func(tx *auditlog.Transaction) error {
+	f.runTransaction(t, func(tx *auditlog.Transaction) error {
 		for _, entry := range entries {
 			tx.RecordChange(entry)
 		}
 		return nil
 	})
-	require.NoError(t, err)
+}
+
+func (f *fixture) runTransaction(t *testing.T, work func(*auditlog.Transaction) error) {
+	t.Helper()
+	actor := auditlog.Actor{OrgID: f.Organisation.ID}
+	require.NoError(t, auditlog.RunTransaction(t.Context(), f.Pool, actor, f.Clock.Now(), work))
 }

@@ -55,6 +55,7 @@ func TestRunVerificationDetectsChange(t *testing.T) {
 		"edited entry":       {"UPDATE audit_log SET received_at = '2027-01-01' WHERE sequence = 3", "log entry 3 "},
 		"removed entry":      {"DELETE FROM audit_log WHERE sequence = 2", "log entry 2 "},
 		"removed last entry": {"DELETE FROM audit_log WHERE sequence = 9", "correction"},
+		"added due time":     {addAssignmentToUnscheduledRun, "run "},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()

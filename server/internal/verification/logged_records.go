@@ -40,7 +40,8 @@ type loggedState struct {
 	records map[recordKey]fields
 	// keys lists the records in the order of their first entries.
 	keys []recordKey
-	// dueAt is the due time of a run's assignment.
+	// dueAt is the due time of a run's assignment. Every assignment is logged with one, so it is empty
+	// only for an unscheduled run.
 	dueAt string
 }
 

@@ -32,11 +32,9 @@ func checkRun(run *evidence.Run, entries []database.AuditLog) error {
 	if err := compareRecords(key, describeRun(run), logged); err != nil {
 		return err
 	}
-	if logged.dueAt != "" {
-		err := compareFields(key.String(), fields{"dueAt": formatTime(run.DueAt)}, fields{"dueAt": logged.dueAt})
-		if err != nil {
-			return err
-		}
+	err = compareFields(key.String(), fields{"dueAt": formatTime(run.DueAt)}, fields{"dueAt": logged.dueAt})
+	if err != nil {
+		return err
 	}
 	if run.CompletedAt == nil {
 		return nil
