@@ -13,7 +13,7 @@ import (
 
 const (
 	numberExpression = `([-+]? ?(?:\d+(?: \d{3})*(?:[.,]\d+)*|[.,]\d+)(?:[eE][-+]?\d+)?)`
-	unitExpression   = ` ?([\pL°%℃℉][^\s\d-]{0,9})?`
+	unitExpression   = `(?: ?([\pL°%℃℉][^\s\d-]{0,9}))?`
 	// quantityExpression captures a number and its optional unit.
 	quantityExpression = numberExpression + unitExpression
 	maxMagnitude       = 1e15
@@ -29,16 +29,26 @@ var (
 	commaGroupedPattern = regexp.MustCompile(`^[-+]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$`)
 	pointGroupedPattern = regexp.MustCompile(`^[-+]?[1-9]\d{0,2}(\.\d{3})+(,\d+)?$`)
 
-	quantityPattern = regexp.MustCompile(`^` + quantityExpression + `$`)
-	intervalPattern = regexp.MustCompile(`(?i)^(?:between |from |von |de |entre )?` + quantityExpression +
-		`(?: ?(?:-|~|\.{2,3}|…) ?| (?:to|and|bis|à|a|et|y|tot|do) )` + quantityExpression + `$`)
-	tolerancePattern = regexp.MustCompile(`^` + quantityExpression + ` ?± ?` + quantityExpression + `$`)
+	quantityPattern  = regexp.MustCompile(`^` + quantityExpression + `$`)
+	tolerancePattern = regexp.MustCompile(`^` + quantityExpression + ` *± ?` + quantityExpression + `$`)
+
+	// Words come first, since "to" in "-22 to -18" could also be a unit. "A" is the ampere. A dash with
+	// a space only before it separates nothing, since it could be a minus sign.
+	intervalPatterns = []*regexp.Regexp{
+		compileIntervalPattern(` +(?:to|and|bis|à|(?-i:a)|et|y|tot|do) ?`),
+		compileIntervalPattern(` +- |- ?| *(?:~|\.{2,3}|…) ?| a `),
+	}
 
 	maximumPattern = compileBoundPattern(`<=?|max\.?|maximum|below|under|up to|at most|maximal|höchstens|au plus`,
 		`or below|or less|or colder|max`)
 	minimumPattern = compileBoundPattern(`>=?|min\.?|minimum|above|over|at least|mind\.?|mindestens|au moins`,
 		`or above|or more|or hotter`)
 )
+
+func compileIntervalPattern(separators string) *regexp.Regexp {
+	return regexp.MustCompile(`(?i)^(?:between |from |von |de |entre )?` +
+		quantityExpression + `(?:` + separators + `)` + quantityExpression + `$`)
+}
 
 func compileBoundPattern(prefixes, suffixes string) *regexp.Regexp {
 	return regexp.MustCompile(`(?i)^(?:(?:` + prefixes + `) ?([-+\d].*)|(.+) (?:` + suffixes + `))$`)
@@ -67,11 +77,10 @@ func parseQuantity(text string) (quantity, error) {
 // parseRange reads "0-5 °C", "-22 to -18", "≤ 8", "63 or above" or "20 ± 2". Bounds are inclusive.
 func parseRange(text string) (passRange, error) {
 	text = normaliseSigns(text)
-	if match := intervalPattern.FindStringSubmatch(text); match != nil {
-		first, firstErr := parseNumber(match[1])
-		second, secondErr := parseNumber(match[3])
-		return passRange{min: new(min(first, second)), max: new(max(first, second)), unit: cmp.Or(match[4], match[2])},
-			errors.Join(firstErr, secondErr)
+	for _, pattern := range intervalPatterns {
+		if match := pattern.FindStringSubmatch(text); match != nil {
+			return parseInterval(match)
+		}
 	}
 	if match := tolerancePattern.FindStringSubmatch(text); match != nil {
 		return parseTolerance(match)
@@ -85,6 +94,13 @@ func parseRange(text string) (passRange, error) {
 		return passRange{min: &bound.value, unit: bound.unit}, err
 	}
 	return passRange{}, errValueInvalid
+}
+
+func parseInterval(match []string) (passRange, error) {
+	first, firstErr := parseNumber(match[1])
+	second, secondErr := parseNumber(match[3])
+	return passRange{min: new(min(first, second)), max: new(max(first, second)), unit: cmp.Or(match[4], match[2])},
+		errors.Join(firstErr, secondErr)
 }
 
 func parseTolerance(match []string) (passRange, error) {

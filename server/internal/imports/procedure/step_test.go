@@ -13,6 +13,12 @@ var stepsByRange = map[string]api.Step{
 	"1,5 – 4,1 °C":    {Min: new(1.5), Max: new(4.1), Unit: "°C"},
 	"−18°C to −22°C":  {Min: new(-22.0), Max: new(-18.0), Unit: "°C"},
 	"-22--18":         {Min: new(-22.0), Max: new(-18.0)},
+	"-22 to -18":      {Min: new(-22.0), Max: new(-18.0)},
+	"-22 to-18":       {Min: new(-22.0), Max: new(-18.0)},
+	"-22 – -18":       {Min: new(-22.0), Max: new(-18.0)},
+	"-18 bis -22 °C":  {Min: new(-22.0), Max: new(-18.0), Unit: "°C"},
+	"de -22 a -18":    {Min: new(-22.0), Max: new(-18.0)},
+	"5 A - 10 A":      {Min: new(5.0), Max: new(10.0), Unit: "A"},
 	"400 - 1 200":     {Min: new(400.0), Max: new(1200.0)},
 	"2 bis 7":         {Min: new(2.0), Max: new(7.0)},
 	"mind. 65 °C":     {Min: new(65.0), Unit: "°C"},
@@ -30,6 +36,19 @@ func TestRangeColumnMakesNumberStep(t *testing.T) {
 
 			require.Equal(t, api.StepTypeNumber, step.Type)
 			require.Equal(t, expected, api.Step{Min: step.Min, Max: step.Max, Unit: step.Unit})
+		})
+	}
+}
+
+func TestRangeWithDashThatCouldBeMinusSignIsReported(t *testing.T) {
+	t.Parallel()
+	for _, text := range []string{"-22 -18", "-22 °C -18 °C", "-22 through -18"} {
+		t.Run(text, func(t *testing.T) {
+			preview := previewLines(t, "File.csv", "Check;Range", "Probe;"+text)
+
+			require.Equal(t, []api.SkippedText{
+				{Reason: api.SkipReasonValueInvalid, Column: new(api.ColumnMeaningRange), Text: text, RowNumber: 2},
+			}, preview.Skipped)
 		})
 	}
 }
