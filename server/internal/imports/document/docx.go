@@ -94,9 +94,13 @@ func (r *wordReader) startParagraphElement(element xml.StartElement, paragraph *
 			paragraph.paragraphFormat = *format
 		}
 	case "r":
-		paragraph.isRunBold = false
+		paragraph.isRunBold = paragraph.isBold
+	case "rStyle":
+		if format := r.formatsByStyleID[value]; format != nil && format.isBold {
+			paragraph.isRunBold = true
+		}
 	case "b":
-		paragraph.isRunBold = value != "0" && value != "false"
+		paragraph.isRunBold = parseToggle(value)
 	case "t":
 		r.isInText = true
 	case "tab":

@@ -15,6 +15,7 @@ type paragraphFormat struct {
 	headingLevel int
 	isListItem   bool
 	listLevel    int
+	isBold       bool
 	// isContents marks an entry of the table of contents.
 	isContents bool
 }
@@ -57,7 +58,14 @@ func (f *paragraphFormat) applyProperty(element xml.StartElement) {
 		f.isListItem = value != "0"
 	case "ilvl":
 		f.listLevel = parseCount(value)
+	case "b":
+		f.isBold = parseToggle(value)
 	}
+}
+
+// parseToggle reads the value of a property such as w:b, which is on if it has no value.
+func parseToggle(value string) bool {
+	return value != "0" && value != "false"
 }
 
 // parseCount returns a level or column count, or 0 if value is not between 0 and 255.
