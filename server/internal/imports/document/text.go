@@ -1,43 +1,17 @@
 package document
 
 import (
-	"bytes"
-	"io"
 	"regexp"
 	"strings"
 	"unicode"
 	"unicode/utf16"
 
-	"github.com/gogs/chardet"
-	"golang.org/x/net/html/charset"
 	"golang.org/x/text/unicode/norm"
 )
 
 const maxExcerptLength = 200
 
-// chardet is certain of UTF-8 only after four multi-byte characters. Given one copy of English
-// text with a single "°", it answers ISO-8859-1.
-const detectorRepeatCount = 4
-
 var codeFencePattern = regexp.MustCompile("(?m)```\\w*$")
-
-var lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\u2028", "\n", "\u2029", "\n")
-
-func decodeText(content []byte) (string, error) {
-	detected, err := chardet.NewTextDetector().DetectBest(bytes.Repeat(content, detectorRepeatCount))
-	if err != nil {
-		return "", newEncodingError(err)
-	}
-	reader, err := charset.NewReaderLabel(detected.Charset, bytes.NewReader(content))
-	if err != nil {
-		return "", newEncodingError(err)
-	}
-	decoded, err := io.ReadAll(reader)
-	if err != nil {
-		return "", newEncodingError(err)
-	}
-	return string(decoded), nil
-}
 
 // NormaliseText returns text trimmed, in NFC, with "\n" line ends and no invisible characters.
 func NormaliseText(text string) string {
@@ -46,10 +20,17 @@ func NormaliseText(text string) string {
 
 // normaliseSource prepares a whole text for parsing. Text copied from a chat can be in a code fence.
 func normaliseSource(text string) string {
-	return codeFencePattern.ReplaceAllString(normaliseCharacters(text), "")
+	text = normaliseCharacters(text)
+	if !codeFencePattern.MatchString(text) {
+		return text // ReplaceAllString would copy it twice.
+	}
+	return codeFencePattern.ReplaceAllString(text, "")
 }
 
 func normaliseCharacters(text string) string {
+	for _, lineEnd := range []string{"\r\n", "\r", "\u2028", "\u2029"} {
+		text = strings.ReplaceAll(text, lineEnd, "\n")
+	}
 	return norm.NFC.String(strings.Map(func(character rune) rune {
 		switch {
 		case character == '\n' || character == '\t':
@@ -61,7 +42,7 @@ func normaliseCharacters(text string) string {
 		default:
 			return character
 		}
-	}, lineEndReplacer.Replace(text)))
+	}, text))
 }
 
 // CollapseWhitespace returns text on one line, with single spaces.
