@@ -51,6 +51,9 @@ func (h *Head) UnmarshalText(text []byte) error {
 	if err != nil {
 		return fmt.Errorf("parse sequence of head %q: %w", text, err)
 	}
+	if (sequence == 0) != (fields[3] == "") {
+		return fmt.Errorf("chain head %q must have a hash exactly when its sequence is above 0", text)
+	}
 	*h = Head{ChainID: chainID, Sequence: sequence, Hash: fields[3]}
 	return nil
 }
