@@ -53,7 +53,7 @@ func (h Handler) RequestSignInCode(
 	}
 	// Sending comes first, so that a failed send leaves the previous code valid.
 	if err := h.sendCode(ctx, email, code); err != nil {
-		return nil, errors.Join(err, h.refundCodeRequest(ctx, email))
+		return nil, err
 	}
 	err = database.New(h.Pool).ReplaceSignInCode(ctx, database.ReplaceSignInCodeParams{
 		Email: email, CodeHash: h.hashCode(email, code), ExpiresAt: h.Clock.Now().Add(codeLifetime),
@@ -93,10 +93,13 @@ func (h Handler) sendCode(ctx context.Context, email, code string) error {
 		Subject: code + " is your Roundmark sign-in code",
 		Body:    fmt.Sprintf(codeEmailBody, code, codeLifetime.Minutes()),
 	})
+	if errors.Is(err, mail.ErrUnknownRecipient) {
+		return apperror.NewFieldError("email", "email_invalid", "mail server has no mailbox for email %q", email)
+	}
 	if err != nil {
 		problem := apperror.New(http.StatusServiceUnavailable, "mail_unavailable",
 			"mail server did not accept the sign-in email")
-		return fmt.Errorf("%w: %w", problem, err)
+		return errors.Join(fmt.Errorf("%w: %w", problem, err), h.refundCodeRequest(ctx, email))
 	}
 	return nil
 }

@@ -15,6 +15,7 @@ import (
 	"roundmark/server/dev/apiclient"
 	"roundmark/server/dev/testserver"
 	"roundmark/server/internal/api"
+	"roundmark/server/internal/mail"
 	"roundmark/server/internal/httpserver"
 )
 
@@ -164,6 +165,16 @@ func TestRequestCodeReportsSMTPOutageWithoutItsCause(t *testing.T) {
 	testserver.RequireProblem(t, response.ApplicationProblemJSONDefault,
 		http.StatusServiceUnavailable, "mail_unavailable")
 	require.NotContains(t, string(response.Body), "connection refused")
+}
+
+func TestRequestCodeReportsUnknownMailboxAtEmailField(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	server.Mailbox.SetError(mail.ErrUnknownRecipient)
+
+	response := requestCode(t, server, testEmail)
+
+	testserver.RequireProblem(t, response.ApplicationProblemJSONDefault, http.StatusBadRequest, "email_invalid")
 }
 
 func TestRetriesDuringSMTPOutageDoNotUseUpEmailLimits(t *testing.T) {
