@@ -1,3 +1,6 @@
+// The phone's zone in every test. It has daylight saving, and a test cannot set it for itself.
+process.env.TZ = "Europe/London";
+
 const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",

@@ -1,4 +1,4 @@
-import { formatRecentTime, formatSiteTime } from "./dates";
+import { formatDateTime, formatRecentTime, formatSiteTime } from "./dates";
 
 const DEVICE_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 /** No other zone has its offset, which is +13:45 in January. */
@@ -18,4 +18,13 @@ test("a time becomes yesterday's at the site's midnight", () => {
   expect(formatRecentTime("2027-01-11T09:00:00Z", REMOTE_ZONE, siteMidnightMs)).toBe(
     "Yesterday, 22:45 Chatham time"
   );
+});
+
+test("a site's time that daylight saving skips in the phone's zone is unchanged", () => {
+  // London has no 01:30 on 28 March 2027.
+  expect(formatDateTime("2027-03-28T05:30:00Z", "America/New_York")).toBe("28 Mar 2027, 01:30");
+});
+
+test("the first hour of a site's day is hour 00", () => {
+  expect(formatDateTime("2026-12-31T23:05:00Z", "Europe/Berlin")).toBe("1 Jan 2027, 00:05");
 });

@@ -1,37 +1,32 @@
-// Instants are shown in their site's zone. date-fns-tz does the conversion because it needs only
-// the part of Intl that Hermes has.
+// Instants are shown in their site's zone. If the phone does not know that zone, they are shown in
+// the phone's, and each time names its offset so that it is not taken for the site's.
 import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { parseISO } from "date-fns/parseISO";
-import { toZonedTime } from "date-fns-tz/toZonedTime";
 
-import { resolveTimeZone } from "./timeZones";
+import { findWallClock } from "./timeZones";
 
 /** An ISO 8601 timestamp, or milliseconds since the epoch. */
 export type Instant = string | number;
 
 const ISO_DATE_PATTERN = "yyyy-MM-dd";
 
-function formatInstant(instant: Instant, timeZone: string, pattern: string): string {
-  // formatInTimeZone does the same, but imports all of date-fns.
-  return format(toZonedTime(new Date(instant), resolveTimeZone(timeZone)), pattern);
-}
-
-/** Returns "09:00". */
+/** Returns "09:00", or "12:00 GMT+3" if the phone does not know `timeZone`. */
 export function formatTime(instant: Instant, timeZone: string): string {
-  return formatInstant(instant, timeZone, "HH:mm");
+  return findWallClock(new Date(instant), timeZone)?.time ?? format(instant, "HH:mm O");
 }
 
-/** Returns "09:00", or "09:00 Berlin time" when `timeZone` differs from the phone's. */
+/** Like `formatTime`, but returns "09:00 Berlin time" when `timeZone` differs from the phone's. */
 export function formatSiteTime(instant: Instant, timeZone: string): string {
   const time = formatTime(instant, timeZone);
-  return time === format(instant, "HH:mm") ? time : `${time} ${getZoneCity(timeZone)} time`;
+  const isPhoneTime = time.startsWith(format(instant, "HH:mm"));
+  return isPhoneTime ? time : `${time} ${getZoneCity(timeZone)} time`;
 }
 
 /** Returns "9 Jan 2027, 10:31". */
 export function formatDateTime(instant: Instant, timeZone: string): string {
-  return formatInstant(instant, timeZone, "d MMM yyyy, HH:mm");
+  return `${formatDate(getLocalDate(instant, timeZone))}, ${formatTime(instant, timeZone)}`;
 }
 
 /** Returns "10:31", with the date too if `instant` is not on `isoDate` in `timeZone`. */
@@ -68,9 +63,8 @@ export function formatAge(instant: Instant, nowMs: number): string {
 
 /** Returns the calendar date of `instant` in `timeZone`, or in the phone's zone. */
 export function getLocalDate(instant: Instant, timeZone?: string): string {
-  return timeZone
-    ? formatInstant(instant, timeZone, ISO_DATE_PATTERN)
-    : format(instant, ISO_DATE_PATTERN);
+  const wallClock = timeZone ? findWallClock(new Date(instant), timeZone) : undefined;
+  return wallClock?.date ?? format(instant, ISO_DATE_PATTERN);
 }
 
 export function shiftDate(isoDate: string, dayCount: number): string {
