@@ -11,7 +11,6 @@ import (
 	"roundmark/server/internal/api"
 	"roundmark/server/internal/auditlog"
 	"roundmark/server/internal/database"
-	"roundmark/server/internal/ids"
 	"roundmark/server/internal/timezone"
 )
 
@@ -125,7 +124,7 @@ func createNonConformities(ctx context.Context, tx *auditlog.Transaction, run Ru
 		OrgID: tx.OrgID, SiteID: run.Site.ID, RunID: run.RunID, TemplateID: run.TemplateID, Now: tx.Now,
 	}
 	for _, failure := range failures {
-		params.Ids = append(params.Ids, ids.New())
+		params.Ids = append(params.Ids, deriveNonConformityID(run.RunID, failure.Step.ID))
 		params.StepIds = append(params.StepIds, failure.Step.ID)
 		params.Titles = append(params.Titles, failure.Step.Prompt)
 		params.Descriptions = append(params.Descriptions, failure.Note)

@@ -22,6 +22,9 @@ func ApplyIssue(ctx context.Context, tx *auditlog.Transaction, member access.Mem
 	if err != nil {
 		return err
 	}
+	if input.ID.Version() == nonConformityIDVersion {
+		return newIDConflictError(input.ID)
+	}
 	title := normaliseText(input.Title)
 	if title == "" {
 		return apperror.NewFieldError("title", "field_invalid", "title is blank")

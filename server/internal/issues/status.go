@@ -37,22 +37,56 @@ func ApplyStatusChange(
 			return err
 		}
 	}
+	if input.Status == api.IssueStatusOpen && !isSuperseded(issue, member, edit.createdAt, edit.leftSiteAt) {
+		return applyReopening(ctx, tx, member, issue, edit, statuses)
+	}
+	return storeStatuses(ctx, tx, issue, edit, statuses)
+}
+
+// applyReopening orders a reopening among the resolutions by its time and not by its arrival.
+func applyReopening(
+	ctx context.Context, tx *auditlog.Transaction, member access.Member, issue database.Issue, edit offlineEdit,
+	statuses []api.IssueStatus,
+) error {
+	// A resolution leaves its comment even if it found the issue resolved already.
+	wasResolvedLater, err := tx.HasLaterStatusComment(ctx, database.HasLaterStatusCommentParams{
+		IssueID: issue.ID, CreatedAt: edit.createdAt,
+	})
+	if err != nil {
+		return fmt.Errorf("find later resolution of issue %s: %w", issue.ID, err)
+	}
+	if wasResolvedLater {
+		return nil
+	}
+	// The time is stored for an unresolved issue too, whose earlier resolution may still arrive.
+	err = tx.SetIssueReopenedAt(ctx, database.SetIssueReopenedAtParams{ID: issue.ID, ReopenedAt: &edit.createdAt})
+	if err != nil {
+		return fmt.Errorf("set reopenedAt of issue %s: %w", issue.ID, err)
+	}
 	if len(statuses) == 0 {
 		return nil
 	}
-
-	params := database.SetIssuesStatusParams{Ids: []uuid.UUID{issue.ID}, Status: string(input.Status), Now: tx.Now}
-	if input.Status == api.IssueStatusOpen {
-		params.ReopenedAt = &edit.createdAt
+	if err := storeStatuses(ctx, tx, issue, edit, statuses); err != nil {
+		return err
 	}
-	if err := tx.SetIssuesStatus(ctx, params); err != nil {
+	return notifyReopening(ctx, tx, member, issue)
+}
+
+// storeStatuses moves issue through statuses and logs each move.
+func storeStatuses(
+	ctx context.Context, tx *auditlog.Transaction, issue database.Issue, edit offlineEdit, statuses []api.IssueStatus,
+) error {
+	if len(statuses) == 0 {
+		return nil
+	}
+	err := tx.SetIssuesStatus(ctx, database.SetIssuesStatusParams{
+		Ids: []uuid.UUID{issue.ID}, Status: string(statuses[len(statuses)-1]), Now: tx.Now,
+	})
+	if err != nil {
 		return fmt.Errorf("set status of issue %s: %w", issue.ID, err)
 	}
 	for _, entry := range buildStatusEntries(issue, statuses) {
 		edit.recordChange(tx, entry)
-	}
-	if input.Status == api.IssueStatusOpen {
-		return notifyReopening(ctx, tx, member, issue)
 	}
 	return nil
 }

@@ -149,6 +149,7 @@ var scheduleRequests = []request{
 
 var fieldRequests = []request{
 	{line: "GET /sync/pull", roles: allRoles},
+	{line: "POST /sync/missing-records", roles: allRoles, body: `{"ids": ["$new"]}`},
 	{line: pushLine, roles: fieldRoles, body: unscheduledRunBody},
 	{
 		line: pushLine, roles: fieldRoles, body: assignedRunBody, arrange: useCallerAsMember,

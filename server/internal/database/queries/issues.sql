@@ -63,13 +63,38 @@ SELECT * FROM comments WHERE id = @id;
 INSERT INTO issue_status_changes (id, org_id, issue_id) VALUES (@id, @org_id, @issue_id)
 ON CONFLICT DO NOTHING;
 
+-- name: CreateIssueStatusChanges :exec
+INSERT INTO issue_status_changes (org_id, id, issue_id)
+SELECT @org_id::uuid, unnest(@ids::uuid[]), unnest(@issue_ids::uuid[]);
+
+-- name: HasLaterStatusComment :one
+-- A status change and its comment share an ID.
+SELECT EXISTS (
+    SELECT FROM comments
+    JOIN issue_status_changes ON issue_status_changes.id = comments.id
+    WHERE comments.issue_id = @issue_id AND comments.created_at > @created_at
+);
+
+-- name: ListMissingRecordIDs :many
+SELECT requested.id::uuid FROM (SELECT unnest(@ids::uuid[]) AS id) AS requested
+WHERE NOT EXISTS (SELECT FROM issues WHERE issues.id = requested.id AND issues.reported_by = @member_id)
+    AND NOT EXISTS (SELECT FROM comments WHERE comments.id = requested.id AND comments.author_id = @member_id)
+    AND NOT EXISTS (
+        SELECT FROM issue_status_changes AS changes WHERE changes.id = requested.id AND changes.org_id = @org_id
+    )
+    AND NOT EXISTS (
+        SELECT FROM photos
+        WHERE photos.id = requested.id AND photos.author_id = @member_id AND photos.uploaded_at IS NOT NULL
+    );
+
 -- name: GetIssueStatusChange :one
 SELECT * FROM issue_status_changes WHERE id = @id;
 
 -- name: SetIssuesStatus :exec
-UPDATE issues
-SET status = @status, reopened_at = coalesce(sqlc.narg(reopened_at), reopened_at), updated_at = @now
-WHERE id = ANY(@ids::uuid[]);
+UPDATE issues SET status = @status, updated_at = @now WHERE id = ANY(@ids::uuid[]);
+
+-- name: SetIssueReopenedAt :exec
+UPDATE issues SET reopened_at = @reopened_at WHERE id = @id;
 
 -- name: UpdateIssueFields :exec
 UPDATE issues
