@@ -16,9 +16,11 @@ export interface ServerProcess {
 /** Starts a Go server and resolves once it has printed its address. */
 export async function startServerProcess(
   binaryName: string,
-  args: string[] = []
+  args: string[] = [],
+  env = process.env
 ): Promise<ServerProcess> {
   const child = spawn(path.join(BINARY_DIRECTORY, binaryName), args, {
+    env,
     stdio: ["pipe", "pipe", "inherit"],
   });
   const exit = once(child, "exit");

@@ -1,10 +1,12 @@
 import { getRetryAfterMs, isConnectionError } from "@/api";
 
+import { requeueLostActions, shouldCheckActions } from "./lostActions";
 import { pushNotificationReads } from "./notificationReads";
 import { pruneFiles, pruneSyncedRecords } from "./prune";
 import { downloadMissingDocuments, pullChanges } from "./pull";
 import { pushPendingRecords } from "./push";
-import { clearExpiredRejections } from "./rejections";
+import { clearExpiredRejections, clearOrderRejections } from "./rejections";
+import { ignoreRefusal } from "./requestErrors";
 import { loadCachedRun } from "./serverCache";
 import { findNextUpload, uploadPhoto } from "./uploads";
 import { loadRunAnswers, type Workspace } from "./workspace";
@@ -27,6 +29,10 @@ export async function runSyncCycle(workspace: Workspace, signal?: AbortSignal): 
     }
   }
 
+  // A restore stops the server, so one may have happened if the last cycle did not finish.
+  const wasInterrupted = !workspace.hasCycleFinished;
+  const previousWorkingSet = workspace.store.getState().workingSet;
+  workspace.hasCycleFinished = false;
   await loadQueue(workspace);
   await clearExpiredRejections(workspace);
   await pushRecords();
@@ -40,11 +46,21 @@ export async function runSyncCycle(workspace: Workspace, signal?: AbortSignal): 
   try {
     await pruneSyncedRecords(workspace);
     await downloadMissingDocuments(workspace, pushRecords);
+    // This follows the downloads, which send lost runs again and so recreate their issues.
+    if (
+      wasInterrupted ||
+      shouldCheckActions(previousWorkingSet, workspace.store.getState().workingSet)
+    ) {
+      await requeueLostActions(workspace).catch(ignoreRefusal);
+      await clearOrderRejections(workspace);
+      await pushRecords();
+    }
   } finally {
     await uploadPhotos();
   }
   await pushNotificationReads(workspace);
   await pruneFiles(workspace);
+  workspace.hasCycleFinished = true;
   return deferredIds.size === 0;
 }
 

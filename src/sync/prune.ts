@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { readArchive, updateArchive } from "./actionArchive";
 import { getElapsedMs, getServerTimeMs } from "./clock";
 import { pruneExportFiles } from "./exportFiles";
 import { deletePhotoFile } from "./photoFiles";
@@ -18,25 +19,38 @@ const draftPhotosSchema = z.object({ photos: z.array(z.object({ id: z.string() }
 
 /** Deletes records that the server has in full. Call it right after a pull, which reflects them. */
 export async function pruneSyncedRecords(workspace: Workspace): Promise<void> {
+  await pruneExpiredRuns(workspace);
+  await archiveSyncedActions(workspace);
+}
+
+async function pruneExpiredRuns(workspace: Workspace): Promise<void> {
   const cutoffMs = getServerTimeMs(workspace) - RETENTION_MS;
   let photos: LocalPhoto[] = [];
   await writeRecords(workspace, (state) => {
-    const isSynced = ({ id }: { id: string }): boolean => !findQueueEntry(state, id);
     const runs = Object.values(state.runs).filter(
-      (run) => isExpired(state, run, cutoffMs) && isSynced(run)
+      (run) => isExpired(state, run, cutoffMs) && !findQueueEntry(state, run.id)
     );
-    const actions = Object.values(state.actions).filter(isSynced);
-    photos = [...runs, ...actions].flatMap(({ id }) => listOwnerPhotos(state, id));
+    photos = runs.flatMap(({ id }) => listOwnerPhotos(state, id));
     return {
-      remove: {
-        runs,
-        actions,
-        photos,
-        answers: runs.flatMap(({ id }) => listRunAnswers(state, id)),
-      },
+      remove: { runs, photos, answers: runs.flatMap(({ id }) => listRunAnswers(state, id)) },
     };
   });
   for (const { input } of photos) await deletePhotoFile(workspace, input);
+}
+
+/** Only the cycle changes a synced action, so the archive is written without delaying any save. */
+async function archiveSyncedActions(workspace: Workspace): Promise<void> {
+  const state = workspace.store.getState();
+  const actions = Object.values(state.actions).filter(({ id }) => !findQueueEntry(state, id));
+  if (actions.length === 0) return;
+  const entries = actions.map((action) => ({
+    action,
+    photos: listOwnerPhotos(state, action.id),
+    archivedAtMs: getServerTimeMs(workspace),
+  }));
+  await updateArchive(workspace, { save: entries });
+  const photos = entries.flatMap((entry) => entry.photos);
+  await writeRecords(workspace, () => ({ remove: { actions, photos } }));
 }
 
 /** Deletes the files that are no longer needed. Listing them is slow, so it acts once an hour. */
@@ -48,10 +62,11 @@ export async function pruneFiles(workspace: Workspace): Promise<void> {
   await pruneExportFiles(workspace);
 }
 
-/** Deletes old photo files that no record or draft refers to, as a failed save leaves behind. */
+/** Deletes old photo files that nothing refers to, as a failed save leaves behind. */
 async function pruneOrphanedPhotoFiles(workspace: Workspace): Promise<void> {
   const { documents, files, memberId, store } = workspace;
-  const neededIds = new Set<string>();
+  const archivedPhotos = (await readArchive(workspace)).flatMap((entry) => entry.photos);
+  const neededIds = new Set(archivedPhotos.map(({ id }) => id));
   // Drafts come first, because a draft is deleted only after its photos have their records.
   for (const name of (await listCachedDocuments(workspace, "issueDrafts")).keys()) {
     const draft = await documents.readDocument(`issueDrafts/${name}`, draftPhotosSchema);

@@ -1,5 +1,7 @@
 import { FakeApi } from "@dev/testing/fakeApi";
 
+import { loadRunAnswers } from "./workspace";
+
 const fakeApi = new FakeApi();
 
 test("50 saves that start at the same moment all survive a restart", async () => {
@@ -99,5 +101,67 @@ describe("an unreadable answer", () => {
     await phone.saveAnswer(runId, stepId, { value: "fail" });
 
     expect([...phone.device.storedValues.values()]).toContain("{damaged");
+  });
+});
+
+test("records stored in format 1 open whole", async () => {
+  const { phone, worker, site, runId, stepId } = await fakeApi.createScenario();
+  const id = "01990000-0000-7000-8000-000000000001";
+  const time = "2027-01-11T08:00:00.000Z";
+  const photoInput = {
+    id,
+    source: "camera",
+    width: 4,
+    height: 3,
+    byteSize: 9,
+    sha256: "a".repeat(64),
+    takenAt: time,
+  };
+  const issue = {
+    id,
+    siteId: site.id,
+    title: "Leak",
+    description: "",
+    severity: "low",
+    createdAt: time,
+    photos: [photoInput],
+  };
+  const records = {
+    runs: {
+      id: runId,
+      siteId: site.id,
+      siteName: "Site A",
+      siteTimeZone: "UTC",
+      templateId: id,
+      templateVersionId: id,
+      templateName: "Chiller checks",
+      category: "sop",
+      stepCount: 1,
+      startedAt: time,
+      submission: { id, completedAt: time },
+      pending: true,
+    },
+    answers: {
+      id: `${runId}/${stepId}`,
+      runId,
+      edit: { id, stepId, value: "fail", na: false, note: "Seal torn", answeredAt: time },
+      pending: true,
+    },
+    photos: { id, ownerId: id, input: photoInput, uploadState: "pending", pending: true },
+    actions: { id, createdAt: time, item: { issue }, pending: true, rejectionCode: "not_found" },
+  };
+  for (const [table, record] of Object.entries(records)) {
+    const text = JSON.stringify({ format: 1, record });
+    phone.device.storedValues.set(`${worker.id}/${table}/${record.id}`, text);
+  }
+
+  await phone.restartApp();
+  await loadRunAnswers(phone.workspace, runId);
+
+  expect(phone.workspace.store.getState()).toMatchObject({
+    runs: { [runId]: records.runs },
+    answers: { [runId]: { [records.answers.id]: records.answers } },
+    photos: { [id]: records.photos },
+    actions: { [id]: records.actions },
   });
 });

@@ -5,6 +5,9 @@ import type { Records } from "./records";
 import { listOwnerPhotos, listRunAnswers, type WorkspaceState } from "./state";
 import { loadRunAnswers, type Workspace, writeRecords } from "./workspace";
 
+/** After a restored backup, these last only until a colleague's earlier work is there again. */
+const ORDER_REJECTION_CODES = ["issue_not_found", "issue_not_resolved", "issue_owner_required"];
+
 /** Queues a rejected run or action again, with the records of its rejected photos, and syncs. */
 export async function retryQueueEntry(workspace: Workspace, id: string): Promise<void> {
   await clearRejection(workspace, id);
@@ -26,6 +29,13 @@ export async function clearExpiredRejections(workspace: Workspace): Promise<void
     const opensAt = workingSet.assignments.find(({ id }) => id === run.id)?.opensAt;
     const isEarly = opensAt !== undefined && getServerTimeMs(workspace) < Date.parse(opensAt);
     if (!isEarly) await clearRejection(workspace, run.id);
+  }
+}
+
+/** Queues each action again that may have arrived before the work on which it depends. */
+export async function clearOrderRejections(workspace: Workspace): Promise<void> {
+  for (const { id, rejectionCode = "" } of Object.values(workspace.store.getState().actions)) {
+    if (ORDER_REJECTION_CODES.includes(rejectionCode)) await clearRejection(workspace, id);
   }
 }
 

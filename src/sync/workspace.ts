@@ -42,6 +42,8 @@ export interface Workspace {
   /** Lets a run be started although a pull removed its assignment after it was opened. */
   openedRunHeaders: Map<string, RunHeader>;
   filesPrunedAtMs: number;
+  /** False until a cycle has run to its end, and again from the start of the next. */
+  hasCycleFinished: boolean;
   isClosed: boolean;
   /** Set by the sync loop. `urgent` work is sent at once, an `edit` after a short delay. */
   onLocalChange?: (kind: "edit" | "urgent") => void;
@@ -75,6 +77,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
     runRequestTimesMs: new Map(),
     openedRunHeaders: new Map(),
     filesPrunedAtMs: 0,
+    hasCycleFinished: false,
     store: createStore<WorkspaceState>(() => ({
       workingSet: workingSet ?? createEmptyWorkingSet(profile),
       runs: {},
