@@ -7,7 +7,8 @@ import { listOwnerPhotos, listRunAnswers, type WorkspaceState } from "./state";
 /** A photo to display. `localPath` is set when this phone took it and still has its file. */
 export interface PhotoView extends Photo {
   localPath?: string;
-  uploadState: LocalPhoto["uploadState"];
+  /** `missing` means that neither the server nor this phone has the file. Another phone may. */
+  uploadState: LocalPhoto["uploadState"] | "missing";
 }
 
 /** A run as this phone sees it: the server's copy with the local edits on top. */
@@ -75,7 +76,7 @@ export function mergeAnswers(state: RunViewState, runId: string): Record<string,
   return answers;
 }
 
-export function mergePhotos(state: RunViewState, runId: string): PhotoView[] {
+function mergePhotos(state: RunViewState, runId: string): PhotoView[] {
   const serverRun = state.serverRuns[runId];
   const photos = new Map(serverRun?.photos.map((photo) => [photo.id, toServerPhotoView(photo)]));
   for (const photo of listOwnerPhotos(state, runId)) {
@@ -95,7 +96,7 @@ export function mergePhotos(state: RunViewState, runId: string): PhotoView[] {
 }
 
 export function toServerPhotoView(photo: Photo): PhotoView {
-  return { ...photo, uploadState: photo.remoteUrl ? "uploaded" : "pending" };
+  return { ...photo, uploadState: photo.remoteUrl ? "uploaded" : "missing" };
 }
 
 export function toLocalPhotoView(

@@ -5,4 +5,5 @@ export const UPLOAD_STATE_CHIPS: Record<PhotoView["uploadState"], Required<ChipP
   pending: { label: "Waiting to upload", tone: "warning", icon: "cloud-upload" },
   uploaded: { label: "Uploaded", tone: "success", icon: "cloud-done" },
   failed: { label: "Upload failed", tone: "danger", icon: "alert-circle" },
+  missing: { label: "Not uploaded", tone: "warning", icon: "cloud-offline" },
 };

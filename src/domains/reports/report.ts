@@ -12,7 +12,7 @@ import { getLocalDate } from "@/utils/dates";
 
 export type OutcomeCounts = Record<Outcome, number>;
 export type RunResult = Pick<Evaluation, "scoreTenths" | "verdict">;
-export type SyncState = "synced" | "pending" | "rejected";
+export type SyncState = "synced" | "pending" | "rejected" | "photo_missing";
 
 export interface ReportStep extends StepResult {
   /** The step's position among the visible steps, from 1. */

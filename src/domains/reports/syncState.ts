@@ -8,6 +8,6 @@ export function getSyncState(
   photos: Pick<PhotoView, "uploadState">[]
 ): SyncState {
   if (entry?.rejectionCode) return "rejected";
-  const hasMissingPhoto = photos.some(({ uploadState }) => uploadState !== "uploaded");
-  return entry || hasMissingPhoto ? "pending" : "synced";
+  if (entry) return "pending";
+  return photos.some(({ uploadState }) => uploadState === "missing") ? "photo_missing" : "synced";
 }
