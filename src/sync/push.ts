@@ -1,7 +1,7 @@
 import { type PushItemResult, pushItems } from "@/api";
 
 import { listItemPhotos } from "./actions";
-import { type BatchEntry, collectBatch } from "./pushBatch";
+import { type BatchEntry, collectBatch, isEntryOutdated } from "./pushBatch";
 import type { RecordChanges } from "./records";
 import { isBodyTooLarge } from "./requestErrors";
 import { listRunAnswers, type WorkspaceState } from "./state";
@@ -31,7 +31,7 @@ export async function pushPendingRecords(
         workspace.onTransfer?.("stored");
       } else if (result?.status === "rejected") {
         await writeRecords(workspace, (state) =>
-          rejectEntry(state, entry.id, result.code ?? "rejected")
+          rejectEntry(state, entry, result.code ?? "rejected")
         );
       } else {
         deferredIds.add(entry.id);
@@ -95,9 +95,15 @@ function clearPending<Row extends { pending: boolean }>(rows: Row[]): Row[] {
   return rows.filter((row) => row.pending).map((row) => ({ ...row, pending: false }));
 }
 
-function rejectEntry(state: WorkspaceState, id: string, rejectionCode: string): RecordChanges {
-  const run = state.runs[id];
-  const action = state.actions[id];
+function rejectEntry(
+  state: WorkspaceState,
+  entry: BatchEntry,
+  rejectionCode: string
+): RecordChanges {
+  // A change made meanwhile may be what resolves the rejection, so the run is sent again.
+  if (isEntryOutdated(state, entry)) return {};
+  const run = state.runs[entry.id];
+  const action = state.actions[entry.id];
   return {
     save: {
       runs: run && [{ ...run, rejectionCode }],

@@ -40,6 +40,14 @@ export async function collectBatch(
   return batch;
 }
 
+/** Reports whether the entry's run has been edited or submitted since the entry was built. */
+export function isEntryOutdated(state: WorkspaceState, { id, item }: BatchEntry): boolean {
+  const run = state.runs[id];
+  return (
+    run !== undefined && JSON.stringify(buildRunInput(state, run)) !== JSON.stringify(item.run)
+  );
+}
+
 /** Returns the oldest pending action of each issue, so that the server applies them in order. */
 function listSendableActions(state: WorkspaceState): LocalAction[] {
   const oldestBySubject = new Map<string, LocalAction>();

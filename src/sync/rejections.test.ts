@@ -64,6 +64,19 @@ test("editing a rejected run sends it again", async () => {
   expect(phone.listQueue()).toEqual([]);
 });
 
+test("an answer corrected while its invalid edit is being pushed syncs by itself", async () => {
+  const { phone, runId, stepId } = await fakeApi.createScenario();
+  await phone.saveAnswer(runId, stepId, { value: "NaN" });
+  phone.interceptRequests(
+    jest.fn().mockImplementationOnce(() => phone.saveAnswer(runId, stepId, { value: "pass" }))
+  );
+  await phone.runCycle();
+
+  await phone.runCycle();
+
+  expect(phone.listQueue()).toEqual([]);
+});
+
 test("a rejected submission can be reopened, finished and submitted again", async () => {
   const { phone, worker, runId, stepId } = await fakeApi.createScenario();
   await phone.submitRun(runId);
@@ -119,6 +132,20 @@ test("a proxy's 413 rejects only the oversized item of a batch", async () => {
   await phone.runCycle();
 
   expect(phone.listQueue()).toMatchObject([{ id: runId, rejectionCode: "body_too_large" }]);
+});
+
+test("a proxy's 413 for a photo is reported with its reason", async () => {
+  const { phone, runId, stepId } = await fakeApi.createScenario();
+  await phone.addPhoto(runId, stepId);
+  const response = { status: 413, data: "<html></html>" } as AxiosResponse;
+  phone.interceptRequests((path) => {
+    if (path === "/media")
+      throw new AxiosError("Refused", undefined, undefined, undefined, response);
+  });
+
+  await phone.runCycle();
+
+  expect(phone.listQueue()).toMatchObject([{ rejectionCode: "body_too_large" }]);
 });
 
 test("a refusal of the whole request rejects none of its items", async () => {
@@ -186,6 +213,14 @@ describe("a submitted photo whose file is missing", () => {
     const { phone } = await submitWithoutFile();
 
     expect(phone.listQueue()).toMatchObject([{ rejectionCode: "photo_file_missing" }]);
+  });
+
+  test("is shown as missing and not as waiting once it is deleted", async () => {
+    const { phone, runId } = await submitWithoutFile();
+
+    await deleteRejectedWork(phone.workspace, runId);
+
+    expect((await phone.openRun(runId)).photos).toMatchObject([{ uploadState: "missing" }]);
   });
 
   test("can be deleted without its run", async () => {

@@ -9,6 +9,7 @@ import {
 import { getPhotoPath } from "./photoFiles";
 import { isUploadNeeded } from "./queue";
 import type { LocalPhoto } from "./records";
+import { isBodyTooLarge } from "./requestErrors";
 import { type Workspace, writeRecords } from "./workspace";
 
 const PHOTO_UPLOAD_TIMEOUT_MS = 2 * 60_000;
@@ -43,7 +44,7 @@ export async function uploadPhoto(
     await saveResult(workspace, photo.id, await sendPhoto(workspace, photo));
   } catch (error) {
     const problem = getProblem(error);
-    const rejectionCode = isRefusal(error) ? problem?.code : undefined;
+    const rejectionCode = getRejectionCode(error);
     await saveResult(workspace, photo.id, {
       uploadState: "failed",
       uploadFailureCount: (photo.uploadFailureCount ?? 0) + 1,
@@ -53,6 +54,11 @@ export async function uploadPhoto(
     if (isConnectionError(error) || (problem && problem.status !== 500)) throw error;
     deferredIds.add(photo.id);
   }
+}
+
+function getRejectionCode(error: unknown): string | undefined {
+  if (isRefusal(error)) return getProblem(error)?.code;
+  return isBodyTooLarge(error) ? "body_too_large" : undefined;
 }
 
 async function sendPhoto(
