@@ -1,4 +1,4 @@
-import { type Answer, type Run, zAnswerEdit } from "@/api";
+import { type AnswerEdit, type Run, zAnswerEdit } from "@/api";
 
 import type { LocalAnswer, LocalPhoto, Records } from "./records";
 import { listOwnerPhotos, listRunAnswers, type WorkspaceState } from "./state";
@@ -20,23 +20,23 @@ export function listLostRecords(comparison: RunComparison): Records {
   const { runId, serverRun, stateAtRequest, state } = comparison;
   const run = state.runs[runId];
   if (!run) return {};
-  const photos = listLostPhotos(comparison);
-  if (serverRun?.summary.completedAt) return { photos };
-  const isSubmissionLost = run.submission && !run.pending && run === stateAtRequest.runs[runId];
+  const wasAcknowledged = run.submission && !run.pending && run === stateAtRequest.runs[runId];
+  const isSubmissionLost = wasAcknowledged && !serverRun?.summary.completedAt;
   return {
     runs: isSubmissionLost ? [{ ...run, pending: true }] : [],
     answers: listLostAnswers(comparison),
-    photos,
+    photos: listLostPhotos(comparison),
   };
 }
 
 function listLostPhotos({ runId, serverRun, stateAtRequest, state }: RunComparison): LocalPhoto[] {
   const serverPhotos = new Map(serverRun?.photos.map((photo) => [photo.id, photo]));
+  const cachedPhotoIds = new Set(state.serverRuns[runId]?.photos.map(({ id }) => id));
   function isLost({ id, input, uploadState }: LocalPhoto): boolean {
     const serverPhoto = serverPhotos.get(id);
     if (serverPhoto) return uploadState === "uploaded" && !serverPhoto.remoteUrl;
     // A completed run does not list the photos that arrived after its completion.
-    return !input.deletedAt && !serverRun?.summary.completedAt;
+    return !input.deletedAt && (!serverRun?.summary.completedAt || cachedPhotoIds.has(id));
   }
   return listOwnerPhotos(state, runId)
     .filter((photo) => !photo.pending && photo === stateAtRequest.photos[photo.id] && isLost(photo))
@@ -50,25 +50,33 @@ function listLostPhotos({ runId, serverRun, stateAtRequest, state }: RunComparis
 
 function listLostAnswers(comparison: RunComparison): LocalAnswer[] {
   const { runId, serverRun, stateAtRequest, state } = comparison;
+  const cachedRun = state.serverRuns[runId];
   const serverAnswers = new Map(serverRun?.answers.map((answer) => [answer.stepId, answer]));
-  function isReverted({ stepId, answeredAt }: Answer): boolean {
+  const cachedSubmissionId = cachedRun?.summary.submissionId;
+  const isCompletionLost =
+    cachedSubmissionId !== undefined && cachedSubmissionId !== serverRun?.summary.submissionId;
+  function isLost({ id, stepId, answeredAt }: AnswerEdit): boolean {
     const serverAnswer = serverAnswers.get(stepId);
-    return !serverAnswer || Date.parse(serverAnswer.answeredAt) < Date.parse(answeredAt);
+    if (!serverAnswer) return true;
+    if (serverAnswer.id === id) return false;
+    return isCompletionLost || Date.parse(serverAnswer.answeredAt) < Date.parse(answeredAt);
   }
 
+  const requeued = { pending: true, wasRequeued: true };
   const lostAnswers = new Map<string, LocalAnswer>();
-  for (const answer of state.serverRuns[runId]?.answers ?? []) {
-    if (answer.authorId !== state.workingSet.profile.memberId || !isReverted(answer)) continue;
+  for (const answer of cachedRun?.answers ?? []) {
+    if (answer.authorId !== state.workingSet.profile.memberId || !isLost(answer)) continue;
     const id = `${runId}/${answer.stepId}`;
-    lostAnswers.set(id, { id, runId, edit: zAnswerEdit.parse(answer), pending: true });
+    lostAnswers.set(id, { id, runId, edit: zAnswerEdit.parse(answer), ...requeued });
   }
   // A local record is newer than the phone's copy of the run, so it takes that answer's place.
   for (const answer of listRunAnswers(state, runId)) {
     const wasAcknowledged =
       !answer.pending && answer === stateAtRequest.answers[runId]?.[answer.id];
-    const isMissing = wasAcknowledged && !serverAnswers.has(answer.edit.stepId);
-    if (isMissing || lostAnswers.has(answer.id))
-      lostAnswers.set(answer.id, { ...answer, pending: true });
+    // An edit that the server keeps only in the change log looks lost too, so it is queued once.
+    const shouldRequeue = wasAcknowledged && !answer.wasRequeued && isLost(answer.edit);
+    if (shouldRequeue || lostAnswers.has(answer.id))
+      lostAnswers.set(answer.id, { ...answer, ...requeued });
   }
   return [...lostAnswers.values()];
 }

@@ -113,6 +113,6 @@ async function pruneDirectory(
   for (const [id, modifiedAtMs] of await listCachedDocuments(workspace, directory)) {
     if (neededIds.has(id) || modifiedAtMs >= cutoffMs) continue;
     await workspace.documents.deleteDocument(`${directory}/${id}`);
-    workspace.cachedRevisions.delete(id);
+    workspace.cachedSummaries.delete(id);
   }
 }

@@ -5,7 +5,7 @@ import type { LocalRun } from "./records";
 import { ignoreRefusal } from "./requestErrors";
 import {
   downloadRun,
-  getCachedRevision,
+  findCachedSummary,
   listCachedDocuments,
   loadTemplateVersion,
 } from "./serverCache";
@@ -20,6 +20,8 @@ const LARGE_RUN_DOWNLOAD_INTERVAL_MS = 60_000;
 /** How long the server keeps a completed run in its performer's working set. */
 const RECENT_RUN_AGE_MS = 7 * 24 * 60 * 60_000;
 const UNLISTED_RUN_CHECK_INTERVAL_MS = 60 * 60_000;
+/** A server that was restored from a backup reuses revision numbers for different content. */
+const REVISION_FIELDS = ["revision", "startedAt", "answeredCount", "digest"] as const;
 
 export async function pullChanges(workspace: Workspace): Promise<void> {
   const previous = workspace.store.getState().workingSet;
@@ -44,7 +46,7 @@ export async function pullChanges(workspace: Workspace): Promise<void> {
 /** Downloads the template versions and run revisions that the phone needs and lacks. */
 export async function downloadMissingDocuments(
   workspace: Workspace,
-  onDocumentSettled: () => Promise<void>
+  pushRecords: () => Promise<void>
 ): Promise<void> {
   const state = workspace.store.getState();
   const cachedVersions = await listCachedDocuments(workspace, "templateVersions");
@@ -54,7 +56,7 @@ export async function downloadMissingDocuments(
       .filter((versionId) => !cachedVersions.has(versionId))
       .map((versionId) => () => loadTemplateVersion(workspace, versionId).catch(ignoreRefusal)),
     ...(await listOutdatedRunIds(workspace, state)).map(
-      (runId) => () => refreshRun(workspace, runId)
+      (runId) => () => refreshRun(workspace, runId, pushRecords)
     ),
   ];
 
@@ -67,7 +69,7 @@ export async function downloadMissingDocuments(
       if (isConnectionError(error)) throw error;
       errors.push(error);
     }
-    await onDocumentSettled();
+    await pushRecords();
   }
   if (errors.length > 0) throw errors[0];
   workspace.store.setState({ areDocumentsDownloaded: true });
@@ -81,8 +83,17 @@ export function listNeededVersionIds({ workingSet, runs }: WorkspaceState): Set<
   ]);
 }
 
-async function refreshRun(workspace: Workspace, runId: string): Promise<void> {
+async function refreshRun(
+  workspace: Workspace,
+  runId: string,
+  pushRecords: () => Promise<void>
+): Promise<void> {
   await downloadRun(workspace, runId).catch(ignoreRefusal);
+  // A requeued edit hides the server's answer, to which it may lose, until the next download.
+  if (listRunAnswers(workspace.store.getState(), runId).some((answer) => answer.wasRequeued)) {
+    await pushRecords();
+    await downloadRun(workspace, runId).catch(ignoreRefusal);
+  }
   workspace.runRequestTimesMs.set(runId, workspace.getDeviceTimeMs());
 }
 
@@ -104,13 +115,13 @@ async function shouldDownloadListedRun(
   workspace: Workspace,
   summary: RunSummary
 ): Promise<boolean> {
-  const { id, revision, completedAt, answeredCount } = summary;
+  const { id, completedAt, answeredCount } = summary;
   const isLargeAndUnderWay = !completedAt && answeredCount > LARGE_RUN_ANSWER_COUNT;
   if (isLargeAndUnderWay && wasRequestedWithin(workspace, id, LARGE_RUN_DOWNLOAD_INTERVAL_MS))
     return false;
-  return (
-    hasAcknowledgedAnswer(workspace, id) || (await getCachedRevision(workspace, id)) !== revision
-  );
+  if (hasAcknowledgedAnswer(workspace, id)) return true;
+  const cachedSummary = await findCachedSummary(workspace, id);
+  return REVISION_FIELDS.some((field) => cachedSummary?.[field] !== summary[field]);
 }
 
 /** Reports whether the server should have a run that its working set lacks, and may have lost it. */
@@ -121,7 +132,7 @@ async function shouldCheckUnlistedRun(workspace: Workspace, run: LocalRun): Prom
   if (!isReadable || (submission && Date.parse(submission.completedAt) < cutoffMs)) return false;
   if (hasAcknowledgedAnswer(workspace, id)) return true;
   if (wasRequestedWithin(workspace, id, UNLISTED_RUN_CHECK_INTERVAL_MS)) return false;
-  return (await getCachedRevision(workspace, id)) > 0;
+  return (await findCachedSummary(workspace, id)) !== undefined;
 }
 
 function hasAcknowledgedAnswer({ store }: Workspace, runId: string): boolean {

@@ -34,7 +34,14 @@ export const recordSchemas = {
     discarded: z.boolean().optional(),
   }),
   /** The newest edit of one answer. `id` is `<runId>/<stepId>`. */
-  answers: z.object({ id: z.string(), runId: z.string(), edit: zAnswerEdit, pending: z.boolean() }),
+  answers: z.object({
+    id: z.string(),
+    runId: z.string(),
+    edit: zAnswerEdit,
+    pending: z.boolean(),
+    /** The edit was queued again because the server seemed to have lost it. */
+    wasRequeued: z.boolean().optional(),
+  }),
   /** `pending` refers to the photo's record, `uploadState` to its bytes. */
   photos: z.object({
     ...syncFields,

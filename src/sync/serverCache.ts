@@ -3,6 +3,7 @@ import {
   getRun,
   getTemplateVersion,
   type Run,
+  type RunSummary,
   type TemplateVersion,
   zRun,
   zTemplateVersion,
@@ -66,8 +67,8 @@ export function loadCachedRun(workspace: Workspace, runId: string): Promise<void
  * that the server has lost since it acknowledged it is queued again.
  */
 export async function downloadRun(workspace: Workspace, runId: string): Promise<Run> {
-  const { store, cachedRevisions } = workspace;
-  const initialRevision = await getCachedRevision(workspace, runId);
+  const { store, cachedSummaries } = workspace;
+  const initialRevision = (await findCachedSummary(workspace, runId))?.revision;
   if (store.getState().runs[runId])
     await Promise.all([loadRunAnswers(workspace, runId), loadCachedRun(workspace, runId)]);
   const stateAtRequest = store.getState();
@@ -83,13 +84,13 @@ export async function downloadRun(workspace: Workspace, runId: string): Promise<
 
   await workspace.enqueueTask(async () => {
     // An overlapping download may have stored a newer copy.
-    if (cachedRevisions.get(runId) !== initialRevision) return;
+    if (cachedSummaries.get(runId)?.revision !== initialRevision) return;
     // This comes before the phone's copy is replaced, which may be the only one of a lost answer.
     await commitChanges(workspace, requeueLostRecords(run));
     // A pending submission must carry the answers that the user saw when submitting.
     if (store.getState().runs[runId]?.pending) return;
     await workspace.documents.writeDocument(`runs/${runId}`, run);
-    cachedRevisions.set(runId, run.summary.revision);
+    cachedSummaries.set(runId, run.summary);
     store.setState(({ serverRuns }) => ({ serverRuns: { ...serverRuns, [runId]: run } }));
     await commitChanges(workspace, reconcileRecords(store.getState(), stateAtRequest, run));
   });
@@ -113,14 +114,17 @@ function reconcileRecords(
   };
 }
 
-/** Returns 0 when the phone has no copy of the run. */
-export async function getCachedRevision(workspace: Workspace, runId: string): Promise<number> {
-  const { cachedRevisions, documents } = workspace;
-  if (!cachedRevisions.has(runId)) {
+/** Returns undefined when the phone has no copy of the run. */
+export async function findCachedSummary(
+  workspace: Workspace,
+  runId: string
+): Promise<RunSummary | undefined> {
+  const { cachedSummaries, documents } = workspace;
+  if (!cachedSummaries.has(runId)) {
     const run = await documents.readDocument(`runs/${runId}`, zRun.pick({ summary: true }));
-    if (!cachedRevisions.has(runId)) cachedRevisions.set(runId, run?.summary.revision ?? 0);
+    if (!cachedSummaries.has(runId)) cachedSummaries.set(runId, run?.summary);
   }
-  return cachedRevisions.get(runId) ?? 0;
+  return cachedSummaries.get(runId);
 }
 
 /** Returns the modification time of each document in `directory`, by ID. */

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { Connection, Profile } from "@/api";
+import type { Connection, Profile, RunSummary } from "@/api";
 import type { FileService } from "@/services/files";
 import type { KeyValueStorage } from "@/services/storage";
 import { createTaskQueue, type TaskQueue } from "@/utils/taskQueue";
@@ -35,8 +35,8 @@ export interface Workspace {
   getDeviceTimeMs: () => number;
   /** Serialises reads and writes of records. */
   enqueueTask: TaskQueue;
-  /** The cached revision of each run whose server copy has been read or written. */
-  cachedRevisions: Map<string, number>;
+  /** The cached summary of each run whose server copy has been read or written. */
+  cachedSummaries: Map<string, RunSummary | undefined>;
   /** The device time at which sync last requested each run, since the app started. */
   runRequestTimesMs: Map<string, number>;
   /** Lets a run be started although a pull removed its assignment after it was opened. */
@@ -73,7 +73,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
       enqueueTask(() =>
         workspace.isClosed ? Promise.reject(new Error("workspace is closed")) : task()
       ),
-    cachedRevisions: new Map(),
+    cachedSummaries: new Map(),
     runRequestTimesMs: new Map(),
     openedRunHeaders: new Map(),
     filesPrunedAtMs: 0,
