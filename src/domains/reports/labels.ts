@@ -29,7 +29,7 @@ export const SYNC_CHIPS: Record<SyncState, ChipProps> = {
   synced: { label: "Synced", tone: "success", icon: "cloud-done" },
   pending: { label: "Pending sync", tone: "warning", icon: "cloud-upload" },
   rejected: { label: "Not sent", tone: "danger", icon: "alert-circle" },
-  photo_missing: { label: "Photo not uploaded", tone: "warning", icon: "cloud-offline" },
+  photo_missing: { label: "Photo not sent", tone: "warning", icon: "cloud-offline" },
 };
 
 export const OUTCOME_STYLES: Record<Outcome, { label: string; tone: Tone; icon: IconName }> = {
