@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 import type { KeyValueStorage } from "@/services/storage";
-import { groupBy } from "@/utils/collections";
 import { parseJson } from "@/utils/json";
 
 import {
@@ -35,9 +34,7 @@ export async function openRecordStorage(
   storage: KeyValueStorage,
   memberId: string
 ): Promise<RecordStorage> {
-  const initialKeysByPrefix = groupBy(await storage.getAllKeys(), (key) =>
-    key.slice(0, key.lastIndexOf("/") + 1)
-  );
+  const initialKeys = await storage.getAllKeys();
 
   function listEntries(records: Records = {}): { key: string; record: unknown }[] {
     return TABLE_NAMES.flatMap((table) =>
@@ -49,7 +46,8 @@ export async function openRecordStorage(
     table: Table,
     idPrefix = ""
   ): Promise<ReadResult<Table>> {
-    const keys = initialKeysByPrefix.get(`${memberId}/${table}/${idPrefix}`) ?? [];
+    const keyPrefix = `${memberId}/${table}/${idPrefix}`;
+    const keys = initialKeys.filter((key) => key.startsWith(keyPrefix));
     const recordSchema: z.ZodType = recordSchemas[table];
     const schema = z.object({ format: z.literal(STORAGE_FORMAT), record: recordSchema });
     const result: ReadResult<Table> = { records: [], unreadableKeys: [] };
