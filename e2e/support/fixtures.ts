@@ -15,7 +15,7 @@ import {
 export { expect };
 
 /** `npm run build:preview` writes the app here. */
-export const PREVIEW_DIRECTORY = path.resolve(__dirname, "../../dev/dist");
+const PREVIEW_DIRECTORY = path.resolve(__dirname, "../../dev/dist");
 
 interface TestFixtures {
   /** The worker's own server. Each test starts with its clock at `TEST_START_TIME`. */

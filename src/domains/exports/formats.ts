@@ -4,7 +4,7 @@ import { formatByteSize, formatCount } from "@/utils/numbers";
 import { joinDetails } from "@/utils/text";
 
 /** About 600 pages, all of which the phone lays out in memory. */
-export const MAX_LOG_ENTRY_COUNT = 20_000;
+const MAX_LOG_ENTRY_COUNT = 20_000;
 
 /** The formats that the server writes. */
 export type DownloadFormat = ExportTable | "evidence";

@@ -20,7 +20,7 @@ export const ADVANCE_DELAY_MS = 200;
 /** How long a step ignores taps after a tap opened it, so that a double tap acts once. */
 export const DOUBLE_TAP_TIMEOUT_MS = 300;
 /** A reading such as 15 passes through 1, so its warning waits for a pause in typing. */
-export const TYPING_PAUSE_MS = 800;
+const TYPING_PAUSE_MS = 800;
 
 interface ChecklistOptions {
   source: RunSource;
