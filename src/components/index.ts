@@ -4,6 +4,7 @@ export { ConfirmSheet } from "./feedback/ConfirmSheet";
 export { EmptyState, ErrorState } from "./feedback/EmptyState";
 export { QueryPlaceholder, QueryView, StaleDataBanner } from "./feedback/QueryView";
 export { Skeleton } from "./feedback/Skeleton";
+export { showStorageError, STORAGE_ERROR_MESSAGE } from "./feedback/storageError";
 export { hideToast, showToast, ToastHost } from "./feedback/Toast";
 export { useAnnouncement } from "./feedback/useAnnouncement";
 export { DateField, DatePickerDialog } from "./forms/DateField";

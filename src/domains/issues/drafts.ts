@@ -2,9 +2,6 @@ import { z } from "zod";
 
 import { zCommentInput, zIssueInput } from "@/api";
 
-export const STORAGE_ERROR_MESSAGE =
-  "This couldn't be saved on your phone. Check its free storage and try again.";
-
 export const REPORT_DRAFT_NAME = "issueDrafts/report";
 
 export const reportFormSchema = zIssueInput.omit({ id: true, createdAt: true });

@@ -6,8 +6,6 @@ import { joinDetails } from "@/utils/text";
 import { type DraftStep, MAX_STEP_COUNT, toStep } from "./draft/content";
 import type { SectionEntry, StepEntry } from "./draft/outline";
 
-export const STORAGE_ERROR_MESSAGE = "Couldn't save on this phone. Free up some space.";
-
 export const SAVE_ERROR_MESSAGES: ErrorMessages = {
   draft_conflict: "Someone else has changed this draft.",
   template_archived: "This template has been archived.",

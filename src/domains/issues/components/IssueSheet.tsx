@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from "react";
 
 import { describeError, type IssueDetail } from "@/api";
-import { ConfirmSheet, showToast } from "@/components";
+import { ConfirmSheet, showToast, STORAGE_ERROR_MESSAGE } from "@/components";
 import { MAX_ISSUE_PHOTO_COUNT } from "@/domains/photos";
 import { useWorkspace } from "@/domains/session";
 
-import { STORAGE_ERROR_MESSAGE } from "../drafts";
 import { saveComment, saveStatusChange } from "../issueActions";
 import { useResolveRepeats } from "../queries";
 import { CommentSheet, type CommentSheetText } from "./CommentSheet";

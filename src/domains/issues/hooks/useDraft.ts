@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 
+import { STORAGE_ERROR_MESSAGE } from "@/components";
 import { useWorkspace } from "@/domains/session";
 
 /** Reads the draft document `name` once per mount. The result is null when there is none. */
@@ -45,9 +46,7 @@ export function useDraftAutosave<Values extends FieldValues>(
   }, [documents, form, name]);
 
   return {
-    errorMessage: hasFailed
-      ? "This draft couldn't be saved. Check your phone's free storage."
-      : undefined,
+    errorMessage: hasFailed ? STORAGE_ERROR_MESSAGE : undefined,
     deleteDraft: () => documents.deleteDocument(name).catch(() => setHasFailed(true)),
   };
 }

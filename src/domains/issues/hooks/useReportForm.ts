@@ -2,18 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useLocalSearchParams } from "expo-router";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
-import { goBack, showToast } from "@/components";
+import { goBack, showToast, STORAGE_ERROR_MESSAGE } from "@/components";
 import { useSiteOptions, useWorkspace } from "@/domains/session";
 import { useIsOnline } from "@/services";
 import { deletePhotoFile, saveAction } from "@/sync";
 
-import {
-  chooseSiteId,
-  REPORT_DRAFT_NAME,
-  type ReportForm,
-  reportFormSchema,
-  STORAGE_ERROR_MESSAGE,
-} from "../drafts";
+import { chooseSiteId, REPORT_DRAFT_NAME, type ReportForm, reportFormSchema } from "../drafts";
 import { useDraftAutosave } from "./useDraft";
 
 interface ReportFormState {

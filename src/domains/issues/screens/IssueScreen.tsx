@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import type { IssueStatus } from "@/api";
-import { ListCard, QueryPlaceholder, Screen, ScrollBody, showToast } from "@/components";
+import { ListCard, QueryPlaceholder, Screen, ScrollBody, showStorageError } from "@/components";
 import {
   FIELD_ROLES,
   MANAGER_ROLES,
@@ -19,7 +19,6 @@ import { IssueSummary } from "../components/IssueSummary";
 import { RepeatsSection } from "../components/RepeatsSection";
 import { SourceStepCard } from "../components/SourceStepCard";
 import { StatusButtons } from "../components/StatusButtons";
-import { STORAGE_ERROR_MESSAGE } from "../drafts";
 import { useIssueDetail } from "../hooks/useOverlaidIssues";
 import { saveStatusChange } from "../issueActions";
 import { listAllowedStatuses } from "../statusRules";
@@ -52,7 +51,7 @@ function IssueView({ issueId }: { issueId: string }): ReactNode {
     try {
       await saveStatusChange(workspace, issueId, status);
     } catch {
-      showToast(STORAGE_ERROR_MESSAGE, { isError: true });
+      showStorageError();
     }
   }
 

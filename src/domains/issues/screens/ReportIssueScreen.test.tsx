@@ -4,7 +4,7 @@ import { setUpTestServer } from "@dev/testing/testServer";
 import { createTestServices } from "@dev/testing/testServices";
 import { screen, userEvent } from "@testing-library/react-native";
 
-import { STORAGE_ERROR_MESSAGE } from "../drafts";
+import { STORAGE_ERROR_MESSAGE } from "@/components";
 
 const server = setUpTestServer();
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useMemo } from "react";
 
-import { showToast } from "@/components";
+import { showStorageError } from "@/components";
 import { useWorkspace } from "@/domains/session";
 import { saveNotificationReads } from "@/sync";
 
@@ -20,7 +20,7 @@ export function useNotificationActions(): NotificationActions {
       try {
         await saveNotificationReads(workspace, notificationIds);
       } catch {
-        showToast("Couldn't mark as read. Check your phone's free storage.", { isError: true });
+        showStorageError();
       }
     }
 

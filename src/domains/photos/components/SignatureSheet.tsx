@@ -3,7 +3,16 @@ import { YStack } from "@tamagui/stacks";
 import { type ReactNode, useRef, useState } from "react";
 
 import type { PhotoInput } from "@/api";
-import { Button, Divider, FieldError, Sheet, Text, TextField, useAnnouncement } from "@/components";
+import {
+  Button,
+  Divider,
+  FieldError,
+  Sheet,
+  STORAGE_ERROR_MESSAGE,
+  Text,
+  TextField,
+  useAnnouncement,
+} from "@/components";
 import { useWorkspace } from "@/domains/session";
 import { useServices } from "@/services";
 import type { SignaturePadHandle } from "@/services/DeviceSignaturePad";
@@ -56,10 +65,7 @@ function OpenSignatureSheet({
       await onSave({ signerName, photo });
       onClose();
     } catch {
-      setErrors({
-        drawing:
-          "The signature wasn't saved. Check that your phone has free space, then try again.",
-      });
+      setErrors({ drawing: STORAGE_ERROR_MESSAGE });
     }
   }
 

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef, useState } from "react";
 
 import type { PhotoInput } from "@/api";
+import { STORAGE_ERROR_MESSAGE } from "@/components";
 import { useWorkspace } from "@/domains/session";
 import { useServices } from "@/services";
 import { storePhotoFile } from "@/sync";
@@ -10,7 +11,7 @@ import { PHOTO_RESIZE_OPTIONS } from "../limits";
 type CaptureSource = "camera" | "gallery";
 
 const FAILURE_MESSAGES: Record<CaptureSource, string> = {
-  camera: "That photo wasn't saved. Check that your phone has free space, then take it again.",
+  camera: `That photo wasn't saved. ${STORAGE_ERROR_MESSAGE}`,
   gallery: "A photo couldn't be added. It may be damaged, or your phone may be out of space.",
 };
 

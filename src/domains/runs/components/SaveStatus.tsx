@@ -3,7 +3,7 @@ import { XStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 
 import type { Step } from "@/api";
-import { Banner, Icon, type IconName, Text } from "@/components";
+import { Banner, Icon, type IconName, STORAGE_ERROR_MESSAGE, Text } from "@/components";
 import { useWorkspace } from "@/domains/session";
 import { formatSiteTime } from "@/utils/dates";
 
@@ -47,7 +47,7 @@ export function SaveFailureBanner(): ReactNode {
       <Banner
         tone="danger"
         title={isAnswer ? "Not saved." : "Not submitted."}
-        message="Your phone couldn't store this. Free up some space and try again."
+        message={STORAGE_ERROR_MESSAGE}
         action={{
           label: "Retry",
           onPress: () => (isAnswer ? controller.retrySave() : controller.submitRun()),

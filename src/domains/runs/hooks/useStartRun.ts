@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useRef, useState } from "react";
 
 import type { PublishedTemplate } from "@/api";
-import { showToast } from "@/components";
+import { showStorageError } from "@/components";
 import { useWorkspace, useWorkspaceState } from "@/domains/session";
 import { startUnscheduledRun } from "@/sync";
 
@@ -30,9 +30,7 @@ export function useStartRun(): StartRun {
       router.replace(`/runs/${await startUnscheduledRun(workspace, template, site)}`);
     } catch {
       isStartingRef.current = false;
-      showToast("Your phone couldn't store this. Free up some space and try again.", {
-        isError: true,
-      });
+      showStorageError();
     }
   }
 

@@ -2,7 +2,7 @@ import { XStack } from "@tamagui/stacks";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { Banner, Button, Chip, ListCard, showToast } from "@/components";
+import { Banner, Button, Chip, ListCard, showStorageError } from "@/components";
 import { useWorkspace } from "@/domains/session";
 import { type QueueEntry, reopenRejectedRun, retryQueueEntry } from "@/sync";
 
@@ -77,8 +77,4 @@ export function QueueEntryCard({ entry, onDelete }: QueueEntryCardProps): ReactN
       </XStack>
     </ListCard>
   );
-}
-
-export function showStorageError(): void {
-  showToast("Couldn't save on this phone. Free some storage and try again.", { isError: true });
 }

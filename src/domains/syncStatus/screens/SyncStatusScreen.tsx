@@ -1,10 +1,18 @@
 import { type ReactNode, useState } from "react";
 
-import { Button, ConfirmSheet, EmptyState, List, Screen, SectionLabel } from "@/components";
+import {
+  Button,
+  ConfirmSheet,
+  EmptyState,
+  List,
+  Screen,
+  SectionLabel,
+  showStorageError,
+} from "@/components";
 import { useSyncLoop, useWorkspace, useWorkspaceState } from "@/domains/session";
 import { clearAllRejections, deleteRejectedWork, listQueueEntries } from "@/sync";
 
-import { QueueEntryCard, showStorageError } from "../components/QueueEntryCard";
+import { QueueEntryCard } from "../components/QueueEntryCard";
 import { SyncSummary } from "../components/SyncSummary";
 import { describeDeletion } from "../describeQueueEntry";
 

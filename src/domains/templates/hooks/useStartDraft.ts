@@ -1,12 +1,11 @@
 import { router } from "expo-router";
 import { useRef } from "react";
 
-import { showToast } from "@/components";
+import { showStorageError } from "@/components";
 import { useWorkspace } from "@/domains/session";
 
 import type { DraftContent } from "../draft/content";
 import { createLocalDraft } from "../draft/sessionRegistry";
-import { STORAGE_ERROR_MESSAGE } from "../labels";
 
 /**
  * Returns a function that opens `content` in the editor as a new template, and reports whether it
@@ -25,7 +24,7 @@ export function useStartDraft(
       router[method](`/manager/templates/${await createLocalDraft(workspace, content)}/edit`);
       return true;
     } catch {
-      showToast(STORAGE_ERROR_MESSAGE, { isError: true });
+      showStorageError();
       return false;
     } finally {
       isPending.current = false;

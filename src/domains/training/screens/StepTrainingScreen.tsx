@@ -8,6 +8,7 @@ import {
   QueryPlaceholder,
   Screen,
   ScrollBody,
+  showStorageError,
   showToast,
   Text,
 } from "@/components";
@@ -31,9 +32,7 @@ export function StepTrainingScreen(): ReactNode {
       await markRead(templateId, unreadItems);
       showToast("Marked as read");
     } catch {
-      showToast("That wasn't saved. Check that your phone has free space, then try again.", {
-        isError: true,
-      });
+      showStorageError();
     }
   }
 

@@ -2,14 +2,13 @@ import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 
 import { isRefusal } from "@/api";
-import { Banner, UnsavedChangesGuard } from "@/components";
+import { Banner, STORAGE_ERROR_MESSAGE, UnsavedChangesGuard } from "@/components";
 import { formatCount } from "@/utils/numbers";
 
 import { hasUnsentChanges } from "../../draft/draftSession";
 import { getOutline } from "../../draft/outline";
 import { listInvalidIds } from "../../draft/validation";
 import { useDraftState, useEditor } from "../../hooks/editorContext";
-import { STORAGE_ERROR_MESSAGE } from "../../labels";
 import { RefusalBanner } from "./RefusalBanner";
 
 interface EditorBannersProps {
