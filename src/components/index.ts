@@ -2,6 +2,7 @@ export { Banner } from "./feedback/Banner";
 export { ConfirmRow } from "./feedback/ConfirmRow";
 export { ConfirmSheet } from "./feedback/ConfirmSheet";
 export { EmptyState, ErrorState } from "./feedback/EmptyState";
+export { LastUpdatedCaption } from "./feedback/LastUpdatedCaption";
 export { QueryPlaceholder, QueryView, StaleDataBanner } from "./feedback/QueryView";
 export { Skeleton } from "./feedback/Skeleton";
 export { showStorageError, STORAGE_ERROR_MESSAGE } from "./feedback/storageError";

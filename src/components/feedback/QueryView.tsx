@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 
 import { useIsOnline } from "@/services";
-import { formatAge } from "@/utils/dates";
 
-import { Text } from "../ui/Text";
 import { Banner } from "./Banner";
 import { ErrorState } from "./EmptyState";
+import { describeDataAge, LastUpdatedCaption } from "./LastUpdatedCaption";
 import { Skeleton } from "./Skeleton";
 
 /** The part of a React Query result that the state components read. */
@@ -46,19 +45,14 @@ export function QueryPlaceholder({
 export function StaleDataBanner({ query }: { query: QueryState<unknown> }): ReactNode {
   const isOnline = useIsOnline();
   if (!query.error || query.data === undefined) return null;
-  const ageText = `Last updated ${formatAge(query.dataUpdatedAt, query.errorUpdatedAt)}`;
+  const age = { updatedAt: query.dataUpdatedAt, nowMs: query.errorUpdatedAt };
   // The offline banner already gives the cause, and reconnecting refreshes the query.
-  if (!isOnline)
-    return (
-      <Text variant="caption" color="secondary" textAlign="center">
-        {ageText}
-      </Text>
-    );
+  if (!isOnline) return <LastUpdatedCaption {...age} />;
   return (
     <Banner
       tone="warning"
       icon="time"
-      message={`Couldn't refresh. ${ageText}.`}
+      message={`Couldn't refresh. ${describeDataAge(age)}.`}
       action={{ label: "Retry", onPress: query.refetch }}
     />
   );

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { Button, List, PillGroup, SectionLabel, Text } from "@/components";
+import { Button, LastUpdatedCaption, List, PillGroup, SectionLabel } from "@/components";
 import {
   buildWorkList,
   FirstSyncPlaceholder,
@@ -17,7 +17,7 @@ import {
   useSyncLoop,
   useWorkspaceState,
 } from "@/domains/session";
-import { formatAge, formatDate, getLocalDate } from "@/utils/dates";
+import { formatDate, getLocalDate } from "@/utils/dates";
 
 import { DaySummary } from "../components/DaySummary";
 import { DiscardSheet } from "../components/DiscardSheet";
@@ -97,11 +97,7 @@ export function HomeScreen(): ReactNode {
           hasSynced && (
             <>
               {MANAGER_ROLES.includes(workingSet.profile.role) && <SetupList />}
-              {isStale && (
-                <Text variant="caption" color="secondary" textAlign="center">
-                  {`Last updated ${formatAge(workingSet.serverTime, nowMs)}`}
-                </Text>
-              )}
+              {isStale && <LastUpdatedCaption updatedAt={workingSet.serverTime} nowMs={nowMs} />}
             </>
           )
         }

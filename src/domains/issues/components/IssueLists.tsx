@@ -2,10 +2,9 @@ import { useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback } from "react";
 
 import type { IssueGroup } from "@/api";
-import { List, PagedList, SectionLabel, Text } from "@/components";
+import { LastUpdatedCaption, List, PagedList, SectionLabel } from "@/components";
 import { FirstSyncPlaceholder } from "@/domains/assignments";
 import { useNowMs, useSyncLoop, useWorkspaceState } from "@/domains/session";
-import { formatAge } from "@/utils/dates";
 
 import { useLocalActions } from "../hooks/useOverlaidIssues";
 import type { IssueFilter } from "../issueLists";
@@ -40,14 +39,7 @@ export function LocalIssueList({
       }
       header={header}
       empty={hasSynced ? empty : <FirstSyncPlaceholder />}
-      footer={
-        hasSynced &&
-        isStale && (
-          <Text variant="caption" color="secondary" textAlign="center">
-            {`Last updated ${formatAge(serverTime, nowMs)}`}
-          </Text>
-        )
-      }
+      footer={hasSynced && isStale && <LastUpdatedCaption updatedAt={serverTime} nowMs={nowMs} />}
       onRefresh={() => syncLoop.syncNow()}
     />
   );
