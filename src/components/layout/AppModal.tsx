@@ -1,15 +1,9 @@
-import {
-  createContext,
-  type ReactNode,
-  useContext,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Modal, type ModalProps, Platform } from "react-native";
 
 import { createTaskQueue } from "@/utils/taskQueue";
+
+import { NestedModal, NestedModalHost, useHasModalHost } from "./NestedModal";
 
 /** A modal that has been unmounted does not report the end of its transition. */
 const TRANSITION_TIMEOUT_MS = { none: 150, fade: 600 };
@@ -21,8 +15,7 @@ const FULL_SCREEN_PROPS = {
   supportedOrientations: ["portrait", "portrait-upside-down", "landscape"],
 } satisfies ModalProps;
 
-/** The enclosing modal, or the app itself, with the queue of the modals that it presents. */
-const PresenterContext = createContext({ isOpen: true, enqueueTask: createTaskQueue() });
+const enqueuePresentation = createTaskQueue();
 
 interface AppModalProps {
   isOpen: boolean;
@@ -36,24 +29,21 @@ interface AppModalProps {
 }
 
 /** A transparent modal over the whole screen. Use it in place of React Native's `Modal`. */
-export function AppModal({ isOpen, ...modalProps }: AppModalProps): ReactNode {
-  return Platform.OS === "ios" ? (
-    <QueuedModal isOpen={isOpen} {...modalProps} />
-  ) : (
-    <Modal {...FULL_SCREEN_PROPS} {...modalProps} visible={isOpen} />
-  );
+export function AppModal(props: AppModalProps): ReactNode {
+  const { isOpen, ...modalProps } = props;
+  const isNested = useHasModalHost();
+  if (Platform.OS !== "ios")
+    return <Modal {...FULL_SCREEN_PROPS} {...modalProps} visible={isOpen} />;
+  return isNested ? <NestedModal {...props} /> : <QueuedModal {...props} />;
 }
 
 /**
  * UIKit ignores a presentation while a sibling is still presented, and dismisses only the nested
- * modal of one that has any. Either leaves an invisible view that takes every touch. So a modal
- * opens after its siblings have gone, and closes after its nested modals have.
+ * modal of one that has any. Either leaves an invisible view that takes every touch. So iOS has one
+ * native modal at a time: it opens after its siblings have gone, and draws its nested modals itself.
  */
 function QueuedModal(props: AppModalProps): ReactNode {
-  const { isOpen: isRequested, animationType = "none", onDismiss, children, ...modalProps } = props;
-  const { isOpen: isParentOpen, enqueueTask: enqueueSiblingTask } = useContext(PresenterContext);
-  const isOpen = isRequested && isParentOpen;
-  const [enqueueTask] = useState(createTaskQueue);
+  const { isOpen, animationType = "none", onDismiss, children, ...modalProps } = props;
   const [isVisible, setIsVisible] = useState(false);
   const endTransition = useRef<() => void>(undefined);
 
@@ -71,16 +61,15 @@ function QueuedModal(props: AppModalProps): ReactNode {
       });
     }
 
-    void enqueueSiblingTask(async () => {
+    void enqueuePresentation(async () => {
       if (signal.aborted) return;
-      await enqueueTask(() => runTransition(true));
+      await runTransition(true);
       await closeRequest;
-      await enqueueTask(() => runTransition(false));
+      await runTransition(false);
     });
     return () => controller.abort();
-  }, [isOpen, animationType, enqueueSiblingTask, enqueueTask]);
+  }, [isOpen, animationType]);
 
-  const presenter = useMemo(() => ({ isOpen, enqueueTask }), [isOpen, enqueueTask]);
   return (
     <Modal
       {...FULL_SCREEN_PROPS}
@@ -93,7 +82,7 @@ function QueuedModal(props: AppModalProps): ReactNode {
         onDismiss?.();
       }}
     >
-      <PresenterContext value={presenter}>{children}</PresenterContext>
+      <NestedModalHost>{children}</NestedModalHost>
     </Modal>
   );
 }
