@@ -39,7 +39,7 @@ export function DraftPhotosField(props: DraftPhotosFieldProps): ReactNode {
         photos={photos.map((input) =>
           toLocalPhotoView(workspace.memberId, { input, uploadState: "pending" })
         )}
-        onAdd={capture.open}
+        onAdd={capture.openCamera}
         onDelete={(photo) => {
           onUpdate((current) => current.filter(({ id }) => id !== photo.id));
           return deletePhotoFile(workspace, photo);

@@ -1,14 +1,12 @@
 import { View } from "@tamagui/core";
 import { type ReactNode, useState } from "react";
 
-import { Banner, Button, IconButton } from "@/components";
+import { Banner, Button, FullScreenMessage, FullScreenModal, IconButton } from "@/components";
 import { useServices } from "@/services";
 import { formatCount } from "@/utils/numbers";
 
 import { useCameraPermission } from "../hooks/useCameraPermission";
 import { type CaptureOptions, useCaptureSession } from "../hooks/useCaptureSession";
-import { FullScreenMessage } from "./FullScreenMessage";
-import { FullScreenModal } from "./FullScreenModal";
 import { Viewfinder } from "./Viewfinder";
 
 export function CameraModal(props: CaptureOptions & { onClose: () => void }): ReactNode {

@@ -12,20 +12,25 @@ export const TILE_SIZE = 72;
 interface PhotoTileProps {
   photo: PhotoView;
   label: string;
-  size?: number;
   hasUploadBadge: boolean;
   onPress: () => void;
 }
 
 export function PhotoTile(props: PhotoTileProps): ReactNode {
-  const { photo, label, size = TILE_SIZE, hasUploadBadge, onPress } = props;
+  const { photo, label, hasUploadBadge, onPress } = props;
   const uploadChip = UPLOAD_STATE_CHIPS[photo.uploadState];
   return (
     <Touchable
       aria-label={hasUploadBadge ? `${label}, ${uploadChip.label}` : label}
       onPress={onPress}
     >
-      <View width={size} height={size} position="relative" overflow="hidden" borderRadius="button">
+      <View
+        width={TILE_SIZE}
+        height={TILE_SIZE}
+        position="relative"
+        overflow="hidden"
+        borderRadius="button"
+      >
         <PhotoImage photo={photo} />
         {hasUploadBadge && (
           <View

@@ -4,7 +4,14 @@ import { type ReactNode, useState } from "react";
 import { ActivityIndicator } from "react-native";
 
 import type { PhotoSource } from "@/api";
-import { Button, Chip, IconButton } from "@/components";
+import {
+  Button,
+  Chip,
+  FullScreenMessage,
+  FullScreenModal,
+  IconButton,
+  ZoomableImage,
+} from "@/components";
 import { useNowMs } from "@/domains/session";
 import type { PhotoView } from "@/sync";
 import { COLUMN_STYLE, SIZE, useColors } from "@/theme";
@@ -12,10 +19,7 @@ import { formatAge } from "@/utils/dates";
 
 import { usePhotoUri } from "../hooks/usePhotoUri";
 import { UPLOAD_STATE_CHIPS } from "../uploadStates";
-import { DeletionPrompt } from "./DeletionPrompt";
-import { FullScreenMessage } from "./FullScreenMessage";
-import { FullScreenModal } from "./FullScreenModal";
-import { ZoomableImage } from "./ZoomableImage";
+import { DeletePhotoSheet } from "./DeletePhotoSheet";
 
 const SOURCE_PREFIXES: Record<PhotoSource, string> = {
   camera: "Taken",
@@ -56,7 +60,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
 
   const title =
     photo.source === "signature" ? "Signature" : `Photo ${index + 1} of ${photos.length}`;
-  const hasSeveral = photos.length > 1;
+  const hasMultiplePhotos = photos.length > 1;
   return (
     <FullScreenModal
       title={title}
@@ -86,7 +90,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
         alignItems="center"
         paddingHorizontal="sm"
       >
-        {hasSeveral && (
+        {hasMultiplePhotos && (
           <IconButton
             icon="chevron-back"
             label="Previous photo"
@@ -98,7 +102,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
         <View flex={1} alignItems="center">
           {!isDraft && <Chip {...UPLOAD_STATE_CHIPS[photo.uploadState]} />}
         </View>
-        {hasSeveral && (
+        {hasMultiplePhotos && (
           <IconButton
             icon="chevron-forward"
             label="Next photo"
@@ -109,9 +113,9 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
         )}
       </XStack>
       {photoIdToDelete === photo.id && (
-        <DeletionPrompt
+        <DeletePhotoSheet
           onConfirm={() => deletePhoto(photo)}
-          onCancel={() => setPhotoIdToDelete(undefined)}
+          onClose={() => setPhotoIdToDelete(undefined)}
         />
       )}
     </FullScreenModal>

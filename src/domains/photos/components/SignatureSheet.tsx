@@ -5,13 +5,13 @@ import { type ReactNode, useRef, useState } from "react";
 import type { PhotoInput } from "@/api";
 import {
   Button,
+  ConfirmSheet,
   Divider,
   FieldError,
   Sheet,
   STORAGE_ERROR_MESSAGE,
   Text,
   TextField,
-  useAnnouncement,
 } from "@/components";
 import { useWorkspace } from "@/domains/session";
 import { useServices } from "@/services";
@@ -21,7 +21,6 @@ import { lightColors } from "@/theme";
 
 const MAX_SIGNER_NAME_LENGTH = 200;
 const MAX_PAD_HEIGHT = 260;
-const DISCARD_QUESTION = "Discard this signature? It hasn't been saved.";
 
 export interface Signature {
   signerName: string;
@@ -50,9 +49,8 @@ function OpenSignatureSheet({
   const pad = useRef<SignaturePadHandle>(null);
   const [name, setName] = useState(initialName);
   const [hasDrawing, setHasDrawing] = useState(false);
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [errors, setErrors] = useState<{ name?: string; drawing?: string }>({});
-  useAnnouncement(isDiscarding ? DISCARD_QUESTION : undefined);
 
   async function saveSignature(): Promise<void> {
     const signerName = name.trim();
@@ -74,21 +72,7 @@ function OpenSignatureSheet({
     setHasDrawing(false);
   }
 
-  // A second sheet cannot ask this: iOS does not dismiss a modal that is presenting another.
-  const footer = isDiscarding ? (
-    <>
-      <Text variant="strong" width="100%">
-        {DISCARD_QUESTION}
-      </Text>
-      <Button
-        label="Keep signing"
-        variant="secondary"
-        flex={1}
-        onPress={() => setIsDiscarding(false)}
-      />
-      <Button label="Discard" variant="danger" flex={1} onPress={onClose} />
-    </>
-  ) : (
+  const footer = (
     <>
       <Button label="Clear" variant="secondary" isDisabled={!hasDrawing} onPress={clearDrawing} />
       <Button label="Save signature" flex={1} onPress={saveSignature} />
@@ -101,7 +85,7 @@ function OpenSignatureSheet({
       isFullHeight
       title="Signature"
       footer={footer}
-      onClose={hasDrawing ? () => setIsDiscarding(true) : onClose}
+      onClose={hasDrawing ? () => setIsConfirmingDiscard(true) : onClose}
     >
       <YStack flex={1} gap="gutter" padding="gutter" paddingTop="xs">
         <TextField
@@ -153,6 +137,16 @@ function OpenSignatureSheet({
           <FieldError message={errors.drawing} />
         </YStack>
       </YStack>
+      <ConfirmSheet
+        isOpen={isConfirmingDiscard}
+        title="Discard this signature?"
+        message="It hasn't been saved."
+        cancelLabel="Keep signing"
+        confirmLabel="Discard"
+        isDestructive
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
     </Sheet>
   );
 }

@@ -5,15 +5,15 @@ import { CameraModal } from "../components/CameraModal";
 import type { CaptureOptions } from "./useCaptureSession";
 
 interface PhotoCapture {
-  open: () => void;
-  /** The camera. Render it inside the sheet, if any, that calls `open`. */
+  openCamera: () => void;
+  /** The camera. Render it inside the sheet, if any, that calls `openCamera`. */
   element: ReactNode;
 }
 
 export function usePhotoCapture(options: CaptureOptions): PhotoCapture {
   const [isOpen, setIsOpen] = useState(false);
   return {
-    open: () => {
+    openCamera: () => {
       Keyboard.dismiss();
       setIsOpen(true);
     },

@@ -35,9 +35,14 @@ export function useStepPhotos(step: Step): StepPhotos {
       photos={photos}
       maxCount={MAX_STEP_PHOTO_COUNT}
       isDraft={!run}
-      onAdd={capture.open}
+      onAdd={capture.openCamera}
       onDelete={({ id }) => deletePhoto(id)}
     />
   );
-  return { hasPhotos: photos.length > 0, openCamera: capture.open, strip, camera: capture.element };
+  return {
+    hasPhotos: photos.length > 0,
+    openCamera: capture.openCamera,
+    strip,
+    camera: capture.element,
+  };
 }

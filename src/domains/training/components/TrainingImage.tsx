@@ -3,8 +3,8 @@ import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { Banner, Icon, Touchable } from "@/components";
-import { FullScreenModal, useLocalFile, ZoomableImage } from "@/domains/photos";
+import { Banner, FullScreenModal, Icon, Touchable, ZoomableImage } from "@/components";
+import { useLocalFile } from "@/domains/photos";
 import { useWorkspace } from "@/domains/session";
 import { useColors } from "@/theme";
 

@@ -3,8 +3,10 @@ import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 
-import { Icon, type IconName, Text } from "@/components";
 import { SPACE } from "@/theme";
+
+import { Icon, type IconName } from "../ui/Icon";
+import { Text } from "../ui/Text";
 
 interface FullScreenMessageProps {
   icon: IconName;

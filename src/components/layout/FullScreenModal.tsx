@@ -6,8 +6,11 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppModal, IconButton, Text } from "@/components";
 import { SIZE } from "@/theme";
+
+import { IconButton } from "../ui/IconButton";
+import { Text } from "../ui/Text";
+import { AppModal } from "./AppModal";
 
 interface FullScreenModalProps {
   title: string;
@@ -17,7 +20,7 @@ interface FullScreenModalProps {
   children: ReactNode;
 }
 
-/** The dark frame of the camera and the viewer. It is shown for as long as it is mounted. */
+/** A dark frame for a camera or an image. It is shown for as long as it is mounted. */
 export function FullScreenModal(props: FullScreenModalProps): ReactNode {
   const { title, subtitle, headerRight, onClose, children } = props;
   const insets = useSafeAreaInsets();
