@@ -3,12 +3,13 @@ import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { Banner, FullScreenModal, Icon, Touchable, ZoomableImage } from "@/components";
+import { FullScreenModal, Icon, Touchable, ZoomableImage } from "@/components";
 import { useLocalFile } from "@/domains/photos";
 import { useWorkspace } from "@/domains/session";
 import { useColors } from "@/theme";
 
 import { loadTrainingFile } from "../trainingFiles";
+import { DownloadFailureBanner } from "./DownloadFailureBanner";
 
 /** A taller image would push the text off the screen. */
 const MIN_ASPECT_RATIO = 1;
@@ -30,16 +31,7 @@ export function TrainingImage({
   } = useLocalFile(["trainingImage", mediaUrl], () => loadTrainingFile(workspace, mediaUrl));
   const [aspectRatio, setAspectRatio] = useState(4 / 3);
   const [isEnlarged, setIsEnlarged] = useState(false);
-  if (isError) {
-    return (
-      <Banner
-        tone="warning"
-        icon="cloud-offline"
-        message="This image isn't on your phone yet. Check your connection."
-        action={{ label: "Retry", onPress: refetch }}
-      />
-    );
-  }
+  if (isError) return <DownloadFailureBanner fileKind="image" onRetry={refetch} />;
 
   return (
     <>

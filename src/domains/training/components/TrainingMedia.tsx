@@ -3,9 +3,10 @@ import type { ReactNode } from "react";
 import type { TrainingItem } from "@/api";
 
 import { isUploadedFile } from "../trainingItems";
+import { TrainingDocument } from "./TrainingDocument";
 import { TrainingImage } from "./TrainingImage";
-import { TrainingDocument, TrainingWebLink } from "./TrainingLinks";
 import { TrainingVideo } from "./TrainingVideo";
+import { TrainingWebLink } from "./TrainingWebLink";
 
 /** The image, video, document or link of `item`. A text item has none. */
 export function TrainingMedia({

@@ -68,13 +68,13 @@ export function TrainingMembersSheet({
             leading={<Avatar name={name} />}
           />
         )}
-        empty={<NoMembers hasRead={hasRead} isSearching={search !== undefined} />}
+        empty={<MembersEmptyState hasRead={hasRead} isSearching={search !== undefined} />}
       />
     </Sheet>
   );
 }
 
-function NoMembers({
+function MembersEmptyState({
   hasRead,
   isSearching,
 }: {

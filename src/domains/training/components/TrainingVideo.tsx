@@ -7,6 +7,7 @@ import { useServices } from "@/services";
 import { SPACE } from "@/theme";
 
 import { useTrainingDownload } from "../hooks/useTrainingDownload";
+import { DownloadFailureBanner } from "./DownloadFailureBanner";
 import { TransferProgress } from "./TransferProgress";
 
 export function TrainingVideo({
@@ -19,6 +20,7 @@ export function TrainingVideo({
   const { VideoPlayer } = useServices();
   const { isOnPhone, progress, hasFailed, loadFile } = useTrainingDownload(mediaUrl);
   const [playback, setPlayback] = useState<{ uri?: string; hasFailed?: boolean }>({});
+  const playVideo = (): void => loadFile(({ uri }) => setPlayback({ uri }));
   return (
     <YStack gap="md">
       <View
@@ -37,7 +39,7 @@ export function TrainingVideo({
           <Touchable
             aria-label="Play video"
             disabled={progress !== undefined}
-            onPress={() => loadFile(({ uri }) => setPlayback({ uri }))}
+            onPress={playVideo}
             style={{ flex: 1, alignItems: "center", justifyContent: "center", gap: SPACE.sm }}
           >
             <View padding="gutter" borderRadius="full" backgroundColor="primary-fill">
@@ -50,13 +52,7 @@ export function TrainingVideo({
         )}
       </View>
       {progress !== undefined && <TransferProgress label="Downloading video" fraction={progress} />}
-      {hasFailed && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          message="This video isn't on your phone yet. Check your connection and try again."
-        />
-      )}
+      {hasFailed && <DownloadFailureBanner fileKind="video" onRetry={playVideo} />}
       {playback.hasFailed && <Banner tone="danger" message="This phone can't play this video." />}
     </YStack>
   );

@@ -1,9 +1,7 @@
-import { View } from "@tamagui/core";
 import { YStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
-import { Linking } from "react-native";
 
-import { Banner, Icon, ListRow } from "@/components";
+import { Banner } from "@/components";
 import { useWorkspace } from "@/domains/session";
 import { buildFileName, saveExportFile } from "@/domains/sharing";
 import { useServices } from "@/services";
@@ -11,7 +9,8 @@ import { useServices } from "@/services";
 import { getExtension } from "../fileTypes";
 import { useTrainingDownload } from "../hooks/useTrainingDownload";
 import type { TrainingFile } from "../trainingFiles";
-import { getWebHost } from "../trainingItems";
+import { DownloadFailureBanner } from "./DownloadFailureBanner";
+import { LinkRow } from "./LinkRow";
 import { TransferProgress } from "./TransferProgress";
 
 export function TrainingDocument({
@@ -52,43 +51,9 @@ export function TrainingDocument({
         <TransferProgress label="Downloading document" fraction={progress} />
       )}
       {hasFailed && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          message="This document isn't on your phone yet. Check your connection and try again."
-        />
+        <DownloadFailureBanner fileKind="document" onRetry={() => loadFile(shareDocument)} />
       )}
       {hasOpenFailed && <Banner tone="danger" message="This phone couldn't open the document." />}
     </YStack>
-  );
-}
-
-export function TrainingWebLink({
-  address,
-  title,
-}: {
-  address: string;
-  title: string | undefined;
-}): ReactNode {
-  const [hasOpenFailed, setHasOpenFailed] = useState(false);
-  const host = getWebHost(address);
-  if (!host) return <Banner tone="warning" message="This link isn't a web address." />;
-  return (
-    <YStack gap="md">
-      <LinkRow
-        title={title || "Open link"}
-        subtitle={host}
-        onPress={() => Linking.openURL(address).catch(() => setHasOpenFailed(true))}
-      />
-      {hasOpenFailed && <Banner tone="danger" message="This phone couldn't open the link." />}
-    </YStack>
-  );
-}
-
-function LinkRow(props: { title: string; subtitle: string; onPress: () => void }): ReactNode {
-  return (
-    <View paddingHorizontal="md" borderRadius="button" backgroundColor="nested">
-      <ListRow {...props} trailing={<Icon name="open-outline" size={20} color="primary" />} />
-    </View>
   );
 }
