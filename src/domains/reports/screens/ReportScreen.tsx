@@ -24,8 +24,13 @@ import { listReportRows } from "../reportRows";
 
 export function ReportScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { report, otherCompletion, syncState, query } = useReport(id);
-  const verificationQuery = useRunVerification(id);
+  // A tapped notification can change the ID while a correction of the previous run is open.
+  return <ReportView key={id} runId={id} />;
+}
+
+function ReportView({ runId }: { runId: string }): ReactNode {
+  const { report, otherCompletion, syncState, query } = useReport(runId);
+  const verificationQuery = useRunVerification(runId);
   const syncLoop = useSyncLoop();
   const isManager = useHasRole(MANAGER_ROLES);
   const [stepToCorrect, setStepToCorrect] = useState<ReportStep>();
@@ -43,7 +48,7 @@ export function ReportScreen(): ReactNode {
 
   const isVerified = verificationQuery.data?.verified;
   const onCorrect = isManager && report.receivedAt ? setStepToCorrect : undefined;
-  const openChangeLog = (): void => router.push(`/runs/${id}/changes`);
+  const openChangeLog = (): void => router.push(`/runs/${runId}/changes`);
 
   async function refreshReport(): Promise<void> {
     if (syncState !== "synced") await syncLoop.requestSync();
@@ -86,7 +91,7 @@ export function ReportScreen(): ReactNode {
       />
       {stepToCorrect && (
         <CorrectionSheet
-          runId={id}
+          runId={runId}
           reportStep={stepToCorrect}
           onClose={() => setStepToCorrect(undefined)}
         />
