@@ -1,24 +1,14 @@
-import { XStack, YStack } from "@tamagui/stacks";
+import { XStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
 
-import type { IssueActivity, IssueComment, IssueDetail } from "@/api";
-import {
-  Avatar,
-  Button,
-  Card,
-  Icon,
-  IconCircle,
-  SectionLabel,
-  Text,
-  Touchable,
-} from "@/components";
-import { useNowMs, useWorkspaceState } from "@/domains/session";
+import type { IssueDetail } from "@/api";
+import { Button, Card, Icon, SectionLabel, Text, Touchable } from "@/components";
+import { useNowMs } from "@/domains/session";
 import { SIZE } from "@/theme";
 import { formatRecentTime } from "@/utils/dates";
 
-import { buildTimeline, describeActivity } from "../timeline";
-import { IssuePhotos } from "./IssuePhotos";
-import { QueueChip } from "./QueueChip";
+import { buildTimeline } from "../timeline";
+import { ActivityRow, CommentRow } from "./TimelineRows";
 
 const PAGE_SIZE = 20;
 
@@ -74,46 +64,5 @@ function AddCommentButton({ onPress }: { onPress: () => void }): ReactNode {
         <Icon name="camera-outline" color="secondary" />
       </XStack>
     </Touchable>
-  );
-}
-
-function CommentRow({ comment, timeText }: { comment: IssueComment; timeText: string }): ReactNode {
-  const action = useWorkspaceState((state) => state.actions[comment.id]);
-  return (
-    <XStack gap="md">
-      <Avatar name={comment.authorName} />
-      <YStack flex={1} gap="sm" justifyContent="center">
-        <EntryText text={comment.text} caption={`${comment.authorName} · ${timeText}`} />
-        <IssuePhotos photos={comment.photos} />
-        {action?.pending && (
-          <XStack>
-            <QueueChip actions={[action]} />
-          </XStack>
-        )}
-      </YStack>
-    </XStack>
-  );
-}
-
-function ActivityRow(props: { activity: IssueActivity; timeText: string }): ReactNode {
-  const { text, icon } = describeActivity(props.activity);
-  return (
-    <XStack gap="md" alignItems="center">
-      <IconCircle icon={icon} tone="neutral" />
-      <YStack flex={1}>
-        <EntryText text={`${props.activity.actorName} ${text}`} caption={props.timeText} />
-      </YStack>
-    </XStack>
-  );
-}
-
-function EntryText({ text, caption }: { text: string; caption: string }): ReactNode {
-  return (
-    <YStack accessible>
-      <Text variant="small">{text}</Text>
-      <Text variant="caption" color="secondary">
-        {caption}
-      </Text>
-    </YStack>
   );
 }

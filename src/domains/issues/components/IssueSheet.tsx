@@ -1,13 +1,16 @@
 import { type ReactNode, useState } from "react";
 
 import { describeError, type IssueDetail } from "@/api";
-import { ConfirmSheet, showToast, STORAGE_ERROR_MESSAGE } from "@/components";
+import { ConfirmSheet, SectionLabel, showToast, STORAGE_ERROR_MESSAGE } from "@/components";
 import { MAX_ISSUE_PHOTO_COUNT } from "@/domains/photos";
-import { useWorkspace } from "@/domains/session";
+import { useNowMs, useWorkspace } from "@/domains/session";
+import { formatRecentTime } from "@/utils/dates";
 
 import { saveComment, saveStatusChange } from "../issueActions";
 import { useResolveRepeats } from "../queries";
+import { buildTimeline } from "../timeline";
 import { CommentSheet, type CommentSheetText } from "./CommentSheet";
+import { CommentRow } from "./TimelineRows";
 
 /** A status names the sheet that moves the issue to that status. */
 export type IssueSheetKind = "comment" | "open" | "resolved" | "verified" | "repeats";
@@ -64,6 +67,8 @@ export function IssueSheet({ kind, ...props }: SheetProps & { kind: IssueSheetKi
 
 function VerifySheet({ detail, onClose }: SheetProps): ReactNode {
   const workspace = useWorkspace();
+  const nowMs = useNowMs();
+  const lastComment = buildTimeline(detail).find((entry) => "comment" in entry)?.comment;
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function verifyIssue(): Promise<void> {
@@ -84,7 +89,17 @@ function VerifySheet({ detail, onClose }: SheetProps): ReactNode {
       errorMessage={errorMessage}
       onConfirm={verifyIssue}
       onClose={onClose}
-    />
+    >
+      {lastComment && (
+        <>
+          <SectionLabel>Latest comment</SectionLabel>
+          <CommentRow
+            comment={lastComment}
+            timeText={formatRecentTime(lastComment.createdAt, detail.issue.siteTimeZone, nowMs)}
+          />
+        </>
+      )}
+    </ConfirmSheet>
   );
 }
 
