@@ -14,7 +14,7 @@ export { DateRangeField } from "./forms/DateRangeField";
 export { Field, FieldError } from "./forms/Field";
 export { MoreOptions } from "./forms/MoreOptions";
 export { FilterPill, MultiSelectField, useFilterSheet } from "./forms/MultiSelect";
-export { OptionRow, type Option } from "./forms/OptionList";
+export { isLongList, OptionRow, type Option } from "./forms/OptionList";
 export { PickerField } from "./forms/PickerField";
 export { SelectField, SelectSheet } from "./forms/Select";
 export { showServerError } from "./forms/showServerError";

@@ -27,7 +27,8 @@ export function TrendChart({ label, points }: { label: string; points: TrendPoin
   if (!first || !last || first === last) return null;
 
   const values = points.map(({ value }) => value);
-  const axisMinimum = Math.min(90, Math.floor(Math.min(...values) / 10) * 10);
+  // The axis starts below the lowest value, since it cuts a marker that lies on it in half.
+  const axisMinimum = Math.max(0, Math.ceil(Math.min(...values) / 10) * 10 - 10);
   const plotWidth = width - AXIS_WIDTH;
   const description =
     `${label}: from ${first.value} on ${first.label} to ${last.value} on ${last.label}. ` +

@@ -37,8 +37,8 @@ interface OptionListProps<Value extends string> {
 }
 
 /** A long list is searchable and virtualised, and needs a full-height sheet. */
-export function isLongList(options: readonly Option[]): boolean {
-  return options.length > MAX_SHORT_LIST_LENGTH;
+export function isLongList(items: readonly unknown[]): boolean {
+  return items.length > MAX_SHORT_LIST_LENGTH;
 }
 
 export function OptionList<Value extends string>(props: OptionListProps<Value>): ReactNode {

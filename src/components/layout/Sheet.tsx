@@ -56,7 +56,7 @@ function SheetPanel({
       keyboardVerticalOffset={-insets.bottom}
       style={[
         styles.container,
-        { paddingTop: insets.top + SPACE.lg, backgroundColor: colors.scrim },
+        { paddingTop: insets.top + SPACE.sm, backgroundColor: colors.scrim },
       ]}
     >
       <Pressable
@@ -78,7 +78,14 @@ function SheetPanel({
         ]}
       >
         <XStack alignItems="center" paddingLeft="gutter" paddingRight="xs" paddingTop="sm">
-          <Text role="heading" aria-level={1} variant="title" flex={1} numberOfLines={2}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="title"
+            flex={1}
+            paddingVertical="sm"
+            numberOfLines={2}
+          >
             {title}
           </Text>
           <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />

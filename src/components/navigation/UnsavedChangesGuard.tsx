@@ -5,16 +5,25 @@ import { type ReactNode, useEffect, useState } from "react";
 import { ConfirmSheet } from "../feedback/ConfirmSheet";
 import { goBack } from "./Header";
 
+const FORM_TEXT = {
+  title: "Discard your changes?",
+  message: "What you entered here hasn't been saved.",
+  cancelLabel: "Keep editing",
+  confirmLabel: "Discard",
+};
+
 interface UnsavedChangesGuardProps {
   isDirty: boolean;
   /** Once true, the guard lifts and the screen closes. */
   isSaved?: boolean;
+  text?: typeof FORM_TEXT;
 }
 
 /** Asks before a form with unsaved changes is left, by any button or gesture. */
 export function UnsavedChangesGuard({
   isDirty,
   isSaved = false,
+  text = FORM_TEXT,
 }: UnsavedChangesGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -26,10 +35,7 @@ export function UnsavedChangesGuard({
   return (
     <ConfirmSheet
       isOpen={blockedAction !== undefined}
-      title="Discard your changes?"
-      message="What you entered here hasn't been saved."
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
+      {...text}
       isDestructive
       onClose={() => setBlockedAction(undefined)}
       onConfirm={() => {

@@ -8,6 +8,7 @@ import { Text } from "./Text";
 interface Figure {
   label: string;
   value: string | number;
+  /** Not applied to zero, which needs no attention. */
   color?: ColorName;
 }
 
@@ -28,7 +29,12 @@ export function FigureStrip({ figures }: { figures: Figure[] }): ReactNode {
           borderLeftWidth={index > 0 ? 1 : 0}
           borderColor="border"
         >
-          <Text variant="title" weight="bold" color={color} isFigure>
+          <Text
+            variant="title"
+            weight="bold"
+            color={String(value) === "0" ? undefined : color}
+            isFigure
+          >
             {value}
           </Text>
           <Text variant="caption" color="secondary" textAlign="center" maxFontSizeMultiplier={1.3}>

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { View } from "@tamagui/core";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
@@ -32,16 +33,25 @@ export function EmailStep({ initialEmail, isInvited, onCodeSent }: EmailStepProp
     }
   });
 
+  const requestError = form.formState.errors.root;
   return (
     <AuthScreen
       title="Sign in"
       footer={
-        <Button
-          label={isConnectionError(requestCode.error) ? "Retry" : "Send code"}
-          flex={1}
-          isLoading={requestCode.isPending}
-          onPress={submitForm}
-        />
+        <>
+          {/* In the card, it would be under the keyboard on a small phone. */}
+          {requestError && (
+            <View width="100%">
+              <Banner tone="danger" message={requestError.message} />
+            </View>
+          )}
+          <Button
+            label={isConnectionError(requestCode.error) ? "Retry" : "Send code"}
+            flex={1}
+            isLoading={requestCode.isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <AuthCard
@@ -65,7 +75,6 @@ export function EmailStep({ initialEmail, isInvited, onCodeSent }: EmailStepProp
           returnKeyType="send"
           onSubmitEditing={requestCode.isPending ? undefined : () => submitForm()}
         />
-        <Banner tone="danger" message={form.formState.errors.root?.message} />
       </AuthCard>
     </AuthScreen>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Card, DateRangeField, MultiSelectField, QueryPlaceholder } from "@/components";
+import { Card, DateRangeField, MultiSelectField, QueryPlaceholder, Text } from "@/components";
 import { useSiteOptions } from "@/domains/session";
 
 import type { ExportFilter } from "../filter";
@@ -30,7 +30,13 @@ export function FilterCard({ filter, today, onChange }: FilterCardProps): ReactN
         placeholder="All checklists"
         hint={filter.templates && "Issues that were reported outside a checklist are left out."}
         options={templatesQuery.data ?? []}
-        empty={templatesQuery.data ? undefined : <QueryPlaceholder query={templatesQuery} />}
+        empty={
+          templatesQuery.data ? (
+            <Text color="secondary">Checklists appear here once they are published.</Text>
+          ) : (
+            <QueryPlaceholder query={templatesQuery} />
+          )
+        }
         values={filter.templates ?? []}
         onChange={(ids) => onChange({ templates: ids.length > 0 ? ids : undefined })}
       />

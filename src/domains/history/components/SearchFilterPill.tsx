@@ -1,3 +1,4 @@
+import { View } from "@tamagui/core";
 import { type ReactNode, useState } from "react";
 
 import type { HistoryFilterOption } from "@/api";
@@ -15,8 +16,16 @@ import {
 import { type FilterSubject, useFilterOptions } from "../queries";
 
 const SUBJECT_LABELS = {
-  template: { label: "Checklist", inactive: "Archived" },
-  member: { label: "Person", inactive: "Deactivated" },
+  template: {
+    label: "Checklist",
+    inactive: "Archived",
+    empty: "Checklists appear here once they are published.",
+  },
+  member: {
+    label: "Person",
+    inactive: "Deactivated",
+    empty: "People appear here once they accept an invite.",
+  },
 };
 
 interface SearchFilterPillProps {
@@ -69,28 +78,32 @@ export function SearchFilterPill({ subject, value, onChange }: SearchFilterPillP
 function FilterOptions({ subject, value, onChange }: SearchFilterPillProps): ReactNode {
   const { search, searchText, setSearchText } = useSearch();
   return (
-    <PagedList
-      query={useFilterOptions(subject, search)}
-      rowGap={0}
-      header={<SearchField label="Search" value={searchText} onChangeText={setSearchText} />}
-      getKey={(option) => option.id}
-      renderItem={(option) => (
-        <OptionRow
-          role="radio"
-          label={option.name}
-          description={option.active ? undefined : SUBJECT_LABELS[subject].inactive}
-          isChecked={option.id === value?.id}
-          onPress={() => onChange(option)}
-        />
-      )}
-      empty={
-        <EmptyState
-          icon="search"
-          tone="neutral"
-          title="No matches"
-          message="Try a different search."
-        />
-      }
-    />
+    <>
+      <View paddingHorizontal="gutter" paddingTop="xs">
+        <SearchField label="Search" value={searchText} onChangeText={setSearchText} />
+      </View>
+      <PagedList
+        query={useFilterOptions(subject, search)}
+        rowGap={0}
+        getKey={(option) => option.id}
+        renderItem={(option) => (
+          <OptionRow
+            role="radio"
+            label={option.name}
+            description={option.active ? undefined : SUBJECT_LABELS[subject].inactive}
+            isChecked={option.id === value?.id}
+            onPress={() => onChange(option)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="search"
+            tone="neutral"
+            title={search ? "No matches" : "Nothing to filter by yet"}
+            message={search ? "Try a different search." : SUBJECT_LABELS[subject].empty}
+          />
+        }
+      />
+    </>
   );
 }

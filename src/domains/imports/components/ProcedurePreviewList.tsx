@@ -49,11 +49,7 @@ export function ProcedurePreviewList(props: ProcedurePreviewListProps): ReactNod
               figures={[
                 { label: "Sections", value: content?.sections.length ?? "—" },
                 { label: "Steps", value: stepCount, color: content ? "success" : "danger" },
-                {
-                  label: "Skipped",
-                  value: skippedCount,
-                  color: skippedCount > 0 ? "warning" : "text",
-                },
+                { label: "Skipped", value: skippedCount, color: "warning" },
               ]}
             />
             <TableField {...layoutProps} />

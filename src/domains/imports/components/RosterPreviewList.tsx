@@ -111,6 +111,7 @@ function DefaultTimeZoneField({ choices, onChange }: LayoutFieldProps): ReactNod
   return (
     <SelectField
       label="Time zone for sites without one"
+      placeholder="Choose a time zone"
       options={options}
       value={choices.defaultTimeZone}
       onChange={(defaultTimeZone) => onChange({ ...choices, defaultTimeZone })}

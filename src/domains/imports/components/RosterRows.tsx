@@ -11,6 +11,8 @@ import {
 import { Card, Chip, FigureStrip, IconCircle, type IconName, ListCard, Text } from "@/components";
 import { ROLE_LABELS } from "@/domains/session";
 import { getZoneCity } from "@/utils/dates";
+import { formatInteger } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
 import { describeRowError, MEANING_LABELS } from "../messages";
 
@@ -33,8 +35,8 @@ export function RosterFigures({
     <FigureStrip
       figures={figures.map(({ label, value, color }) => ({
         label,
-        value: value.toLocaleString("en-GB"),
-        color: value > 0 ? color : "text",
+        value: formatInteger(value),
+        color,
       }))}
     />
   );
@@ -69,7 +71,7 @@ export function RowChangeCard({
     return (
       <ListCard
         title={name}
-        subtitle={[key, ...values].join(" · ")}
+        subtitle={`${key}\n${joinDetails(values)}`}
         icon={icon}
         trailing={<Chip label="New" tone="success" icon="add-circle" />}
       />

@@ -12,6 +12,13 @@ import { useApplyRoster, useRosterPreview } from "../queries";
 import { MEMBER_ROSTER, type RosterKind, SITE_ROSTER } from "../rosterKinds";
 import { RosterResultScreen } from "./RosterResultScreen";
 
+const UNSAVED_IMPORT_TEXT = {
+  title: "Leave without importing?",
+  message: "This is only a preview. Nothing from the file has been added or changed.",
+  cancelLabel: "Stay",
+  confirmLabel: "Leave",
+};
+
 export function SiteImportScreen(): ReactNode {
   return <RosterImportScreen kind={SITE_ROSTER} />;
 }
@@ -90,7 +97,7 @@ function RosterImportScreen({ kind }: { kind: RosterKind }): ReactNode {
         onChange={(nextChoices) => preview.loadPreview({ source, choices: nextChoices })}
         onChangeFile={preview.clearPreview}
       />
-      <UnsavedChangesGuard isDirty={changeCount > 0} />
+      <UnsavedChangesGuard isDirty={changeCount > 0} text={UNSAVED_IMPORT_TEXT} />
     </Screen>
   );
 }

@@ -27,6 +27,7 @@ export function ReportFields({ form }: { form: UseFormReturn<ReportForm> }): Rea
         render={({ field, fieldState }) => (
           <SelectField
             label="Site"
+            placeholder="Choose a site"
             options={siteOptions}
             value={field.value}
             onChange={field.onChange}

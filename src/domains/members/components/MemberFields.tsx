@@ -56,6 +56,7 @@ export function MemberFields({ savedSiteIds, sitesHint }: MemberFieldsProps): Re
         <>
           <MultiSelectField
             label="Sites"
+            placeholder="Choose sites"
             hint={sitesHint}
             options={siteOptions}
             values={siteIds}

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { Card, Chip, FigureStrip, Text } from "@/components";
 import { StatusChip, VERDICT_CHIPS, VerdictChip } from "@/domains/assignments";
 import { formatScore } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
 import { describePeriod, SYNC_CHIPS } from "../labels";
 import type { Report, RunResult, SyncState } from "../report";
@@ -45,7 +46,7 @@ export function ReportSummary({ report, syncState, isVerified }: ReportSummaryPr
       <FigureStrip
         figures={[
           { label: "Passed", value: counts.pass, color: "success" },
-          { label: "Failed", value: counts.fail, color: counts.fail > 0 ? "danger" : "text" },
+          { label: "Failed", value: counts.fail, color: "danger" },
           { label: "N.A.", value: counts.na },
         ]}
       />
@@ -61,6 +62,5 @@ export function ReportSummary({ report, syncState, isVerified }: ReportSummaryPr
 }
 
 function describeResult({ scoreTenths, verdict }: RunResult): string {
-  const score = formatScore(scoreTenths);
-  return verdict ? `${score} ${VERDICT_CHIPS[verdict].label}` : score;
+  return joinDetails([formatScore(scoreTenths), verdict && VERDICT_CHIPS[verdict].label]);
 }

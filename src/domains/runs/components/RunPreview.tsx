@@ -75,7 +75,7 @@ function PreviewChecklist({ content, onClose }: RunPreviewProps): ReactNode {
         onClose={() => setTrainingStep(undefined)}
       >
         {trainingStep?.training?.map((item) => (
-          <TrainingItemCard key={item.id} item={item} isRead={false} />
+          <TrainingItemCard key={item.id} item={item} />
         ))}
       </Sheet>
       <Sheet
@@ -110,7 +110,7 @@ function PreviewResult({ result }: { result: Evaluation }): ReactNode {
       </ProgressRing>
       <VerdictChip verdict={verdict} />
       <Text color="secondary" textAlign="center">
-        {`These answers would raise ${issues}. Nothing was saved.`}
+        {`These answers would raise ${issues}.\nNothing was saved.`}
       </Text>
     </YStack>
   );

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from "react";
 
 import type { AssignmentRange } from "@/api";
-import { QueryPlaceholder, SelectField } from "@/components";
+import { QueryPlaceholder, SelectField, Text } from "@/components";
 
 import { useMemberOptions } from "../hooks/useMemberOptions";
 import { addMissingOptions, listReplacementMembers } from "../options";
@@ -36,7 +36,15 @@ export function NewAssigneeField({ scope, ...field }: NewAssigneeFieldProps): Re
       label="New assignee"
       placeholder="Choose a person"
       options={options}
-      empty={members ? undefined : <QueryPlaceholder query={query} />}
+      empty={
+        members ? (
+          <Text color="secondary">
+            No one else can take this work. An admin can invite people or add them to the site.
+          </Text>
+        ) : (
+          <QueryPlaceholder query={query} />
+        )
+      }
     />
   );
 }

@@ -31,6 +31,7 @@ export function UnassignedSitesWarning({ input, query }: FormPreview): ReactNode
       />
       <NameListSheet
         title="Sites without an assignee"
+        icon="storefront-outline"
         records={sites}
         isOpen={isListOpen}
         onClose={() => setIsListOpen(false)}

@@ -72,12 +72,14 @@ export function ScheduleDetails({ schedule }: { schedule: Schedule }): ReactNode
       </RowGroup>
       <NameListSheet
         title="Sites"
+        icon="storefront-outline"
         records={sites}
         isOpen={openList === "sites"}
         onClose={closeList}
       />
       <NameListSheet
         title="Assignees"
+        icon="person-outline"
         records={assignees}
         isOpen={openList === "assignees"}
         onClose={closeList}

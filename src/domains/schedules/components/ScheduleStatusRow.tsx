@@ -59,6 +59,7 @@ export function ScheduleStatusRow({ scheduleId, targetStatus }: ScheduleStatusRo
         title={`${verb} schedule`}
         icon={icon}
         tone={tone}
+        trailing={null}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet

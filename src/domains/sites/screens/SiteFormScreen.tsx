@@ -53,6 +53,14 @@ export function SiteFormScreen({ site }: { site?: Site }): ReactNode {
     >
       <ScrollBody>
         <Banner tone="danger" message={form.formState.errors.root?.message} />
+        {site?.active === false && (
+          <Banner
+            tone="neutral"
+            icon="pause-circle"
+            title="Deactivated."
+            message="No assignments are issued at this site."
+          />
+        )}
         <Card gap="gutter">
           <FormTextField control={form.control} name="name" label="Name" autoCapitalize="words" />
           <FormTextField

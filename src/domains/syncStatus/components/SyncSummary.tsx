@@ -3,6 +3,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import { Banner, ListCard } from "@/components";
 import { describeSyncState, useNowMs, useWorkspaceState } from "@/domains/session";
+import { useIsOnline } from "@/services";
 import { formatAge } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
 
@@ -18,6 +19,7 @@ export function SyncSummary(): ReactNode {
   const { cursor, serverTime } = useWorkspaceState((state) => state.workingSet);
   const failure = useWorkspaceState((state) => state.syncStatus.failure);
   const unreadableCount = useWorkspaceState((state) => state.unreadableKeys.length);
+  const isOnline = useIsOnline();
   const nowMs = useNowMs(1000);
   return (
     <>
@@ -27,7 +29,8 @@ export function SyncSummary(): ReactNode {
         icon={icon}
         tone={tone}
       />
-      <Banner tone="warning" message={failure && FAILURE_MESSAGES[failure]} />
+      {/* Offline, the screen's own banner says the same. */}
+      {isOnline && failure && <Banner tone="warning" message={FAILURE_MESSAGES[failure]} />}
       {unreadableCount > 0 && (
         <Banner
           tone="danger"

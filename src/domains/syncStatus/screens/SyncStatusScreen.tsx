@@ -5,6 +5,7 @@ import {
   ConfirmSheet,
   EmptyState,
   List,
+  ListCard,
   Screen,
   SectionLabel,
   showStorageError,
@@ -14,7 +15,7 @@ import { clearAllRejections, deleteRejectedWork, listQueueEntries } from "@/sync
 
 import { QueueEntryCard } from "../components/QueueEntryCard";
 import { SyncSummary } from "../components/SyncSummary";
-import { describeDeletion } from "../describeQueueEntry";
+import { describeDeletion, describeQueueEntry } from "../describeQueueEntry";
 
 export function SyncStatusScreen(): ReactNode {
   const workspace = useWorkspace();
@@ -76,7 +77,9 @@ export function SyncStatusScreen(): ReactNode {
           isDestructive
           onConfirm={() => deleteEntry(entryToDelete.id)}
           onClose={() => setEntryIdToDelete(undefined)}
-        />
+        >
+          <ListCard {...describeQueueEntry(entryToDelete)} tone="danger" />
+        </ConfirmSheet>
       )}
     </Screen>
   );

@@ -12,7 +12,8 @@ export function TrainingItemCard({
   isRead,
 }: {
   item: TrainingItem;
-  isRead: boolean;
+  /** Undefined in a preview, which records no reads. */
+  isRead?: boolean;
 }): ReactNode {
   const { label, icon } = getItemAppearance(item);
   const isText = item.kind === "text";
@@ -23,11 +24,8 @@ export function TrainingItemCard({
         <Text variant="label" flex={1}>
           {isText ? "Guidance" : label}
         </Text>
-        {isRead ? (
-          <Chip label="Read" tone="success" icon="checkmark-circle" />
-        ) : (
-          <Chip label="Unread" icon="ellipse-outline" />
-        )}
+        {isRead && <Chip label="Read" tone="success" icon="checkmark-circle" />}
+        {isRead === false && <Chip label="Unread" icon="ellipse-outline" />}
       </XStack>
       <TrainingMedia item={item} />
       {item.kind !== "link" && item.body ? (
