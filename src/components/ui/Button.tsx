@@ -54,6 +54,7 @@ export function Button(props: ButtonProps): ReactNode {
         alignItems: "center",
         justifyContent: "center",
         gap: SPACE.sm,
+        minWidth: SIZE.touchTarget,
         minHeight: isCompact || variant === "link" ? SIZE.touchTarget : SIZE.mainButton,
         paddingHorizontal: variant === "link" ? SPACE.sm : SPACE.gutter,
         paddingVertical: SPACE.sm,
