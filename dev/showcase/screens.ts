@@ -2,6 +2,13 @@ import { zStepType } from "@/api";
 
 import type { Showcase, Viewer } from "./showcase";
 
+export interface SheetRequest {
+  /** A part of the request's path. */
+  path: string;
+  /** False for a list that always has the viewer or their organisation. */
+  canBeEmpty: boolean;
+}
+
 export interface ScreenEntry {
   name: string;
   /** Signed out without one. */
@@ -10,9 +17,14 @@ export interface ScreenEntry {
   path: string;
   /** For each sheet, the start of the name of each button to press, in order. */
   sheets?: Record<string, string[]>;
+  /** The request of each sheet that loads data of its own. */
+  sheetRequests?: Record<string, SheetRequest>;
   /** Lists records, so a new organisation sees its empty state. */
   hasEmptyState?: boolean;
 }
+
+const TEMPLATES_REQUEST: SheetRequest = { path: "/history/templates", canBeEmpty: true };
+const MEMBERS_REQUEST: SheetRequest = { path: "/member-options", canBeEmpty: false };
 
 const STEP_SHEETS: Record<string, ScreenEntry["sheets"]> = {
   passfail: { overview: ["Overview"], viewer: ["Photo 1 of 1"], camera: ["Add photo"] },
@@ -46,7 +58,11 @@ const WORKER_SCREENS: ScreenEntry[] = [
     name: "history",
     path: "/history",
     hasEmptyState: true,
-    sheets: { site: ["Site"], person: ["Person"], dates: ["Dates"] },
+    sheets: { site: ["Site"], checklist: ["Checklist"], person: ["Person"], dates: ["Dates"] },
+    sheetRequests: {
+      checklist: TEMPLATES_REQUEST,
+      person: { path: "/history/members", canBeEmpty: false },
+    },
   },
   { name: "run-changes", path: "/runs/{completedRun}/changes" },
   { name: "issue-changes", path: "/issues/{issue}/changes" },
@@ -55,6 +71,7 @@ const WORKER_SCREENS: ScreenEntry[] = [
     name: "settings",
     path: "/account/settings",
     sheets: { name: ["Name"], organisations: ["Switch organisation"], "sign-out": ["Sign out"] },
+    sheetRequests: { organisations: { path: "/account", canBeEmpty: false } },
   },
 ];
 
@@ -70,18 +87,26 @@ const OVERSIGHT_SCREENS: ScreenEntry[] = [
       severity: ["Severity:"],
       resolve: ["Mark resolved"],
       repeats: ["Resolve all"],
+      comment: ["Add a comment"],
     },
+    sheetRequests: { owner: MEMBERS_REQUEST },
   },
   { name: "report", path: "/runs/{completedRun}/report", sheets: { correction: ["Correct "] } },
-  { name: "dashboard", path: "/dashboard", hasEmptyState: true },
+  { name: "dashboard", path: "/dashboard", hasEmptyState: true, sheets: { dates: ["Custom"] } },
   { name: "drill-down-assignments", path: "/oversight/dashboard/assignments", hasEmptyState: true },
   { name: "drill-down-runs", path: "/oversight/dashboard/runs" },
   { name: "drill-down-issues", path: "/oversight/dashboard/non-conformities" },
   {
     name: "drill-down-failures",
-    path: "/oversight/dashboard/failures?templateId={template}&stepId={passfail}",
+    path: "/oversight/dashboard/failures?templateId={template}&stepId={passfail}&title=Door seals",
   },
-  { name: "export", path: "/oversight/export", hasEmptyState: true },
+  {
+    name: "export",
+    path: "/oversight/export",
+    hasEmptyState: true,
+    sheets: { checklists: ["Checklists:"] },
+    sheetRequests: { checklists: TEMPLATES_REQUEST },
+  },
   { name: "notifications", path: "/account/notifications", hasEmptyState: true },
 ];
 
@@ -101,6 +126,10 @@ const TEMPLATE_SCREENS: ScreenEntry[] = [
       step: ["Door seals"],
       "step-options": ["Any sign of pests", "More options"],
       "step-menu": ["Step actions"],
+      "step-position": ["Step actions", "Move to"],
+      "step-condition": ["Any sign of pests", "More options", "Show only if"],
+      "remove-training": ["Door seals", "Remove text"],
+      "section-menu": ["Section actions"],
       section: ["Section actions", "Edit section"],
     },
   },
@@ -108,6 +137,7 @@ const TEMPLATE_SCREENS: ScreenEntry[] = [
     name: "training-coverage",
     path: "/manager/templates/{template}/training",
     sheets: { members: ["Door seals"] },
+    sheetRequests: { members: { path: "/training-coverage/", canBeEmpty: true } },
   },
 ];
 
@@ -117,23 +147,30 @@ const SCHEDULE_SCREENS: ScreenEntry[] = [
   {
     name: "schedule",
     path: "/manager/schedules/{schedule}",
-    sheets: { pause: ["Pause schedule"] },
+    sheets: { sites: ["Sites:"], pause: ["Pause schedule"], end: ["End schedule"] },
   },
   {
     name: "edit-schedule",
     path: "/manager/schedules/{schedule}/edit",
-    sheets: { sites: ["Sites:"], time: ["Due time:"] },
+    sheets: { sites: ["Sites:"], assignees: ["Assignees:"], time: ["Due time:"] },
+    sheetRequests: { assignees: MEMBERS_REQUEST },
   },
   {
     name: "assignments",
     path: "/manager/assignments",
     hasEmptyState: true,
-    sheets: { reassign: ["Reassign"], cancel: ["Cancel work"] },
+    sheets: { person: ["Person"], reassign: ["Reassign"], cancel: ["Cancel work"] },
+    sheetRequests: { person: MEMBERS_REQUEST },
   },
   {
     name: "assignment",
     path: "/oversight/assignments/{overdueAssignment}",
-    sheets: { reassign: ["Reassign"], cancel: ["Cancel work"] },
+    sheets: {
+      reassign: ["Reassign"],
+      assignee: ["Reassign", "New assignee:"],
+      cancel: ["Cancel work"],
+    },
+    sheetRequests: { assignee: { ...MEMBERS_REQUEST, canBeEmpty: true } },
   },
 ];
 

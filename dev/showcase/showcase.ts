@@ -18,6 +18,7 @@ import * as api from "@/api";
 
 import { buildChillerChecklist, type ChillerChecklist } from "./chillerChecklist";
 
+export const DOOR_SEAL_PATH = path.join(__dirname, "door-seal.jpg");
 const HOUR_MS = 60 * 60_000;
 const PAST_DAY_COUNT = 5;
 
@@ -50,7 +51,10 @@ export async function createShowcase(organisation: TestOrganisation): Promise<Sh
     path: { id: site.id },
     body: { ...site, name: "Harbour Street", code: "0001" },
   });
-  const depot = await organisation.createSite("North Depot");
+  const { data: depot } = await api.createSite({
+    client: admin.client,
+    body: { name: "North Depot", code: "0002", timeZone: site.timeZone },
+  });
   const worker = await organisation.createMember("worker", { siteIds: [site.id, depot.id] });
   const checklist = buildChillerChecklist();
   const version = await organisation.publishTemplate(checklist.content);
@@ -149,11 +153,7 @@ async function startRunWithIssue(
 ): Promise<string> {
   await pushStartedRun(worker, assignment, buildAnswers(checklist, 0));
   const phone = await TestPhone.start(serverUrl, worker);
-  await phone.addPhoto(
-    assignment.id,
-    checklist.steps.passfail.id,
-    readFileSync(path.join(__dirname, "door-seal.jpg"))
-  );
+  await phone.addPhoto(assignment.id, checklist.steps.passfail.id, readFileSync(DOOR_SEAL_PATH));
   await phone.runCycle();
   const issue = phone.workspace.store
     .getState()

@@ -6,13 +6,13 @@ import type { Session } from "@/api";
 
 export const COLOR_SCHEMES = ["light", "dark"] as const;
 
-type OpenPhone = (
+export type OpenPhone = (
   member?: { session: Session },
   path?: string,
   options?: BrowserContextOptions
 ) => Promise<Page>;
 
-interface TourOptions {
+export interface TourOptions {
   screens: ScreenEntry[];
   showcase: Showcase;
   openPhone: OpenPhone;
@@ -38,10 +38,10 @@ export async function tourScreens({
 
     await waitUntilLoaded(page);
     for (const [sheetName, buttonNames] of Object.entries(sheets)) {
-      await openSheet(page, buttonNames);
+      await openSheet(page, ...buttonNames);
+      await waitUntilLoaded(page);
       await visit(page, `${name}.${sheetName}`, true);
-      await page.getByRole("dialog").getByRole("button", { name: "Close" }).last().click();
-      await expect(page.getByRole("dialog")).toBeHidden();
+      await closeSheets(page);
     }
     await visit(page, name, false);
   }
@@ -52,14 +52,27 @@ export async function waitUntilLoaded(page: Page): Promise<void> {
   await expect(page.getByRole("progressbar")).toHaveCount(0);
 }
 
-async function openSheet(page: Page, buttonNames: string[]): Promise<void> {
-  for (const [index, buttonName] of buttonNames.entries()) {
-    const scope = index === 0 ? page : page.getByRole("dialog");
+/** Presses each button by the start of its name, in the topmost sheet if one is open. */
+export async function pressButtons(page: Page, ...buttonNames: string[]): Promise<void> {
+  const sheet = page.locator("[aria-modal]").last();
+  for (const buttonName of buttonNames) {
+    const scope = (await sheet.isVisible()) ? sheet : page;
     await scope
       .getByRole("button", { name: new RegExp(`^${buttonName}`) })
       .first()
       .click();
   }
+}
+
+export async function openSheet(page: Page, ...buttonNames: string[]): Promise<void> {
+  await pressButtons(page, ...buttonNames);
   await expect(page.getByRole("dialog").last()).toBeVisible();
-  await waitUntilLoaded(page);
+}
+
+export async function closeSheets(page: Page): Promise<void> {
+  const closeButtons = page.getByRole("button", { name: "Close", exact: true });
+  for (let openCount = await closeButtons.count(); openCount > 0; openCount--) {
+    await closeButtons.last().click();
+    await expect(closeButtons).toHaveCount(openCount - 1);
+  }
 }

@@ -1,17 +1,16 @@
-// Writes screenshots/<screen>/<state>-<theme>.png for every screen and sheet.
+// Writes screenshots/<screen>/<state>-<theme>.png for every screen and sheet. It also checks the
+// accessibility of the scenarios and sheet states, not all of which fit in the test suite.
 import { resolveScreenPath, SCREEN_GROUPS } from "@dev/showcase/screens";
 import { createShowcase } from "@dev/showcase/showcase";
 import { createAdmin } from "@dev/testing/testOrganisation";
 import type { Page, Route } from "@playwright/test";
 
-import { BROWSER_OPTIONS } from "../support/browser";
+import { expectAccessible } from "../support/accessibility";
+import { captureLargeText, captureLoaded, captureThemes } from "../support/capture";
 import { expect, test } from "../support/fixtures";
-import { COLOR_SCHEMES, tourScreens, waitUntilLoaded } from "../support/screenTour";
-
-const OTHER_VIEWPORTS = {
-  small: { width: 320, height: 568 },
-  tablet: { width: 820, height: 1180 },
-};
+import { SCENARIO_GROUPS, tourScenarios } from "../support/scenarios";
+import { tourScreens, waitUntilLoaded } from "../support/screenTour";
+import { tourSheetStates } from "../support/sheetStateTour";
 
 for (const [groupName, screens] of Object.entries(SCREEN_GROUPS)) {
   test(`${groupName} screens with data`, async ({ organisation, openPhone }) => {
@@ -20,9 +19,7 @@ for (const [groupName, screens] of Object.entries(SCREEN_GROUPS)) {
       openPhone,
       showcase: await createShowcase(organisation),
       visit: async (page, name, isSheet) => {
-        await scrollToTop(page);
-        await captureThemes(page, name, "loaded");
-        await captureOtherViewports(page, name);
+        await captureLoaded(page, name);
         if (isSheet) return;
         await captureOffline(page, name);
         await captureLargeText(page, name);
@@ -51,6 +48,32 @@ for (const [groupName, screens] of Object.entries(SCREEN_GROUPS)) {
   });
 }
 
+for (const [groupName, scenarios] of Object.entries(SCENARIO_GROUPS)) {
+  test(`${groupName} scenarios`, async ({ organisation, openPhone }) => {
+    await tourScenarios({
+      scenarios,
+      organisation,
+      openPhone,
+      visit: async (page, name) => {
+        await captureLoaded(page, name);
+        await expectAccessible(page, name);
+      },
+    });
+  });
+}
+
+test("sheets without data", async ({ organisation, openPhone }) => {
+  await tourSheetStates({
+    screens: Object.values(SCREEN_GROUPS).flat(),
+    openPhone,
+    showcase: await createShowcase(organisation),
+    visit: async (page, name, state) => {
+      await captureThemes(page, name, state);
+      await expectAccessible(page, `${name}, ${state}`);
+    },
+  });
+});
+
 async function captureLoadingAndError(page: Page, name: string, path: string): Promise<void> {
   const heldRoutes: Route[] = [];
   let isFailing = false;
@@ -78,48 +101,4 @@ async function captureOffline(page: Page, name: string): Promise<void> {
   await captureThemes(page, name, "offline");
   await page.context().setOffline(false);
   await expect(page.getByText("Last updated")).toHaveCount(0);
-}
-
-async function captureOtherViewports(page: Page, name: string): Promise<void> {
-  for (const [viewportName, viewport] of Object.entries(OTHER_VIEWPORTS)) {
-    await page.setViewportSize(viewport);
-    await captureImage(page, `${name}/loaded-${viewportName}`);
-  }
-  await page.setViewportSize(BROWSER_OPTIONS.viewport);
-}
-
-/** Doubles the content's text. A phone scales it no further, and its chips and figures less. */
-async function captureLargeText(page: Page, name: string): Promise<void> {
-  await page
-    .locator("[role=main] :is(span, h1, h2, h3, input, textarea)")
-    .evaluateAll((elements: HTMLElement[]) => {
-      const sizes = elements.map((element) => 2 * parseFloat(getComputedStyle(element).fontSize));
-      elements.forEach(({ style }, index) =>
-        Object.assign(style, { fontSize: `${sizes[index]}px`, lineHeight: 1.35 })
-      );
-    });
-  await captureImage(page, `${name}/loaded-large-text`);
-}
-
-async function captureThemes(page: Page, name: string, state: string): Promise<void> {
-  for (const colorScheme of COLOR_SCHEMES.toReversed()) {
-    await page.emulateMedia({ colorScheme });
-    await captureImage(page, `${name}/${state}-${colorScheme}`);
-  }
-}
-
-async function captureImage(page: Page, fileName: string): Promise<void> {
-  await page.evaluate(
-    () =>
-      new Promise((resolve) =>
-        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 }))
-      )
-  );
-  await page.screenshot({ path: `screenshots/${fileName}.png` });
-}
-
-function scrollToTop(page: Page): Promise<void> {
-  return page
-    .locator("[role=main] div")
-    .evaluateAll((elements) => elements.forEach((element) => (element.scrollTop = 0)));
 }
