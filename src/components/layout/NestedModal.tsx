@@ -45,18 +45,28 @@ export function useHasModalHost(): boolean {
 
 interface NestedModalProps {
   isOpen: boolean;
+  "aria-label": string;
   onDismiss?: () => void;
   /** Rendered by the host, so they cannot read a context that is provided inside the host. */
   children: ReactNode;
 }
 
-export function NestedModal({ isOpen, onDismiss, children }: NestedModalProps): ReactNode {
+export function NestedModal(props: NestedModalProps): ReactNode {
+  const { isOpen, "aria-label": label, onDismiss, children } = props;
   const wasOpen = useRef(false);
   useEffect(() => {
     if (wasOpen.current && !isOpen) onDismiss?.();
     wasOpen.current = isOpen;
   }, [isOpen, onDismiss]);
-  return isOpen && <Layer>{children}</Layer>;
+  return (
+    isOpen && (
+      <Layer>
+        <View role="dialog" aria-label={label} style={{ flex: 1 }}>
+          {children}
+        </View>
+      </Layer>
+    )
+  );
 }
 
 function Layer({ children }: { children: ReactNode }): ReactNode {
