@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { Card, Chip, FigureStrip, Text } from "@/components";
 import { StatusChip, VERDICT_CHIPS, VerdictChip } from "@/domains/assignments";
 import { formatScore } from "@/utils/numbers";
-import { joinDetails } from "@/utils/text";
 
 import { describePeriod, SYNC_CHIPS } from "../labels";
 import type { Report, RunResult, SyncState } from "../report";
@@ -62,5 +61,6 @@ export function ReportSummary({ report, syncState, isVerified }: ReportSummaryPr
 }
 
 function describeResult({ scoreTenths, verdict }: RunResult): string {
-  return joinDetails([formatScore(scoreTenths), verdict && VERDICT_CHIPS[verdict].label]);
+  const score = formatScore(scoreTenths);
+  return verdict ? `${score}\n${VERDICT_CHIPS[verdict].label}` : score;
 }
