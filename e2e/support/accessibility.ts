@@ -5,7 +5,7 @@ import { COLOR_SCHEMES } from "./screenTour";
 
 const MIN_TOUCH_TARGET_SIZE = 44;
 /** react-native-web removes the role of a modal under another, but leaves its other attributes. */
-const COVERED_MODAL_SELECTOR = "[aria-modal]:not([role])";
+const COVERED_MODAL_SELECTOR = "body > div:has([aria-modal]:not([role]))";
 
 /** Fails the test, without ending it, on an axe violation in either theme or a small target. */
 export async function expectAccessible(page: Page, name: string): Promise<void> {

@@ -6,6 +6,7 @@ import type { Scenario, ScenarioContext } from "./scenario";
 export const MANAGEMENT_SCENARIOS: Scenario[] = [
   visitReports,
   visitResolvedIssue,
+  visitScheduleWarnings,
   visitInactiveRecords,
 ];
 
@@ -39,6 +40,18 @@ async function visitResolvedIssue(context: ScenarioContext): Promise<void> {
   await visitState(page, "issue.resolved", "New seal fitted.");
   await visitSheet(page, "issue.verify", "Verify");
   await visitSheet(page, "issue.reopen", "Reopen");
+}
+
+async function visitScheduleWarnings(context: ScenarioContext): Promise<void> {
+  const { organisation, showcase, openPhone, visitState, visitSheet } = context;
+  for (const name of ["Mill Lane", "Quayside", "Station Road", "West Yard"]) {
+    await organisation.createSite(name);
+  }
+  const page = await openPhone(organisation.admin, `/manager/schedules/${showcase.ids.schedule}`);
+  await pressButtons(page, "Edit schedule", "Sites:", "Select all", "Done");
+  await visitState(page, "edit-schedule.no-assignee", "No assignee at");
+  await visitSheet(page, "edit-schedule.unassigned-sites", "See all");
+  await visitSheet(page, "edit-schedule.discard", "Go back");
 }
 
 async function visitInactiveRecords(context: ScenarioContext): Promise<void> {

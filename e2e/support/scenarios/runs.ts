@@ -30,6 +30,11 @@ async function visitEvidence(context: ScenarioContext): Promise<void> {
   await page.getByRole("group", { name: "Signature box" }).click();
   await pressButtons(page, "Close");
   await visitState(page, "run-signature.discard", "Discard this signature?");
+
+  await pressButtons(page, "Discard", "Add note");
+  await page.evaluate(() => Reflect.deleteProperty(IDBObjectStore.prototype, "put"));
+  await page.getByRole("textbox", { name: "Note" }).fill("Signed at handover");
+  await visitState(page, "run.not-saved", "Not saved.");
 }
 
 async function visitUnavailableRuns(context: ScenarioContext): Promise<void> {
