@@ -37,9 +37,11 @@ func EscapeText(text string) string {
 	return text
 }
 
-// formatAnswer leaves out a number's unit, so that the cell stays a number.
+// formatAnswer writes a number with an ASCII minus sign and no unit, so that the cell stays a number.
 func formatAnswer(step api.Step, response scoring.Response) string {
-	step.Unit = ""
+	if step.Type == api.StepTypeNumber && !response.NA {
+		return EscapeText(strings.TrimSpace(response.Value))
+	}
 	return EscapeText(scoring.FormatResponse(step, response))
 }
 

@@ -113,6 +113,6 @@ func TestComplianceLogShowsCorrectionAsDisplayed(t *testing.T) {
 
 	require.NoError(t, err)
 	correction := response.JSON200.Items[0]
-	require.Equal(t, []string{"Freezer temperature", "-18 °C", "-8 °C", "Misread"},
+	require.Equal(t, []string{"Freezer temperature", "−18 °C", "−8 °C", "Misread"},
 		[]string{correction.Prompt, correction.OriginalValue, correction.CorrectedValue, correction.Reason})
 }

@@ -22,7 +22,7 @@ func TestFormatResponseReturnsDisplayText(t *testing.T) {
 		{api.Step{Type: api.StepTypePassfail}, scoring.Response{Value: "fail"}, "Fail"},
 		{api.Step{Type: api.StepTypePassfail}, scoring.Response{NA: true}, "N.A."},
 		{api.Step{Type: api.StepTypeYesno}, scoring.Response{Value: "yes"}, "Yes"},
-		{api.Step{Type: api.StepTypeNumber, Unit: "°C"}, scoring.Response{Value: "-18.5"}, "-18.5 °C"},
+		{api.Step{Type: api.StepTypeNumber, Unit: "°C"}, scoring.Response{Value: "-18.5"}, "−18.5 °C"},
 		{api.Step{Type: api.StepTypeNumber, Unit: "°C"}, scoring.Response{}, ""},
 		{api.Step{Type: api.StepTypeNumber}, scoring.Response{Value: "3"}, "3"},
 		{choiceStep, scoring.Response{Value: option.ID.String()}, "Worn"},
