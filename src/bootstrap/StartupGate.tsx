@@ -2,12 +2,11 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import { YStack } from "@tamagui/stacks";
 import { useFonts } from "expo-font";
 import { hideAsync } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 
-import { EmptyState } from "@/components";
+import { Button, EmptyState, Screen, ScrollBody } from "@/components";
 import { useSession } from "@/domains/session";
 import { useServices } from "@/services";
 
@@ -27,29 +26,41 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (apiUrl !== "" && status === "ready") return children;
+  if (apiUrl === "") return <NotConfiguredScreen />;
+  if (status === "ready") return children;
+  return <UnreadableStorageScreen onRetry={() => sessionManager.restoreSession()} />;
+}
+
+function NotConfiguredScreen(): ReactNode {
   return (
-    <YStack role="main" flex={1} justifyContent="center" backgroundColor="page">
-      {apiUrl === "" ? (
+    <Screen title="Roundmark" headerLeft={null} needsConnection>
+      <ScrollBody>
         <EmptyState
           icon="construct-outline"
           tone="warning"
           title="Roundmark is not configured"
           message="This copy of the app has no server address. Ask your IT team for a new one."
         />
-      ) : (
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function UnreadableStorageScreen({ onRetry }: { onRetry: () => Promise<void> }): ReactNode {
+  return (
+    <Screen
+      title="Roundmark"
+      headerLeft={null}
+      footer={<Button label="Retry" icon="refresh" flex={1} onPress={onRetry} />}
+    >
+      <ScrollBody>
         <EmptyState
           icon="alert-circle-outline"
           tone="danger"
           title="Can't open your saved work"
           message="Nothing has been deleted. Check that your phone has free storage, then try again."
-          action={{
-            label: "Retry",
-            icon: "refresh",
-            onPress: () => sessionManager.restoreSession(),
-          }}
         />
-      )}
-    </YStack>
+      </ScrollBody>
+    </Screen>
   );
 }

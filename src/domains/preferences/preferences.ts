@@ -30,9 +30,11 @@ export function createPreferencesStore(storage: KeyValueStorage): StoreApi<Prefe
       return storage.setItem(STORAGE_KEY, JSON.stringify(preferencesSchema.parse(get())));
     },
   }));
-  void storage
+  storage
     .getItem(STORAGE_KEY)
-    .then((text) => store.setState(parseJson(text ?? "", preferencesSchema) ?? {}));
+    .then((text) => store.setState(parseJson(text ?? "", preferencesSchema) ?? {}))
+    // The defaults stay in place, and `StartupGate` reports storage that cannot be read.
+    .catch(() => undefined);
   return store;
 }
 
