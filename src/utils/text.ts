@@ -11,3 +11,8 @@ export function normaliseSearchText(text: string): string {
 export function joinDetails(details: (string | false | undefined)[]): string {
   return details.filter(Boolean).join(" · ");
 }
+
+/** Returns `text` with no-break spaces, so that a line wraps before or after it. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, "\u00A0");
+}

@@ -7,7 +7,7 @@ import {
   type WorkItem,
 } from "@/domains/assignments";
 import { formatCount, formatScore } from "@/utils/numbers";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, preventLineBreaks } from "@/utils/text";
 
 export type RunFigures = Pick<
   RunSummary,
@@ -43,7 +43,8 @@ export function describeItem(
     ? [
         joinDetails([
           capitaliseText(formatInstant(completedAt)),
-          figures?.scoreTenths !== undefined && `Score ${formatScore(figures.scoreTenths)}`,
+          figures?.scoreTenths !== undefined &&
+            preventLineBreaks(`Score ${formatScore(figures.scoreTenths)}`),
         ]),
         joinDetails([
           figures?.verdict && VERDICT_CHIPS[figures.verdict].label,
@@ -53,9 +54,11 @@ export function describeItem(
     : [
         joinDetails([
           dueAt ? `Due ${formatInstant(dueAt)}` : "Unscheduled",
-          figures
-            ? `${figures.answeredCount} of ${figures.stepCount}`
-            : formatCount(item.stepCount, "step"),
+          preventLineBreaks(
+            figures
+              ? `${figures.answeredCount} of ${figures.stepCount}`
+              : formatCount(item.stepCount, "step")
+          ),
         ]),
         joinDetails([
           status === "not_open" && opensAt && `Opens ${formatInstant(opensAt)}`,

@@ -19,7 +19,7 @@ test("marks a run without a due time as unscheduled", () => {
   const row = buildLiveRow({ dueAt: undefined, run: STARTED_RUN });
 
   expect(describeRow(row, "Europe/London")).toEqual({
-    title: "Chiller checks · 7 of 18",
+    title: "Chiller checks · 7\u00A0of\u00A018",
     details: "Alex Morgan · Unscheduled",
   });
 });

@@ -2,7 +2,7 @@ import type { LiveCounts, LiveRow, LiveSite } from "@/api";
 import type { ChipProps } from "@/components";
 import { formatDate, formatSiteTime } from "@/utils/dates";
 import { formatCount, formatScore } from "@/utils/numbers";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, preventLineBreaks } from "@/utils/text";
 
 export function countAssignments(counts: LiveCounts): number {
   return counts.notStarted + counts.inProgress + counts.completed + counts.overdue;
@@ -48,7 +48,10 @@ export function describeRow(row: LiveRow, timeZone: string): { title: string; de
   const failures = run.nonConformityCount > 0 && formatCount(run.nonConformityCount, "failed step");
   if (!run.completedAt) {
     return {
-      title: joinDetails([templateName, `${run.answeredCount} of ${row.stepCount}`]),
+      title: joinDetails([
+        templateName,
+        preventLineBreaks(`${run.answeredCount} of ${row.stepCount}`),
+      ]),
       details: joinDetails([
         run.performerName,
         dueTime ? `Due ${dueTime}` : "Unscheduled",

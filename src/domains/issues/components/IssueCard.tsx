@@ -6,7 +6,7 @@ import type { Issue } from "@/api";
 import { Chip, ListCard } from "@/components";
 import { useNowMs } from "@/domains/session";
 import { formatDay, getLocalDate } from "@/utils/dates";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, preventLineBreaks } from "@/utils/text";
 
 import {
   ANSWER_CHANGED_CHIP,
@@ -32,12 +32,14 @@ export function IssueCard({ issue, children }: IssueCardProps): ReactNode {
   const createdDay = formatDay(getLocalDate(issue.createdAt, issue.siteTimeZone), today);
   const ownerText = joinDetails([
     issue.ownerName ?? "No owner",
-    issue.dueDate && isUnresolved(issue) && `Due: ${formatDay(issue.dueDate, today)}`,
+    issue.dueDate &&
+      isUnresolved(issue) &&
+      `Due: ${preventLineBreaks(formatDay(issue.dueDate, today))}`,
   ]);
   return (
     <ListCard
       title={issue.title}
-      subtitle={`${issue.siteName} · ${createdDay}\n${ownerText}`}
+      subtitle={`${issue.siteName} · ${preventLineBreaks(createdDay)}\n${ownerText}`}
       icon={issue.source ? "clipboard-outline" : "megaphone-outline"}
       tone={isUnresolved(issue) ? SEVERITY_CHIPS[issue.severity].tone : "success"}
       onPress={() => router.navigate(`/issues/${issue.id}`)}
