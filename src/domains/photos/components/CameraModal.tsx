@@ -7,6 +7,7 @@ import { formatCount } from "@/utils/numbers";
 
 import { useCameraPermission } from "../hooks/useCameraPermission";
 import { type CaptureOptions, useCaptureSession } from "../hooks/useCaptureSession";
+import { FullScreenSpinner } from "./FullScreenSpinner";
 import { Viewfinder } from "./Viewfinder";
 
 export function CameraModal(props: CaptureOptions & { onClose: () => void }): ReactNode {
@@ -63,6 +64,7 @@ export function CameraModal(props: CaptureOptions & { onClose: () => void }): Re
           <Banner tone="danger" message={session.errorMessage} />
         </View>
       )}
+      {permission === "pending" && <FullScreenSpinner />}
       {permission === "denied" && (
         <FullScreenMessage
           icon="camera-outline"

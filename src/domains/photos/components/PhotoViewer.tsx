@@ -1,7 +1,6 @@
 import { View } from "@tamagui/core";
 import { XStack } from "@tamagui/stacks";
 import { type ReactNode, useState } from "react";
-import { ActivityIndicator } from "react-native";
 
 import type { PhotoSource } from "@/api";
 import {
@@ -14,12 +13,13 @@ import {
 } from "@/components";
 import { useNowMs } from "@/domains/session";
 import type { PhotoView } from "@/sync";
-import { COLUMN_STYLE, SIZE, useColors } from "@/theme";
+import { COLUMN_STYLE, SIZE } from "@/theme";
 import { formatAge } from "@/utils/dates";
 
 import { usePhotoUri } from "../hooks/usePhotoUri";
 import { UPLOAD_STATE_CHIPS } from "../uploadStates";
 import { DeletePhotoSheet } from "./DeletePhotoSheet";
+import { FullScreenSpinner } from "./FullScreenSpinner";
 
 const SOURCE_PREFIXES: Record<PhotoSource, string> = {
   camera: "Taken",
@@ -133,19 +133,9 @@ interface ViewerImageProps {
 }
 
 function ViewerImage({ photo, ...imageProps }: ViewerImageProps): ReactNode {
-  const colors = useColors();
   const { data: uri, isPending, isError, refetch } = usePhotoUri(photo);
   if (uri) return <ZoomableImage uri={uri} {...imageProps} />;
-  if (isPending) {
-    return (
-      <ActivityIndicator
-        aria-label="Loading"
-        size="large"
-        color={colors["on-fill"]}
-        style={{ flex: 1 }}
-      />
-    );
-  }
+  if (isPending) return <FullScreenSpinner />;
   if (isError) {
     return (
       <FullScreenMessage
