@@ -17,7 +17,7 @@ export function describeAnswer(step: Step, response: StepResponse | undefined): 
     case "choice":
       return step.options?.find(({ id }) => id === response.value)?.label ?? "";
     case "photo":
-      return "Photo taken";
+      return "Photo attached";
     case "signature":
       return `Signed by ${response.value}`;
     case "text":

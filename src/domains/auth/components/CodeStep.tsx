@@ -43,7 +43,7 @@ export function CodeStep({ email }: { email: string }): ReactNode {
         title="Check your email"
         message={
           <>
-            Enter the six-digit code we sent to <Text variant="strong">{email}</Text>
+            Enter the six-digit code sent to <Text variant="strong">{email}</Text>
           </>
         }
       >

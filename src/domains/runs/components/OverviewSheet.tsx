@@ -59,7 +59,7 @@ function OverviewList({ onSelectStep }: OverviewProps): ReactNode {
         <FigureStrip
           figures={[
             { label: "Answered", value: answeredCount },
-            { label: "Failed", value: failedCount, color: failedCount > 0 ? "danger" : "text" },
+            { label: "Failed", value: failedCount, color: "danger" },
             { label: "To go", value: steps.length - answeredCount },
           ]}
         />

@@ -116,7 +116,7 @@ function NoSiteState(): ReactNode {
       }
       action={
         isAdmin
-          ? { label: "Add site", onPress: () => router.navigate("/admin/sites/new") }
+          ? { label: "Add site", icon: "add", onPress: () => router.navigate("/admin/sites/new") }
           : undefined
       }
     />

@@ -86,7 +86,7 @@ function listConfirmations(detail: TemplateDetail): Record<TemplateAction, Confi
     },
     delete: {
       title: "Delete this template?",
-      message: "It was never published, so no run uses it. This can't be undone.",
+      message: "It was never published, so no one has used it. This can't be undone.",
       confirmLabel: "Delete",
       successMessage: "Template deleted",
       isDestructive: true,

@@ -49,7 +49,7 @@ export function DetailsCard(): ReactNode {
           name="passMarkText"
           label="Pass mark"
           placeholder="None"
-          hint="Out of 100. A run that scores less is marked Failed."
+          hint="Out of 100. A lower score is marked Failed."
           keyboardType="decimal-pad"
         />
       </MoreOptions>

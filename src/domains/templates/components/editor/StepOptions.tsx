@@ -104,7 +104,7 @@ function FailureFields({ control }: Pick<StepOptionsProps, "control">): ReactNod
         render={({ field }) => (
           <SwitchRow
             label="Critical step"
-            description="Failing it fails the run, whatever the score."
+            description="Failing it fails the checklist, whatever the score."
             value={field.value ?? false}
             onChange={field.onChange}
           />
