@@ -8,6 +8,8 @@ import { SPACE } from "@/theme";
 import { Icon, type IconName } from "../ui/Icon";
 import { Text } from "../ui/Text";
 
+const CIRCLE_SIZE = 88;
+
 interface FullScreenMessageProps {
   icon: IconName;
   title: string;
@@ -28,7 +30,15 @@ export function FullScreenMessage({
       contentContainerStyle={{ flexGrow: 1, justifyContent: "center", padding: SPACE.lg }}
     >
       <YStack width="100%" maxWidth={360} alignSelf="center" gap="lg">
-        <View alignSelf="center" padding="lg" borderRadius="full" backgroundColor="navy-tile">
+        <View
+          width={CIRCLE_SIZE}
+          height={CIRCLE_SIZE}
+          alignSelf="center"
+          alignItems="center"
+          justifyContent="center"
+          borderRadius="full"
+          backgroundColor="navy-tile"
+        >
           <Icon name={icon} size={40} color="navy-accent" />
         </View>
         <YStack gap="sm">

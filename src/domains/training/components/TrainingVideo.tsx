@@ -10,6 +10,8 @@ import { useTrainingDownload } from "../hooks/useTrainingDownload";
 import { DownloadFailureBanner } from "./DownloadFailureBanner";
 import { TransferProgress } from "./TransferProgress";
 
+const PLAY_BUTTON_SIZE = 60;
+
 export function TrainingVideo({
   mediaUrl,
   caption,
@@ -42,7 +44,14 @@ export function TrainingVideo({
             onPress={playVideo}
             style={{ flex: 1, alignItems: "center", justifyContent: "center", gap: SPACE.sm }}
           >
-            <View padding="gutter" borderRadius="full" backgroundColor="primary-fill">
+            <View
+              width={PLAY_BUTTON_SIZE}
+              height={PLAY_BUTTON_SIZE}
+              alignItems="center"
+              justifyContent="center"
+              borderRadius="full"
+              backgroundColor="primary-fill"
+            >
               <Icon name="play" size={28} color="on-fill" />
             </View>
             <Text variant="caption" color="navy-secondary" maxFontSizeMultiplier={1.3}>
