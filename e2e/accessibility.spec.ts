@@ -20,7 +20,7 @@ for (const [groupName, screens] of Object.entries(SCREEN_GROUPS)) {
 }
 
 // These are the states that a worker meets. `npm run screenshots` checks every group.
-for (const groupName of ["session", "run"] as const) {
+for (const groupName of ["session", "run", "interruption"] as const) {
   test(
     `the ${groupName} scenarios have no accessibility violation`,
     { tag: "@accessibility" },

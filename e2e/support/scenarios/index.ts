@@ -3,17 +3,21 @@ import { expect, type Page } from "@playwright/test";
 
 import { closeSheets, openSheet, waitUntilLoaded } from "../screenTour";
 import { IMPORT_SCENARIOS } from "./imports";
+import { INTERRUPTION_SCENARIOS } from "./interruptions";
 import { MANAGEMENT_SCENARIOS } from "./management";
 import { RUN_SCENARIOS } from "./runs";
 import type { Scenario, ScenarioContext } from "./scenario";
 import { SESSION_SCENARIOS } from "./session";
 import { TEMPLATE_SCENARIOS } from "./templates";
+import { TRANSFER_SCENARIOS } from "./transfers";
 
 /** The states that `SCREEN_GROUPS` cannot reach by a path and buttons alone. */
 export const SCENARIO_GROUPS = {
   session: SESSION_SCENARIOS,
   run: RUN_SCENARIOS,
+  interruption: INTERRUPTION_SCENARIOS,
   template: TEMPLATE_SCENARIOS,
+  transfer: TRANSFER_SCENARIOS,
   import: IMPORT_SCENARIOS,
   management: MANAGEMENT_SCENARIOS,
 };

@@ -1,5 +1,7 @@
 import { createEmail, createUserSession } from "@dev/testing/testOrganisation";
 
+import { signOutMember } from "@/api";
+
 import { enterCode, requestCode } from "../accounts";
 import { pressButtons, waitUntilLoaded } from "../screenTour";
 import type { Scenario, ScenarioContext } from "./scenario";
@@ -8,6 +10,8 @@ export const SESSION_SCENARIOS: Scenario[] = [
   visitSignIn,
   visitEmptyJoin,
   visitNoAccess,
+  visitEndedSession,
+  visitStartupFailures,
   visitCrash,
 ];
 
@@ -39,6 +43,23 @@ async function visitEmptyJoin(context: ScenarioContext): Promise<void> {
 async function visitNoAccess({ showcase, openPhone, visitState }: ScenarioContext): Promise<void> {
   const page = await openPhone({ session: showcase.sessions.worker }, "/admin/sites");
   await visitState(page, "no-access", "No access");
+}
+
+async function visitEndedSession(context: ScenarioContext): Promise<void> {
+  const { organisation, openPhone, visitState } = context;
+  const worker = await organisation.createMember("worker");
+  await signOutMember({ client: organisation.admin.client, path: { id: worker.id } });
+  await visitState(await openPhone(worker), "welcome.session-ended", "You've been signed out");
+}
+
+async function visitStartupFailures(context: ScenarioContext): Promise<void> {
+  const { organisation, openPhone, visitState } = context;
+  const page = await openPhone(organisation.admin, "/?unconfigured");
+  await visitState(page, "startup.not-configured", "Roundmark is not configured");
+
+  await page.addInitScript(() => Reflect.deleteProperty(IDBFactory.prototype, "open"));
+  await page.goto("/");
+  await visitState(page, "startup.unreadable-storage", "Can't open your saved work");
 }
 
 async function visitCrash(context: ScenarioContext): Promise<void> {
