@@ -3283,7 +3283,7 @@ components:
         prompt:
           type: string
         originalValue:
-          description: As displayed, such as `Fail`, `N.A.` or `-18 °C`. Empty if
+          description: As displayed, such as `Fail`, `N.A.` or `−18 °C`. Empty if
             unanswered.
           type: string
         correctedValue:

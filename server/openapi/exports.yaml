@@ -280,7 +280,7 @@ components:
         templateName: { type: string }
         prompt: { type: string }
         originalValue:
-          description: As displayed, such as `Fail`, `N.A.` or `-18 °C`. Empty if unanswered.
+          description: As displayed, such as `Fail`, `N.A.` or `−18 °C`. Empty if unanswered.
           type: string
         correctedValue: { type: string, description: As displayed. }
         reason: { type: string }
