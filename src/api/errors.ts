@@ -6,6 +6,8 @@ import { zProblemDetails } from "./generated/zod.gen";
 /** Text for users, keyed by problem code. */
 export type ErrorMessages = Readonly<Record<string, string>>;
 
+export const SERVER_FAILURE_MESSAGE = "Roundmark's server has a problem. Try again in a moment.";
+
 const MESSAGES_BY_STATUS: Readonly<Record<number, string>> = {
   400: "Something you entered wasn't accepted. Check it and try again.",
   401: "Sign in again to continue.",
@@ -51,5 +53,6 @@ export function describeError(error: unknown, messages: ErrorMessages = {}): str
   if (isUrlTooLong(error)) return "Too many filter options are selected. Choose fewer, or all.";
   const problem = getProblem(error);
   const message = problem && (messages[problem.code] ?? MESSAGES_BY_STATUS[problem.status]);
-  return message ?? "Something went wrong. Try again.";
+  const isServerFailure = isAxiosError(error) && (error.response?.status ?? 0) >= 500;
+  return message ?? (isServerFailure ? SERVER_FAILURE_MESSAGE : "Something went wrong. Try again.");
 }

@@ -6,6 +6,7 @@ export {
   isConnectionError,
   isRefusal,
   type ErrorMessages,
+  SERVER_FAILURE_MESSAGE,
 } from "./errors";
 export * from "./generated";
 export type { Client } from "./generated/client";

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { SERVER_FAILURE_MESSAGE } from "@/api";
 import { EmptyState, Skeleton } from "@/components";
 import { useSyncLoop, useWorkspaceState } from "@/domains/session";
 
@@ -17,7 +18,7 @@ export function FirstSyncPlaceholder(): ReactNode {
       message={
         isOffline
           ? "Connect once to download your checklists. After that they work offline."
-          : "Something went wrong. Try again."
+          : SERVER_FAILURE_MESSAGE
       }
       action={{
         label: "Retry",
