@@ -64,7 +64,8 @@ func DecodeItem(itemJSON []byte) (api.PushItem, error) {
 		return api.PushItem{}, newItemError(err)
 	}
 	var item api.PushItem
-	if err := json.Unmarshal(itemJSON, &item, replaceInvalidUTF8); err != nil {
+	// The first pass has refused duplicate names. Tracking them again would double the memory.
+	if err := json.Unmarshal(itemJSON, &item, replaceInvalidUTF8, jsontext.AllowDuplicateNames(true)); err != nil {
 		return api.PushItem{}, newItemError(err)
 	}
 	return item, nil
