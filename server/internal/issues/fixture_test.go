@@ -66,6 +66,12 @@ func (f fixture) buildStatusItem(issueID uuid.UUID, status api.IssueStatus, comm
 	}}
 }
 
+// buildLaterStatusItem advances the clock and returns a status change that is not pushed yet.
+func (f fixture) buildLaterStatusItem(issueID uuid.UUID, status api.IssueStatus) api.PushItem {
+	f.Clock.AdvanceTime(time.Minute)
+	return f.buildStatusItem(issueID, status, "Checked")
+}
+
 // applyItem pushes item and fails the test unless it is applied.
 func applyItem(t *testing.T, member *testserver.Member, item api.PushItem) {
 	t.Helper()

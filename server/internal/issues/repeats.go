@@ -92,9 +92,9 @@ func resolveIssues(
 	if _, err := tx.CreateIssueComments(ctx, comments); err != nil {
 		return fmt.Errorf("create %d comments: %w", len(group), err)
 	}
-	changes := database.CreateIssueStatusChangesParams{OrgID: tx.OrgID, Ids: comments.Ids, IssueIds: comments.IssueIds}
-	if err := tx.CreateIssueStatusChanges(ctx, changes); err != nil {
-		return fmt.Errorf("create %d status changes: %w", len(group), err)
+	resolution := database.SetIssuesResolvedAtParams{Ids: comments.IssueIds, ResolvedAt: tx.Now}
+	if err := tx.SetIssuesResolvedAt(ctx, resolution); err != nil {
+		return fmt.Errorf("set resolvedAt of %d issues: %w", len(group), err)
 	}
 	err := tx.SetIssuesStatus(ctx, database.SetIssuesStatusParams{
 		Ids: comments.IssueIds, Status: string(api.IssueStatusResolved), Now: tx.Now,

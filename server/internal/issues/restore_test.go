@@ -13,12 +13,6 @@ import (
 
 // After a restored backup, the phones send their status changes again in any order.
 
-// buildLaterStatusItem advances the clock and returns a status change that is not pushed yet.
-func (f fixture) buildLaterStatusItem(issueID uuid.UUID, status api.IssueStatus) api.PushItem {
-	f.Clock.AdvanceTime(time.Minute)
-	return f.buildStatusItem(issueID, status, "Checked")
-}
-
 func TestResolutionThatArrivesAfterItsReopeningLeavesIssueOpen(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

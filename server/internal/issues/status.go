@@ -37,58 +37,42 @@ func ApplyStatusChange(
 			return err
 		}
 	}
-	if input.Status == api.IssueStatusOpen && !isSuperseded(issue, member, edit.createdAt, edit.leftSiteAt) {
-		return applyReopening(ctx, tx, member, issue, edit, statuses)
-	}
-	return storeStatuses(ctx, tx, issue, edit, statuses)
-}
-
-// applyReopening orders a reopening among the resolutions by its time and not by its arrival.
-func applyReopening(
-	ctx context.Context, tx *auditlog.Transaction, member access.Member, issue database.Issue, edit offlineEdit,
-	statuses []api.IssueStatus,
-) error {
-	// A resolution leaves its comment even if it found the issue resolved already.
-	wasResolvedLater, err := tx.HasLaterStatusComment(ctx, database.HasLaterStatusCommentParams{
-		IssueID: issue.ID, CreatedAt: edit.createdAt,
-	})
-	if err != nil {
-		return fmt.Errorf("find later resolution of issue %s: %w", issue.ID, err)
-	}
-	if wasResolvedLater {
+	if isSuperseded(issue, member, input, edit.leftSiteAt) {
 		return nil
 	}
-	// The time is stored for an unresolved issue too, whose earlier resolution may still arrive.
-	err = tx.SetIssueReopenedAt(ctx, database.SetIssueReopenedAtParams{ID: issue.ID, ReopenedAt: &edit.createdAt})
-	if err != nil {
-		return fmt.Errorf("set reopenedAt of issue %s: %w", issue.ID, err)
+	if err := storeChangeTime(ctx, tx, input); err != nil {
+		return fmt.Errorf("store time of status change %s: %w", input.ID, err)
 	}
 	if len(statuses) == 0 {
 		return nil
 	}
-	if err := storeStatuses(ctx, tx, issue, edit, statuses); err != nil {
-		return err
-	}
-	return notifyReopening(ctx, tx, member, issue)
-}
 
-// storeStatuses moves issue through statuses and logs each move.
-func storeStatuses(
-	ctx context.Context, tx *auditlog.Transaction, issue database.Issue, edit offlineEdit, statuses []api.IssueStatus,
-) error {
-	if len(statuses) == 0 {
-		return nil
-	}
-	err := tx.SetIssuesStatus(ctx, database.SetIssuesStatusParams{
-		Ids: []uuid.UUID{issue.ID}, Status: string(statuses[len(statuses)-1]), Now: tx.Now,
-	})
-	if err != nil {
+	params := database.SetIssuesStatusParams{Ids: []uuid.UUID{issue.ID}, Status: string(input.Status), Now: tx.Now}
+	if err := tx.SetIssuesStatus(ctx, params); err != nil {
 		return fmt.Errorf("set status of issue %s: %w", issue.ID, err)
 	}
 	for _, entry := range buildStatusEntries(issue, statuses) {
 		edit.recordChange(tx, entry)
 	}
+	if input.Status == api.IssueStatusOpen {
+		return notifyReopening(ctx, tx, member, issue)
+	}
 	return nil
+}
+
+// storeChangeTime orders reopenings and resolutions by when they were made and not by their arrival.
+// It stores the time even if the issue has that status already.
+func storeChangeTime(ctx context.Context, tx *auditlog.Transaction, input api.StatusChangeInput) error {
+	switch input.Status {
+	case api.IssueStatusOpen:
+		return tx.SetIssueReopenedAt(ctx, database.SetIssueReopenedAtParams{ID: input.IssueID, ReopenedAt: &input.CreatedAt})
+	case api.IssueStatusResolved:
+		return tx.SetIssuesResolvedAt(ctx, database.SetIssuesResolvedAtParams{
+			Ids: []uuid.UUID{input.IssueID}, ResolvedAt: input.CreatedAt,
+		})
+	default:
+		return nil
+	}
 }
 
 // registerStatusChange stores changeID and reports whether it was stored already.

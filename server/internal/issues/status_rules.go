@@ -29,7 +29,7 @@ func PlanStatusChange(
 		return nil, apperror.NewFieldError("comment", "comment_required",
 			"comment is blank; resolving, reopening and photos require one")
 	}
-	if isSuperseded(issue, member, input.CreatedAt, leftSiteAt) {
+	if isSuperseded(issue, member, input, leftSiteAt) {
 		return nil, nil
 	}
 	current := api.IssueStatus(issue.Status)
@@ -64,11 +64,12 @@ func isCommentRequired(input api.StatusChangeInput) bool {
 	return input.Status == api.IssueStatusResolved || input.Status == api.IssueStatusOpen || len(input.Photos) > 0
 }
 
-func isSuperseded(issue database.Issue, member access.Member, createdAt time.Time, leftSiteAt *time.Time) bool {
+func isSuperseded(issue database.Issue, member access.Member, input api.StatusChangeInput, leftSiteAt *time.Time) bool {
 	wasReassigned := !member.IsManager() && !isOwner(issue, member)
-	wasReopenedLater := issue.ReopenedAt != nil && issue.ReopenedAt.After(createdAt)
-	hadLeftSite := leftSiteAt != nil && leftSiteAt.Before(createdAt)
-	return wasReassigned || wasReopenedLater || hadLeftSite
+	wasReopenedLater := issue.ReopenedAt != nil && issue.ReopenedAt.After(input.CreatedAt)
+	wasResolvedLater := issue.ResolvedAt != nil && issue.ResolvedAt.After(input.CreatedAt)
+	hadLeftSite := leftSiteAt != nil && leftSiteAt.Before(input.CreatedAt)
+	return wasReassigned || wasReopenedLater || hadLeftSite || (input.Status == api.IssueStatusOpen && wasResolvedLater)
 }
 
 // listForwardStatuses returns the statuses after current up to target, or none if target is not ahead.

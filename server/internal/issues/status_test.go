@@ -154,6 +154,33 @@ func TestReplayedReopeningDoesNotUndoLaterResolution(t *testing.T) {
 	require.Equal(t, api.IssueStatusResolved, f.getDetail(t, issueID).Issue.Status)
 }
 
+func TestOfflineReopeningIsAppliedAfterFormerOwnersResolution(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	issueID := f.createOwnedIssue(t)
+	f.updateIssue(t, issueID, api.IssueUpdate{OwnerID: &f.manager.ID})
+	f.setStatus(t, issueID, api.IssueStatusResolved)
+	reopening := f.buildLaterStatusItem(issueID, api.IssueStatusOpen)
+	applyItem(t, f.worker, f.buildLaterStatusItem(issueID, api.IssueStatusResolved))
+
+	applyItem(t, f.manager, reopening)
+
+	require.Equal(t, api.IssueStatusOpen, f.getDetail(t, issueID).Issue.Status)
+}
+
+func TestOfflineReopeningIsAppliedAfterStartWithComment(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	issueID := f.createOwnedIssue(t)
+	f.setStatus(t, issueID, api.IssueStatusResolved)
+	reopening := f.buildLaterStatusItem(issueID, api.IssueStatusOpen)
+	applyItem(t, f.worker, f.buildLaterStatusItem(issueID, api.IssueStatusInProgress))
+
+	applyItem(t, f.manager, reopening)
+
+	require.Equal(t, api.IssueStatusOpen, f.getDetail(t, issueID).Issue.Status)
+}
+
 func TestResolutionMadeBeforeLeavingSiteIsApplied(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -63,18 +63,6 @@ SELECT * FROM comments WHERE id = @id;
 INSERT INTO issue_status_changes (id, org_id, issue_id) VALUES (@id, @org_id, @issue_id)
 ON CONFLICT DO NOTHING;
 
--- name: CreateIssueStatusChanges :exec
-INSERT INTO issue_status_changes (org_id, id, issue_id)
-SELECT @org_id::uuid, unnest(@ids::uuid[]), unnest(@issue_ids::uuid[]);
-
--- name: HasLaterStatusComment :one
--- A status change and its comment share an ID.
-SELECT EXISTS (
-    SELECT FROM comments
-    JOIN issue_status_changes ON issue_status_changes.id = comments.id
-    WHERE comments.issue_id = @issue_id AND comments.created_at > @created_at
-);
-
 -- name: ListMissingRecordIDs :many
 SELECT requested.id::uuid FROM (SELECT unnest(@ids::uuid[]) AS id) AS requested
 WHERE NOT EXISTS (SELECT FROM issues WHERE issues.id = requested.id AND issues.reported_by = @member_id)
@@ -95,6 +83,9 @@ UPDATE issues SET status = @status, updated_at = @now WHERE id = ANY(@ids::uuid[
 
 -- name: SetIssueReopenedAt :exec
 UPDATE issues SET reopened_at = @reopened_at WHERE id = @id;
+
+-- name: SetIssuesResolvedAt :exec
+UPDATE issues SET resolved_at = greatest(resolved_at, @resolved_at::timestamptz) WHERE id = ANY(@ids::uuid[]);
 
 -- name: UpdateIssueFields :exec
 UPDATE issues
