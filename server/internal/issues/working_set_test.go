@@ -105,6 +105,16 @@ func TestPreviousFailureEndsOnlyWhenPassingRunIsCompleted(t *testing.T) {
 	require.Empty(t, pullPreviousFailures(t, f.worker))
 }
 
+func TestPreviousFailuresComeFromEachTemplateRunAtSite(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.submitFailure(t, f.publishPassFailStep(t))
+	f.worker.SubmitRun(t, f.buildRun(f.publishPassFailStep(t), "pass", ""))
+	f.submitFailure(t, f.publishPassFailStep(t))
+
+	require.Len(t, pullPreviousFailures(t, f.worker), 2)
+}
+
 func TestPreviousFailureReachesOnlyMembersWithAccessToItsSite(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

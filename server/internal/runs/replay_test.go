@@ -27,13 +27,10 @@ func TestRepeatedSubmissionIsStoredOnce(t *testing.T) {
 	require.Equal(t, 2, f.CountRows(t, "photos"))
 }
 
-func TestEightConcurrentIdenticalPushesAreStoredOnce(t *testing.T) {
-	t.Parallel()
-	f := newRunFixture(t)
-	unscheduled := testserver.BuildRunInput(f.version, f.Site.ID, f.Clock.Now(), "fail")
-	input := testserver.WithSubmission(unscheduled, f.Clock.Now())
+// pushConcurrently has the worker push input eight times at once, and requires that each is applied.
+func pushConcurrently(t *testing.T, f *runFixture, input api.RunInput) {
+	t.Helper()
 	batch := testserver.BuildPushBatch(t, f.Clock.Now(), api.PushItem{Run: &input})
-
 	responses := make([]*apiclient.PushItemsResponse, 8)
 	var group errgroup.Group
 	for index := range responses {
@@ -42,12 +39,29 @@ func TestEightConcurrentIdenticalPushesAreStoredOnce(t *testing.T) {
 			return err
 		})
 	}
-
 	require.NoError(t, group.Wait())
 	for _, response := range responses {
 		testserver.RequireApplied(t, response.JSON200.Results...)
 	}
-	require.Equal(t, []string{"run.created", "answer.created", "run.completed"}, f.ListAuditActions(t, input.ID))
+}
+
+func TestConcurrentFirstPushesOfUnscheduledRunAreStoredOnce(t *testing.T) {
+	t.Parallel()
+	f := newRunFixture(t)
+	unscheduled := testserver.BuildRunInput(f.version, f.Site.ID, f.Clock.Now(), "fail")
+
+	pushConcurrently(t, f, testserver.WithSubmission(unscheduled, f.Clock.Now()))
+
+	require.Equal(t, []string{"run.created", "answer.created", "run.completed"}, f.ListAuditActions(t, unscheduled.ID))
+}
+
+func TestConcurrentFirstPushesOfAssignedRunAreStoredOnce(t *testing.T) {
+	t.Parallel()
+	f := newRunFixture(t)
+
+	pushConcurrently(t, f, f.buildSubmission(f.editAnswer(0, "pass")))
+
+	require.Equal(t, []string{"run.created", "answer.created", "run.completed"}, f.listRunActions())
 }
 
 func TestReplayOfAnyEarlierPushWritesNothing(t *testing.T) {
