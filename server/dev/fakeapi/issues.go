@@ -37,15 +37,21 @@ func (s *store) applyStatusChange(member access.Member, input api.StatusChangeIn
 	if err != nil || s.isApplied[input.ID] {
 		return err
 	}
-	row := database.Issue{ID: issue.ID, Status: string(issue.Status), ReopenedAt: s.reopenTimesByIssue[issue.ID]}
+	row := database.Issue{
+		ID: issue.ID, Status: string(issue.Status),
+		ReopenedAt: s.reopenTimesByIssue[issue.ID], ResolvedAt: s.resolveTimesByIssue[issue.ID],
+	}
 	statuses, err := issues.PlanStatusChange(row, member, input, nil)
 	if err != nil {
 		return err
 	}
 	if len(statuses) > 0 {
 		issue.Status, issue.UpdatedAt = input.Status, input.CreatedAt
-		if input.Status == api.IssueStatusOpen {
+		switch input.Status {
+		case api.IssueStatusOpen:
 			s.reopenTimesByIssue[issue.ID] = &input.CreatedAt
+		case api.IssueStatusResolved:
+			s.resolveTimesByIssue[issue.ID] = &input.CreatedAt
 		}
 	}
 	s.issues[issue.ID], s.isApplied[input.ID] = issue, true

@@ -61,6 +61,7 @@ type store struct {
 	// isApplied holds the IDs of the stored comments and status changes.
 	isApplied               map[uuid.UUID]bool
 	reopenTimesByIssue      map[uuid.UUID]*time.Time
+	resolveTimesByIssue     map[uuid.UUID]*time.Time
 	trainingReadsByMember   map[uuid.UUID][]api.TrainingRead
 	notificationsByMember   map[uuid.UUID][]api.Notification
 	memberIDsByAccessToken  map[string]uuid.UUID
@@ -78,6 +79,7 @@ func newStore() *store {
 		issues:                  table[api.Issue]{},
 		isApplied:               map[uuid.UUID]bool{},
 		reopenTimesByIssue:      map[uuid.UUID]*time.Time{},
+		resolveTimesByIssue:     map[uuid.UUID]*time.Time{},
 		trainingReadsByMember:   map[uuid.UUID][]api.TrainingRead{},
 		notificationsByMember:   map[uuid.UUID][]api.Notification{},
 		memberIDsByAccessToken:  map[string]uuid.UUID{},

@@ -67,9 +67,16 @@ func isCommentRequired(input api.StatusChangeInput) bool {
 func isSuperseded(issue database.Issue, member access.Member, input api.StatusChangeInput, leftSiteAt *time.Time) bool {
 	wasReassigned := !member.IsManager() && !isOwner(issue, member)
 	wasReopenedLater := issue.ReopenedAt != nil && issue.ReopenedAt.After(input.CreatedAt)
-	wasResolvedLater := issue.ResolvedAt != nil && issue.ResolvedAt.After(input.CreatedAt)
 	hadLeftSite := leftSiteAt != nil && leftSiteAt.Before(input.CreatedAt)
-	return wasReassigned || wasReopenedLater || hadLeftSite || (input.Status == api.IssueStatusOpen && wasResolvedLater)
+	return wasReassigned || wasReopenedLater || hadLeftSite || isAboutEarlierResolution(issue, input)
+}
+
+// isAboutEarlierResolution reports whether input reopens or verifies work that has since been redone.
+func isAboutEarlierResolution(issue database.Issue, input api.StatusChangeInput) bool {
+	if issue.ResolvedAt == nil || !issue.ResolvedAt.After(input.CreatedAt) {
+		return false
+	}
+	return input.Status == api.IssueStatusOpen || (input.Status == api.IssueStatusVerified && issue.ReopenedAt != nil)
 }
 
 // listForwardStatuses returns the statuses after current up to target, or none if target is not ahead.

@@ -168,6 +168,20 @@ func TestOfflineReopeningIsAppliedAfterFormerOwnersResolution(t *testing.T) {
 	require.Equal(t, api.IssueStatusOpen, f.getDetail(t, issueID).Issue.Status)
 }
 
+func TestOfflineVerificationDoesNotVerifyLaterResolution(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	issueID := f.createOwnedIssue(t)
+	f.setStatus(t, issueID, api.IssueStatusResolved)
+	applyItem(t, f.manager, f.buildLaterStatusItem(issueID, api.IssueStatusOpen))
+	verification := f.buildLaterStatusItem(issueID, api.IssueStatusVerified)
+	applyItem(t, f.worker, f.buildLaterStatusItem(issueID, api.IssueStatusResolved))
+
+	applyItem(t, f.manager, verification)
+
+	require.Equal(t, api.IssueStatusResolved, f.getDetail(t, issueID).Issue.Status)
+}
+
 func TestOfflineReopeningIsAppliedAfterStartWithComment(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
