@@ -15,8 +15,8 @@ import (
 	"roundmark/server/dev/apiclient"
 	"roundmark/server/dev/testserver"
 	"roundmark/server/internal/api"
-	"roundmark/server/internal/mail"
 	"roundmark/server/internal/httpserver"
+	"roundmark/server/internal/mail"
 )
 
 const testEmail = "ana@example.com"
