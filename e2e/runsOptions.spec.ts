@@ -84,7 +84,7 @@ test.describe("checklist options", { tag: "@checklist-options" }, () => {
     await expect(run.page.getByRole("group", { name: "Score: 98.0" })).toBeVisible();
     await expect(run.getText("Synced")).toBeVisible();
     await run.pressButton("Go back");
-    await expect(run.getHomeCard("Chiller checks")).toContainText(/Score 98.0\s+Failed/);
+    await expect(run.getHomeCard("Chiller checks")).toContainText(/Score\u00A098.0\s+Failed/);
     const { items } = (await listIssues({ client: worker.client })).data;
     expect(items).toMatchObject([{ issue: { severity: "critical" } }]);
   });
