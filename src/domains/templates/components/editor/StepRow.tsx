@@ -1,6 +1,7 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useDebounce } from "use-debounce";
 
 import { Divider, Icon, IconCircle, Text, Touchable } from "@/components";
 import { SIZE, SPACE } from "@/theme";
@@ -13,6 +14,7 @@ import { useRowError } from "../../hooks/useRowError";
 import { describeStep, getStepTitle, STEP_TYPES } from "../../labels";
 
 const HANDLE_HOLD_DURATION_MS = 180;
+const TEXT_UPDATE_DELAY_MS = 300;
 const MOVE_ACTIONS = [
   { name: "moveUp", label: "Move up" },
   { name: "moveDown", label: "Move down" },
@@ -83,7 +85,7 @@ function StepSummary({
   stepId: string;
   errorMessage?: string;
 }): ReactNode {
-  const step = useStep(stepId);
+  const step = useDebouncedStep(stepId);
   if (!step) return null;
   return (
     <>
@@ -99,7 +101,7 @@ function StepSummary({
 
 function StepHandle({ stepId, isDragged, onDragStart }: StepRowProps): ReactNode {
   const { setSheet } = useEditor();
-  const step = useStep(stepId);
+  const step = useDebouncedStep(stepId);
   if (!step) return null;
   return (
     <Touchable
@@ -115,8 +117,11 @@ function StepHandle({ stepId, isDragged, onDragStart }: StepRowProps): ReactNode
   );
 }
 
-function useStep(stepId: string): DraftStep | undefined {
-  return useDraftState(({ content }) => findStepEntry(content, stepId)?.step);
+/** The step's sheet covers the row during typing, and each change would lay out the whole list. */
+function useDebouncedStep(stepId: string): DraftStep | undefined {
+  const step = useDraftState(({ content }) => findStepEntry(content, stepId)?.step);
+  const [debouncedStep] = useDebounce(step, TEXT_UPDATE_DELAY_MS);
+  return debouncedStep;
 }
 
 const styles = StyleSheet.create({
