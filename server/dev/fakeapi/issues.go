@@ -83,14 +83,9 @@ func (s *store) storeIssuePhotos(member access.Member, inputs []api.PhotoInput) 
 	}
 }
 
-// deriveIssueID gives a run one issue per step.
-func deriveIssueID(runID, stepID uuid.UUID) uuid.UUID {
-	return uuid.NewSHA1(runID, stepID[:])
-}
-
 func (s *store) syncNonConformities(push *runs.Push, changes runs.Changes) {
 	for _, failure := range changes.Failures {
-		issueID := deriveIssueID(push.Input.ID, failure.Step.ID)
+		issueID := issues.DeriveNonConformityID(push.Input.ID, failure.Step.ID)
 		issue, isStored := s.issues[issueID]
 		if isStored && failure.AfterCompletion {
 			continue
@@ -105,7 +100,7 @@ func (s *store) syncNonConformities(push *runs.Push, changes runs.Changes) {
 		s.issues[issueID] = issue
 	}
 	for _, stepID := range changes.ClearedStepIDs {
-		if issue, isStored := s.issues[deriveIssueID(push.Input.ID, stepID)]; isStored {
+		if issue, isStored := s.issues[issues.DeriveNonConformityID(push.Input.ID, stepID)]; isStored {
 			issue.Source = buildIssueSource(push, stepID, true)
 			s.issues[issue.ID] = issue
 		}

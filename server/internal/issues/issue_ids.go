@@ -12,9 +12,9 @@ const (
 	timestampByteCount     = 6
 )
 
-// deriveNonConformityID always gives a run's step the same ID. A run that is sent again after a
+// DeriveNonConformityID always gives a run's step the same ID. A run that is sent again after a
 // restored backup thus recreates the issue that the phones' comments and status changes name.
-func deriveNonConformityID(runID, stepID uuid.UUID) uuid.UUID {
+func DeriveNonConformityID(runID, stepID uuid.UUID) uuid.UUID {
 	issueID := uuid.NewHash(sha256.New(), runID, stepID[:], nonConformityIDVersion)
 	// The run's timestamp keeps new rows close together in the indexes.
 	copy(issueID[:timestampByteCount], runID[:])

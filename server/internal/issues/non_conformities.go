@@ -124,7 +124,7 @@ func createNonConformities(ctx context.Context, tx *auditlog.Transaction, run Ru
 		OrgID: tx.OrgID, SiteID: run.Site.ID, RunID: run.RunID, TemplateID: run.TemplateID, Now: tx.Now,
 	}
 	for _, failure := range failures {
-		params.Ids = append(params.Ids, deriveNonConformityID(run.RunID, failure.Step.ID))
+		params.Ids = append(params.Ids, DeriveNonConformityID(run.RunID, failure.Step.ID))
 		params.StepIds = append(params.StepIds, failure.Step.ID)
 		params.Titles = append(params.Titles, failure.Step.Prompt)
 		params.Descriptions = append(params.Descriptions, failure.Note)
