@@ -33,21 +33,20 @@ func (h *handler) PushItems(
 
 func (s *store) applyItem(member access.Member, deviceClock clock.Device, itemJSON json.RawMessage) error {
 	item, err := datasync.DecodeItem(itemJSON)
-	switch {
-	case err != nil:
+	if err != nil {
 		return err
+	}
+	datasync.CorrectItemTimes(deviceClock, &item)
+	switch {
 	case item.Run != nil:
 		return s.applyRun(&runs.Push{Input: *item.Run, Member: member, Clock: deviceClock})
 	case item.Issue != nil:
-		item.Issue.CreatedAt = deviceClock.CorrectTime(item.Issue.CreatedAt)
 		return s.applyIssue(member, *item.Issue)
 	case item.Comment != nil:
 		return s.applyComment(member, *item.Comment)
 	case item.StatusChange != nil:
-		item.StatusChange.CreatedAt = deviceClock.CorrectTime(item.StatusChange.CreatedAt)
 		return s.applyStatusChange(member, *item.StatusChange)
 	default:
-		item.TrainingRead.ReadAt = deviceClock.CorrectTime(item.TrainingRead.ReadAt)
 		s.applyTrainingRead(member, *item.TrainingRead)
 		return nil
 	}

@@ -75,21 +75,33 @@ func (h Handler) pushItem(
 func applyItem(
 	ctx context.Context, tx *auditlog.Transaction, member access.Member, deviceClock clock.Device, item api.PushItem,
 ) error {
+	CorrectItemTimes(deviceClock, &item)
 	switch {
 	case item.Run != nil:
 		return runs.ApplyRun(ctx, tx, member, deviceClock, *item.Run)
 	case item.Issue != nil:
-		correctTimes(deviceClock, &item.Issue.CreatedAt, item.Issue.Photos)
 		return issues.ApplyIssue(ctx, tx, member, *item.Issue)
 	case item.Comment != nil:
-		correctTimes(deviceClock, &item.Comment.CreatedAt, item.Comment.Photos)
 		return issues.ApplyComment(ctx, tx, member, *item.Comment)
 	case item.StatusChange != nil:
-		correctTimes(deviceClock, &item.StatusChange.CreatedAt, item.StatusChange.Photos)
 		return issues.ApplyStatusChange(ctx, tx, member, *item.StatusChange)
 	default:
-		correctTimes(deviceClock, &item.TrainingRead.ReadAt, nil)
 		return templates.ApplyTrainingRead(ctx, tx, member, *item.TrainingRead)
+	}
+}
+
+// CorrectItemTimes converts the times in item to the server's. It leaves a run as it is, since
+// runs.Push also needs the uncorrected times.
+func CorrectItemTimes(deviceClock clock.Device, item *api.PushItem) {
+	switch {
+	case item.Issue != nil:
+		correctTimes(deviceClock, &item.Issue.CreatedAt, item.Issue.Photos)
+	case item.Comment != nil:
+		correctTimes(deviceClock, &item.Comment.CreatedAt, item.Comment.Photos)
+	case item.StatusChange != nil:
+		correctTimes(deviceClock, &item.StatusChange.CreatedAt, item.StatusChange.Photos)
+	case item.TrainingRead != nil:
+		correctTimes(deviceClock, &item.TrainingRead.ReadAt, nil)
 	}
 }
 
